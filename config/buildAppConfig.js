@@ -1,0 +1,73 @@
+import { accent, background } from "../themes/colors.js";
+
+const APP_ID = "fr.pleinsphares.app";
+const LINK_PATH_PREFIXES = ["/gatherings/", "/users/", "/vehicles/"];
+const PERMISSION_TEXTS = {
+  camera: "Pleins Phares utilise l’appareil photo pour photographier tes véhicules, tes rassos et tes stories.",
+  photos: "Pleins Phares accède aux photos et aux vidéos que tu choisis de publier.",
+  microphone: "Pleins Phares utilise le micro pour tes vocaux et le son de tes vidéos.",
+  location:
+    "Pleins Phares utilise ta position pour afficher les rassos autour de toi et, si tu les actives, tes croisements.",
+};
+
+/** Builds the Expo config. `settings` reaches the app as `config`, in config/index.js. */
+export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, googleServicesFile }) {
+  const linkHost = new URL(settings.shareBaseUrl).hostname;
+  return {
+    name: "Pleins Phares",
+    slug: "pleins-phares",
+    scheme: "pleinsphares",
+    version: "1.0.0",
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: background,
+    primaryColor: accent,
+    icon: `${assetDirectory}/icon.png`,
+    extra: settings,
+    ios: {
+      bundleIdentifier: APP_ID,
+      associatedDomains: [`applinks:${linkHost}`],
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleDevelopmentRegion: "fr" },
+    },
+    android: {
+      package: APP_ID,
+      googleServicesFile,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: background },
+      intentFilters: [
+        {
+          action: "VIEW",
+          autoVerify: true,
+          category: ["BROWSABLE", "DEFAULT"],
+          data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: "https", host: linkHost, pathPrefix })),
+        },
+      ],
+    },
+    plugins: [
+      "@react-native-community/datetimepicker",
+      [
+        "expo-image-picker",
+        {
+          cameraPermission: PERMISSION_TEXTS.camera,
+          photosPermission: PERMISSION_TEXTS.photos,
+          microphonePermission: PERMISSION_TEXTS.microphone,
+        },
+      ],
+      ["expo-localization", { supportedLocales: ["fr", "en"] }],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: PERMISSION_TEXTS.location,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+        },
+      ],
+      ["expo-notifications", { icon: `${assetDirectory}/notification-icon.png`, color: accent }],
+      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-splash-screen", { image: `${assetDirectory}/splash.png`, imageWidth: 180, backgroundColor: background }],
+      ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ],
+  };
+}
