@@ -1,0 +1,56 @@
+import { AwsClient } from "aws4fetch";
+import { SECOND_MS } from "../domain/durations.js";
+import { SIGNED_URL_LIFETIME_MS } from "../domain/media.js";
+
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const RETRY_COUNT = 2;
+
+function joinUrl(baseUrl, key) {
+  return `${baseUrl.replace(/\/$/, "")}/${key}`;
+}
+
+/** A MediaStore over the S3 protocol. The bucket must allow anonymous reads of `public/` only, served at `publicUrl`. */
+export function createS3MediaStore({ bucketUrl, publicUrl, region, accessKeyId, secretAccessKey }) {
+  const client = new AwsClient({ service: "s3", region, accessKeyId, secretAccessKey, retries: RETRY_COUNT });
+
+  async function signUrl(method, key, headers) {
+    const url = `${joinUrl(bucketUrl, key)}?X-Amz-Expires=${SIGNED_URL_LIFETIME_MS / SECOND_MS}`;
+    const request = await client.sign(url, { method, headers, aws: { signQuery: true, allHeaders: true } });
+    return request.url;
+  }
+
+  async function requestObject(method, key, options) {
+    const response = await client.fetch(joinUrl(bucketUrl, key), {
+      method,
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      ...options,
+    });
+    const isMissingObject = response.status === 404 && method !== "PUT";
+    if (!response.ok && !isMissingObject) {
+      throw new Error(`S3 ${method} of key ${key} returned status ${response.status}`);
+    }
+    return response;
+  }
+
+  return {
+    getPublicUrl: (key) => joinUrl(publicUrl, key),
+    createDownloadUrl: (key) => signUrl("GET", key),
+    createUploadUrl: (key, { contentType, byteCount }) =>
+      signUrl("PUT", key, { "Content-Type": contentType, "Content-Length": String(byteCount) }),
+    async read(key) {
+      const response = await requestObject("GET", key);
+      return response.ok ? Buffer.from(await response.arrayBuffer()) : null;
+    },
+    async write(key, buffer, contentType) {
+      // A key is never reused. The one-day lifetime bounds how long a shared cache serves deleted media.
+      const cacheControl = `${key.startsWith("public/") ? "public" : "private"}, max-age=86400, immutable`;
+      await requestObject("PUT", key, {
+        body: buffer,
+        headers: { "Content-Type": contentType, "Cache-Control": cacheControl },
+      });
+    },
+    async remove(key) {
+      await requestObject("DELETE", key);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import { onDocumentCreated } from "firebase-functions/firestore";
+import { onCall } from "firebase-functions/https";
+import { onSchedule } from "firebase-functions/scheduler";
+import { createSessionToken } from "./auth/createSessionToken.js";
+import { commands } from "./commands.js";
+import { FUNCTIONS_REGION } from "./domain/deployment.js";
+import { notifySavers } from "./gatherings/notifySavers.js";
+import { parseSnapshot } from "./lib/documents.js";
+import { executeCommand } from "./lib/executeCommand.js";
+import { mediaProcessingCommands } from "./media/commands.js";
+import { runMaintenance } from "./runMaintenance.js";
+
+/**
+ * Builds the deployable functions. `createAdapters({ db })` returns `{ mediaStore, push, plateLookup }`; it runs on
+ * the first request, because the values of `secrets` are not readable during deployment.
+ */
+export function createFunctions({ createAdapters, secrets = [] }) {
+  const app = initializeApp();
+  const db = getFirestore(app);
+  const options = { region: FUNCTIONS_REGION, secrets };
+  let adapters;
+
+  function createContext() {
+    adapters ??= createAdapters({ db });
+    return { ...adapters, db, auth: getAuth(app), now: new Date() };
+  }
+
+  return {
+    runCommand: onCall({ ...options, memory: "512MiB" }, (request) =>
+      executeCommand(commands, createContext(), request),
+    ),
+    processMedia: onCall({ ...options, memory: "2GiB", concurrency: 4, timeoutSeconds: 120 }, (request) =>
+      executeCommand(mediaProcessingCommands, createContext(), request),
+    ),
+    createSessionToken: onCall(options, (request) => createSessionToken(createContext(), request.data)),
+    notifySavers: onDocumentCreated(
+      { ...options, document: "gatherings/{gatheringId}/events/{eventId}", retry: true, timeoutSeconds: 540 },
+      (event) => notifySavers(createContext(), parseSnapshot(event.data)),
+    ),
+    runMaintenance: onSchedule(
+      { ...options, schedule: "every 10 minutes", memory: "512MiB", timeoutSeconds: 540 },
+      () => runMaintenance(createContext()),
+    ),
+  };
+}

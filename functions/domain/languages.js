@@ -1,0 +1,2 @@
+export const LANGUAGES = ["fr", "en"];
+export const DEFAULT_LANGUAGE = "fr";

@@ -1,0 +1,48 @@
+import * as z from "zod";
+import { idSchema } from "./schemas.js";
+
+/**
+ * A reaction is the document `{collection}/{targetId}/{subcollection}/{userId}`. It is counted in the target's
+ * `countField` and listed in `indexField` of `users/{userId}/indexes/reactions`.
+ * A like is refused on the user's own content, and is the only write that the app queues offline.
+ */
+export const REACTIONS = {
+  gathering_like: {
+    collection: "gatherings",
+    subcollection: "likes",
+    ownerField: "organiser_id",
+    countField: "like_count",
+    indexField: "liked_gathering_ids",
+    isLike: true,
+  },
+  gathering_save: {
+    collection: "gatherings",
+    subcollection: "saves",
+    ownerField: "organiser_id",
+    countField: "save_count",
+    indexField: "saved_gathering_ids",
+    isLike: false,
+  },
+  vehicle_like: {
+    collection: "vehicles",
+    subcollection: "likes",
+    ownerField: "owner_id",
+    countField: "like_count",
+    indexField: "liked_vehicle_ids",
+    isLike: true,
+  },
+  story_like: {
+    collection: "stories",
+    subcollection: "likes",
+    ownerField: "author_id",
+    countField: "like_count",
+    indexField: "liked_story_ids",
+    isLike: true,
+  },
+};
+
+export const setReactionSchema = z.strictObject({
+  type: z.enum(Object.keys(REACTIONS)),
+  targetId: idSchema,
+  isActive: z.boolean(),
+});

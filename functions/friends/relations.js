@@ -1,0 +1,18 @@
+import { CommandError } from "../lib/CommandError.js";
+import { findDocument } from "../lib/documents.js";
+
+/** Returns `{ isFriend, isBlocked }` between the caller and `otherUserId`. A block counts in both directions. */
+export async function getRelation({ db, userId }, otherUserId, transaction) {
+  const relations = await findDocument(db.doc(`users/${userId}/indexes/relations`), transaction);
+  return {
+    isFriend: relations.friend_ids.includes(otherUserId),
+    isBlocked: relations.excluded_user_ids.includes(otherUserId),
+  };
+}
+
+export async function assertNotBlocked(context, otherUserId, transaction) {
+  const { isBlocked } = await getRelation(context, otherUserId, transaction);
+  if (isBlocked) {
+    throw new CommandError("blocked", `a block exists between userId ${context.userId} and userId ${otherUserId}`);
+  }
+}

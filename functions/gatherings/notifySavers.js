@@ -1,0 +1,16 @@
+import { iteratePages } from "../lib/documents.js";
+import { sendNotification } from "../notifications/sendNotification.js";
+
+/** Notifies each saver of a gathering `event`. The event id is the notification id, so a redelivery sends nothing. */
+export async function notifySavers(context, event) {
+  const notification = {
+    id: event.id,
+    type: event.type,
+    params: event.params,
+    path: `gatherings/${event.gathering_id}`,
+  };
+  for await (const saves of iteratePages(context.db.collection(`gatherings/${event.gathering_id}/saves`))) {
+    const recipientIds = saves.map(({ id }) => id).filter((saverId) => saverId !== event.organiser_id);
+    await Promise.all(recipientIds.map((recipientId) => sendNotification(context, recipientId, notification)));
+  }
+}

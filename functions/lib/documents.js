@@ -1,0 +1,48 @@
+import { Timestamp } from "firebase-admin/firestore";
+import { CommandError } from "./CommandError.js";
+
+const PAGE_SIZE = 200;
+
+function convertTimestamps(value) {
+  if (value instanceof Timestamp) {
+    return value.toDate();
+  }
+  if (Array.isArray(value)) {
+    return value.map(convertTimestamps);
+  }
+  if (value !== null && typeof value === "object") {
+    return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]));
+  }
+  return value;
+}
+
+/** Returns `{ id, ...fields }` with timestamps as Dates, or null when the document does not exist. */
+export function parseSnapshot(snapshot) {
+  return snapshot.exists ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
+}
+
+/** Reads `reference`, inside `transaction` when one is given. Returns null when the document does not exist. */
+export async function findDocument(reference, transaction) {
+  return parseSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+/** Like findDocument, but refuses with "not_found" when the document is missing or hidden by a moderator. */
+export async function getVisibleDocument(reference, transaction) {
+  const document = await findDocument(reference, transaction);
+  if (!document || document.is_hidden) {
+    throw new CommandError("not_found", `document ${reference.path} does not exist or is hidden`);
+  }
+  return document;
+}
+
+/** Yields the snapshots of an unbounded `query`, one array of at most `pageSize` at a time. */
+export async function* iteratePages(query, pageSize = PAGE_SIZE) {
+  let page = await query.limit(pageSize).get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < pageSize) {
+      return;
+    }
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
