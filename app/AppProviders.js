@@ -1,0 +1,48 @@
+import { Screen } from "@core/components/layout/Screen";
+import { ToastHost } from "@core/components/layout/ToastHost";
+import { EmptyState } from "@core/components/ui/EmptyState";
+import { i18n } from "@core/i18n";
+import { ServicesContext } from "@core/lib/services";
+import { ActionSheetProvider } from "@expo/react-native-action-sheet";
+import { colors } from "@themes";
+import { StatusBar } from "expo-status-bar";
+import { ErrorBoundary } from "react-error-boundary";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+function CrashScreen({ resetErrorBoundary }) {
+  return (
+    <Screen>
+      <EmptyState
+        icon="mdi:car-wrench"
+        title={i18n.t("states.crashTitle")}
+        message={i18n.t("states.crashMessage")}
+        action={{ label: i18n.t("states.restart"), icon: "refresh", onPress: resetErrorBoundary }}
+      />
+    </Screen>
+  );
+}
+
+export function AppProviders({ services, children }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            <ActionSheetProvider useCustomActionSheet>
+              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+            </ActionSheetProvider>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

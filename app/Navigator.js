@@ -1,0 +1,57 @@
+import { usePendingLinkStore } from "@core/lib/links";
+import {
+  DarkTheme,
+  getStateFromPath,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { colors } from "@themes";
+import { useEffect, useState } from "react";
+
+const Stack = createNativeStackNavigator();
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent } };
+// A native modal presentation would cover the toasts and the action sheet, which are drawn by the root view.
+const MODAL_OPTIONS = { animation: "slide_from_bottom" };
+
+/** Returns the `{ name, params }` of the route that a link's `path` opens, or undefined. */
+function resolveLinkPath(routes, path) {
+  const screens = Object.fromEntries(routes.filter((route) => route.path).map((route) => [route.name, route.path]));
+  return getStateFromPath(path, { screens })?.routes.find(({ name }) => name in screens);
+}
+
+/**
+ * A stack of `routes`, each `{ name, component, path?, isModal?, options? }`, that starts at the first one.
+ * With `opensLinks`, it opens the pending link, which may have arrived before sign-in.
+ */
+export function Navigator({ routes, opensLinks = false }) {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const { path } = usePendingLinkStore();
+
+  useEffect(() => {
+    if (opensLinks && isReady && path) {
+      usePendingLinkStore.setState({ path: null });
+      const route = resolveLinkPath(routes, path);
+      if (route) {
+        navigationRef.dispatch(StackActions.push(route.name, route.params));
+      }
+    }
+  }, [opensLinks, isReady, path, routes, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, component, isModal, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={isModal ? MODAL_OPTIONS : options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

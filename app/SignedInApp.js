@@ -1,0 +1,31 @@
+import { useSavedAccountSync } from "@core/auth/hooks";
+import { useSession } from "@core/lib/session";
+import { useProfile } from "@core/profiles/hooks";
+import { useReactionQueue } from "@core/reactions/hooks";
+import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
+import { Navigator } from "./Navigator";
+import { profileCreationRoutes, signedInRoutes } from "./routes";
+
+// The work that runs for as long as an account is active, whichever screen is open.
+function BackgroundTasks({ profile }) {
+  useSavedAccountSync(profile);
+  useReactionQueue();
+  return null;
+}
+
+export function SignedInApp() {
+  const query = useProfile(useSession().userId);
+  const profile = query.data;
+  if (profile === undefined) {
+    return <ProfileLoadingScreen query={query} />;
+  }
+  if (profile === null) {
+    return <Navigator key="profileCreation" routes={profileCreationRoutes} />;
+  }
+  return (
+    <>
+      <BackgroundTasks profile={profile} />
+      <Navigator opensLinks routes={signedInRoutes} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { FloatingTabBar } from "@core/components/layout/FloatingTabBar";
+import HomeScreen from "@core/screens/home/HomeScreen";
+import MapScreen from "@core/screens/map/MapScreen";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+const Tabs = createBottomTabNavigator();
+const TAB_ROUTES = [
+  { name: "Home", component: HomeScreen, icon: "home-outline", selectedIcon: "home" },
+  { name: "Map", component: MapScreen, icon: "map-outline", selectedIcon: "map" },
+];
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+      {TAB_ROUTES.map(({ name, component, ...icons }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(`tabs.${name}`), ...icons }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

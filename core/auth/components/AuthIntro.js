@@ -1,0 +1,25 @@
+import { Halo } from "@core/components/ui/Halo";
+import { Text } from "@core/components/ui/Text";
+import { colors, spacing } from "@themes";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+const HALO_TO_WINDOW_HEIGHT_RATIO = 0.15;
+
+export function AuthIntro({ icon, title, message }) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.intro}>
+      <Halo icon={icon} size={height * HALO_TO_WINDOW_HEIGHT_RATIO} />
+      <Text variant="display" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color={colors.textSecondary} align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

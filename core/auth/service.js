@@ -1,0 +1,70 @@
+import { AppError, getErrorReason } from "@core/lib/errors";
+import { sendRequest } from "@core/lib/network";
+import * as sdk from "firebase/auth";
+import { getRefreshToken, removeSavedAccount } from "./savedAccounts";
+
+const REVOCATION_CODES = ["TOKEN_EXPIRED", "USER_DISABLED", "USER_NOT_FOUND", "INVALID_REFRESH_TOKEN"];
+
+export function signUp({ backend }, { email, password }) {
+  return sendRequest(() => sdk.createUserWithEmailAndPassword(backend.auth, email, password));
+}
+
+export async function signIn({ backend }, { email, password }) {
+  if (backend.auth.currentUser?.email === email) {
+    throw new AppError("account_already_active", "email belongs to the active account");
+  }
+  return sendRequest(() => sdk.signInWithEmailAndPassword(backend.auth, email, password));
+}
+
+/** Succeeds for an unknown `email` too, so that the screen does not reveal who has an account. */
+export async function sendPasswordReset({ backend }, { email, language }) {
+  backend.auth.languageCode = language;
+  try {
+    await sendRequest(() => sdk.sendPasswordResetEmail(backend.auth, email));
+  } catch (error) {
+    if (error.code !== "auth/user-not-found") {
+      throw error;
+    }
+  }
+}
+
+async function exchangeRefreshToken(backend, refreshToken) {
+  const response = await fetch(backend.tokenUrl, {
+    method: "POST",
+    headers: { "Content-Type": "application/x-www-form-urlencoded" },
+    body: `grant_type=refresh_token&refresh_token=${encodeURIComponent(refreshToken)}`,
+  }).catch((error) => {
+    throw new AppError("offline", "the token endpoint is unreachable", { cause: error });
+  });
+  const body = await response.json();
+  if (!response.ok) {
+    const reason = REVOCATION_CODES.includes(body.error.message) ? "session_revoked" : "server_unreachable";
+    throw new AppError(
+      reason,
+      `refreshToken was rejected with status ${response.status} and code ${body.error.message}`,
+    );
+  }
+  return body.id_token;
+}
+
+/** Signs in to a saved account without its password. A revoked account is removed from the phone. */
+export async function switchAccount(services, userId) {
+  const { backend } = services;
+  try {
+    await sendRequest(async () => {
+      const idToken = await exchangeRefreshToken(backend, await getRefreshToken(services, userId));
+      const { customToken } = await backend.callFunction("createSessionToken", { idToken });
+      await sdk.signInWithCustomToken(backend.auth, customToken);
+    });
+  } catch (error) {
+    if (getErrorReason(error) === "session_revoked") {
+      await removeSavedAccount(services, userId);
+    }
+    throw error;
+  }
+}
+
+export async function signOut(services, session) {
+  await sdk.signOut(services.backend.auth);
+  await removeSavedAccount(services, session.userId);
+}

@@ -1,0 +1,32 @@
+import { getRenditionUrl, parseMediaUrl } from "@pleins-phares/functions/domain/media";
+import { colors } from "@themes";
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+const FADE_DURATION_MS = 200;
+
+/** Shows a rendition of the image at `url`, fading in from its thumbhash, or the bundled `fallback` without a URL. */
+export function Photo({ url, rendition = "thumbnail", fallback, label = "", style, ...props }) {
+  const isMotionReduced = useReducedMotion();
+  const thumbhash = url && parseMediaUrl(url).thumbhash;
+  return (
+    <Image
+      source={url ? { uri: getRenditionUrl(url, rendition) } : fallback}
+      placeholder={thumbhash ? { thumbhash } : undefined}
+      placeholderContentFit={props.contentFit ?? "cover"}
+      recyclingKey={url}
+      transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+      autoplay={!isMotionReduced}
+      accessibilityLabel={label}
+      accessible={label !== ""}
+      draggable={false}
+      style={[styles.photo, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { backgroundColor: colors.surfaceRaised },
+});

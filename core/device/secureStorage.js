@@ -1,0 +1,18 @@
+import * as SecureStore from "expo-secure-store";
+
+// SecureStore accepts only letters, digits, ".", "-" and "_" in a key; Firebase Auth's keys contain ":" and "[".
+function sanitizeKey(key) {
+  return key.replace(/[^\w.-]/g, "_");
+}
+
+export function getItem(key) {
+  return SecureStore.getItemAsync(sanitizeKey(key));
+}
+
+export function setItem(key, value) {
+  return SecureStore.setItemAsync(sanitizeKey(key), value);
+}
+
+export function removeItem(key) {
+  return SecureStore.deleteItemAsync(sanitizeKey(key));
+}

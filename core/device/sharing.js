@@ -1,0 +1,14 @@
+import { openURL } from "expo-linking";
+import { Platform, Share } from "react-native";
+
+export function shareLink({ message, url }) {
+  // Android ignores the separate `url` field.
+  return Share.share({ message: `${message}\n${url}` });
+}
+
+/** Opens the phone's map app on a destination. */
+export function openDirections({ lat, lng }) {
+  return openURL(
+    Platform.OS === "ios" ? `https://maps.apple.com/?daddr=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`,
+  );
+}

@@ -1,0 +1,41 @@
+import { Row } from "@core/components/ui/Row";
+import { Text } from "@core/components/ui/Text";
+import { Touchable } from "@core/components/ui/Touchable";
+import { useNavigation } from "@react-navigation/native";
+import { colors, radius, spacing } from "@themes";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { GatheringCommune, GatheringCover, GatheringReactions, GatheringStatus, TypeBadge } from "./GatheringParts";
+
+export const FeaturedGatheringCard = memo(function FeaturedGatheringCard({ gathering }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.card}>
+      <Touchable onPress={() => navigation.navigate("GatheringDetail", { gatheringId: gathering.id })}>
+        <GatheringCover gathering={gathering} rendition="medium" style={styles.cover} />
+        <TypeBadge type={gathering.type} style={styles.type} />
+        <View style={styles.texts}>
+          <GatheringStatus gathering={gathering} />
+          <Text variant="title" numberOfLines={2}>
+            {gathering.title}
+          </Text>
+        </View>
+      </Touchable>
+      <Row gap={spacing.xs} style={styles.footer}>
+        <View style={styles.commune}>
+          <GatheringCommune gathering={gathering} />
+        </View>
+        <GatheringReactions gathering={gathering} layout="inline" />
+      </Row>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, backgroundColor: colors.surface, overflow: "hidden" },
+  cover: { width: "100%", aspectRatio: 2.1 },
+  type: { position: "absolute", top: spacing.md, left: spacing.md },
+  texts: { gap: 2, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  footer: { marginTop: -spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  commune: { flex: 1 },
+});

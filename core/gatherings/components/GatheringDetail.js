@@ -1,0 +1,84 @@
+import { BottomBar } from "@core/components/layout/BottomBar";
+import { OFFLINE_BANNER_HEIGHT, OfflineBanner } from "@core/components/layout/OfflineBanner";
+import { OverlayHeader, useOverlayScroll } from "@core/components/layout/OverlayHeader";
+import { Screen } from "@core/components/layout/Screen";
+import { useRefreshControl } from "@core/components/layout/useRefreshControl";
+import { Button } from "@core/components/ui/Button";
+import { IconButton } from "@core/components/ui/IconButton";
+import { Section } from "@core/components/ui/Section";
+import { Text } from "@core/components/ui/Text";
+import { useSession } from "@core/lib/session";
+import { useNow } from "@core/lib/useNow";
+import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
+import { useNavigation } from "@react-navigation/native";
+import { colors, spacing } from "@themes";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useGatheringSharing } from "../hooks";
+import { GatheringFacts } from "./GatheringFacts";
+import { GatheringHero } from "./GatheringHero";
+import { GatheringMenuButton } from "./GatheringMenuButton";
+import { GatheringReactions } from "./GatheringParts";
+import { PhaseNotice } from "./PhaseNotice";
+
+/** The page of the gathering that `query` has loaded. */
+export function GatheringDetail({ query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const now = useNow();
+  const gathering = query.data;
+  const { shareGathering, openDirections } = useGatheringSharing(gathering);
+  const { scrollOffset, scrollProps } = useOverlayScroll();
+  const refreshControl = useRefreshControl(query);
+  const isActive = isGatheringActive(gathering, now);
+  const isEditable = isActive && gathering.organiser_id === userId;
+  const primaryAction = isEditable
+    ? {
+        label: t("common.edit"),
+        icon: "create-outline",
+        onPress: () => navigation.navigate("EditGathering", { gatheringId: gathering.id }),
+      }
+    : { label: t("gatherings.detail.go"), icon: "navigate", onPress: openDirections };
+
+  return (
+    <Screen isFullBleed>
+      <View style={styles.flexible}>
+        <ScrollView refreshControl={refreshControl} {...scrollProps}>
+          <GatheringHero gathering={gathering} />
+          <View style={styles.content}>
+            <PhaseNotice gathering={gathering} />
+            <GatheringFacts gathering={gathering} />
+            {gathering.description !== "" && (
+              <Section title={t("gatherings.detail.programme")}>
+                <Text color={colors.textSecondary} selectable>
+                  {gathering.description}
+                </Text>
+              </Section>
+            )}
+          </View>
+        </ScrollView>
+        <OfflineBanner updatedAt={query.dataUpdatedAt} style={styles.banner} />
+      </View>
+      <OverlayHeader title={gathering.title} scrollOffset={scrollOffset}>
+        <IconButton isFilled icon="share-outline" label={t("common.share")} onPress={shareGathering} />
+        {isEditable && <GatheringMenuButton gathering={gathering} />}
+      </OverlayHeader>
+      <BottomBar>
+        <GatheringReactions gathering={gathering} layout="tile" />
+        {isActive && <Button style={styles.flexible} {...primaryAction} />}
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: OFFLINE_BANNER_HEIGHT + spacing.lg,
+  },
+  banner: { bottom: spacing.md },
+});

@@ -1,0 +1,30 @@
+import { Text } from "@core/components/ui/Text";
+import { colors, spacing } from "@themes";
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+import { GatheringCover, TypeBadge } from "./GatheringParts";
+
+const TITLE_OVERLAP = 72;
+
+export function GatheringHero({ gathering }) {
+  return (
+    <View>
+      <View>
+        <GatheringCover gathering={gathering} rendition="medium" style={styles.cover} />
+        <LinearGradient colors={[colors.backgroundTransparent, colors.background]} style={styles.shade} />
+      </View>
+      <View style={styles.texts}>
+        <TypeBadge type={gathering.type} />
+        <Text variant="display" role="heading" selectable>
+          {gathering.title}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: "100%", aspectRatio: 1.2 },
+  shade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "42%" },
+  texts: { gap: spacing.sm, marginTop: -TITLE_OVERLAP, paddingHorizontal: spacing.lg },
+});

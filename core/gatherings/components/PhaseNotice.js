@@ -1,0 +1,15 @@
+import { Notice } from "@core/components/ui/Notice";
+import { useNow } from "@core/lib/useNow";
+import { getGatheringPhase } from "@pleins-phares/functions/domain/gatherings";
+import { useTranslation } from "react-i18next";
+import { PHASE_APPEARANCES } from "../appearance";
+
+export function PhaseNotice({ gathering }) {
+  const { t } = useTranslation();
+  const phase = getGatheringPhase(gathering, useNow());
+  if (phase === "upcoming") {
+    return null;
+  }
+  const message = phase === "cancelled" ? gathering.cancellation_reason : t(`gatherings.detail.${phase}`);
+  return <Notice title={t(`gatherings.phases.${phase}`)} message={message} {...PHASE_APPEARANCES[phase]} />;
+}

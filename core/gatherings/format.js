@@ -1,0 +1,51 @@
+// A gathering's times are shown in the time zone of its département, named when the phone's clock differs.
+import { i18n } from "@core/i18n";
+import { capitalizeText, countCalendarDays, formatDate, formatDateTime, formatTime } from "@core/i18n/format";
+import { getTimeZone } from "@pleins-phares/functions/domain/areas";
+import { toLocalDateTime } from "@pleins-phares/functions/domain/dates";
+import { getTimeZoneName } from "@pleins-phares/functions/domain/timeZoneNames";
+
+/** Returns "heure de La Réunion", or null when the phone shows the same time at `instant`. */
+export function formatTimeZoneLabel(instant, timeZone) {
+  const isPhoneTime = toLocalDateTime(instant, timeZone) === toLocalDateTime(instant);
+  return isPhoneTime ? null : getTimeZoneName(timeZone, i18n.language);
+}
+
+function appendTimeZoneLabel(text, instant, timeZone) {
+  const label = formatTimeZoneLabel(instant, timeZone);
+  return label ? `${text} (${label})` : text;
+}
+
+/** "dim. 11 avr. · 9 h" */
+export function formatStart({ starts_at, dept }) {
+  const timeZone = getTimeZone(dept);
+  return appendTimeZoneLabel(formatDateTime(starts_at, { timeZone, separator: " · " }), starts_at, timeZone);
+}
+
+function formatCountdown(dayCount) {
+  return dayCount === 0
+    ? i18n.t("gatherings.countdown.today")
+    : i18n.t("gatherings.countdown.days", { count: dayCount });
+}
+
+/** Returns `{ days: "Dimanche 11 avril", hours: "9 h – 16 h 30 · dans 3 jours" }`. */
+export function formatSchedule({ starts_at, ends_at, status, time_zone: timeZone }, now) {
+  const isSingleDay = countCalendarDays(ends_at, starts_at, timeZone) === 0;
+  const days = isSingleDay
+    ? formatDate(starts_at, { timeZone, style: "long" })
+    : `${formatDate(starts_at, { timeZone })} – ${formatDate(ends_at, { timeZone })}`;
+  const hours = appendTimeZoneLabel(
+    `${formatTime(starts_at, { timeZone })} – ${formatTime(ends_at, { timeZone })}`,
+    starts_at,
+    timeZone,
+  );
+  const hasCountdown = status === "published" && starts_at > now;
+  return {
+    days: capitalizeText(days),
+    hours: hasCountdown ? `${hours} · ${formatCountdown(countCalendarDays(starts_at, now, timeZone))}` : hours,
+  };
+}
+
+export function formatShareMessage(gathering) {
+  return `${gathering.title} · ${formatStart(gathering)} · ${gathering.commune}`;
+}

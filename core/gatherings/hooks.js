@@ -1,0 +1,73 @@
+import { getHomeArea } from "@core/areas/area";
+import { useUnblockedItems } from "@core/friends/relations";
+import { buildShareUrl } from "@core/lib/links";
+import { buildDocumentQuery, buildPagedQuery } from "@core/lib/queryClient";
+import { useServices } from "@core/lib/services";
+import { useSession } from "@core/lib/session";
+import { showErrorToast } from "@core/lib/toast";
+import { useNow } from "@core/lib/useNow";
+import { useWrite } from "@core/lib/useWrite";
+import { useOwnProfile } from "@core/profiles/hooks";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { filterGatherings } from "./filters";
+import { formatShareMessage } from "./format";
+import { cancelGathering, createGathering, fetchUpcomingGatherings, updateGathering } from "./service";
+import { createFilterStore } from "./store";
+
+const INVALIDATED_KEYS = [["gatherings"], ["map_regions"], ["users"]];
+
+/** Returns the `filters` that the list and the map share, and `setFilters`, which merges changes into them. */
+export function useGatheringFilters() {
+  const store = useSession().getStore(createFilterStore);
+  const storedFilters = useStore(store);
+  const profile = useOwnProfile();
+  const filters = useMemo(
+    () => ({ ...storedFilters, area: storedFilters.area ?? getHomeArea(profile) }),
+    [storedFilters, profile],
+  );
+  return { filters, isAreaChosen: storedFilters.area !== null, setFilters: store.setState };
+}
+
+/** Returns the paged `query`, and its `items` without those of excluded users or those that have ended since. */
+export function useUpcomingGatherings(filters) {
+  const session = useSession();
+  const now = useNow();
+  const query = useInfiniteQuery(
+    buildPagedQuery({
+      queryKey: ["gatherings", "upcoming", filters],
+      fetchPage: (cursor) => fetchUpcomingGatherings(session, { filters, now, cursor }),
+    }),
+  );
+  return { query, items: filterGatherings(useUnblockedItems(query.data, "organiser_id"), filters, now) };
+}
+
+export function useGathering(gatheringId) {
+  // The cached copy shows at once, but may predate the cancellation that a notification has just announced.
+  return useQuery({ ...buildDocumentQuery(useSession(), "gatherings", gatheringId), refetchOnMount: "always" });
+}
+
+export function useCreateGathering() {
+  return useWrite(createGathering, INVALIDATED_KEYS);
+}
+
+export function useUpdateGathering() {
+  return useWrite(updateGathering, INVALIDATED_KEYS);
+}
+
+export function useCancelGathering() {
+  return useWrite(cancelGathering, INVALIDATED_KEYS);
+}
+
+/** Returns the actions that hand `gathering` over to another app. */
+export function useGatheringSharing(gathering) {
+  const { sharing } = useServices();
+  return {
+    shareGathering: () =>
+      sharing
+        .shareLink({ message: formatShareMessage(gathering), url: buildShareUrl(`gatherings/${gathering.id}`) })
+        .catch(showErrorToast),
+    openDirections: () => sharing.openDirections(gathering).catch(showErrorToast),
+  };
+}

@@ -1,0 +1,6 @@
+import auth from "./auth.json";
+import common from "./common.json";
+import favourites from "./favourites.json";
+import gatherings from "./gatherings.json";
+
+export const englishTexts = [auth, common, favourites, gatherings];

@@ -1,0 +1,116 @@
+// The app's only access to Firestore. A document is a plain `{ id, ...fields }` object with timestamps as epoch
+// milliseconds, so that the query cache can store it as JSON.
+//
+// A query is `{ path, filters: [[field, operator, value]], order: [[field, direction]], limit, cursor }`.
+// Pass a Date to filter on a timestamp. The name of every timestamp field ends in "_at".
+import * as sdk from "firebase/firestore";
+import { sendRequest } from "./network";
+
+function convertTimestamps(value) {
+  if (value instanceof sdk.Timestamp) {
+    return value.toMillis();
+  }
+  if (Array.isArray(value)) {
+    return value.map(convertTimestamps);
+  }
+  if (value !== null && typeof value === "object") {
+    return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]));
+  }
+  return value;
+}
+
+function parseSnapshot(snapshot) {
+  return snapshot.exists() ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
+}
+
+function buildQuery(firestore, { path, filters = [], order = [], limit, cursor }) {
+  const constraints = [
+    ...filters.map(([field, operator, value]) => sdk.where(field, operator, value)),
+    ...order.map(([field, direction]) => sdk.orderBy(field, direction)),
+    sdk.limit(limit),
+  ];
+  if (cursor) {
+    const values = order.map(([field]) => (field.endsWith("_at") ? new Date(cursor[field]) : cursor[field]));
+    const lastDirection = order.at(-1)?.[1];
+    constraints.push(sdk.orderBy(sdk.documentId(), lastDirection), sdk.startAfter(...values, cursor.id));
+  }
+  return sdk.query(sdk.collection(firestore, path), ...constraints);
+}
+
+/** Returns `{ items, nextCursor }` for the documents that `query` matched; `nextCursor` is null on the last page. */
+export function buildPage(items, { order = [], limit }) {
+  if (items.length < limit) {
+    return { items, nextCursor: null };
+  }
+  const cursorFields = ["id", ...order.map(([field]) => field)];
+  return { items, nextCursor: Object.fromEntries(cursorFields.map((field) => [field, items.at(-1)[field]])) };
+}
+
+// Reads come from the server only: offline, the SDK's empty memory cache would overwrite the stored query cache.
+export function createDatabase(firestore) {
+  // Without metadata changes, a listener is not told when the server confirms a result first served from the cache.
+  function listenToServer(target, onSnapshot, onError) {
+    return sdk.onSnapshot(
+      target,
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache) {
+          onSnapshot(snapshot);
+        }
+      },
+      onError,
+    );
+  }
+
+  return {
+    /** Resolves to null when the document is missing or the rules deny it: to the user, both mean removed. */
+    async getDocument(path) {
+      try {
+        return parseSnapshot(await sendRequest(() => sdk.getDocFromServer(sdk.doc(firestore, path))));
+      } catch (error) {
+        if (error.code === "permission-denied") {
+          return null;
+        }
+        throw error;
+      }
+    },
+
+    async getPage(query) {
+      const snapshot = await sendRequest(() => sdk.getDocsFromServer(buildQuery(firestore, query)));
+      return buildPage(snapshot.docs.map(parseSnapshot), query);
+    },
+
+    /** Merges `fields` into a document. A transaction fails offline, where a plain write would be queued. */
+    async mergeDocument(path, fields) {
+      await sendRequest(() =>
+        sdk.runTransaction(
+          firestore,
+          async (transaction) => transaction.set(sdk.doc(firestore, path), fields, { merge: true }),
+          { maxAttempts: 1 },
+        ),
+      );
+    },
+
+    /** Returns the function that unsubscribes. */
+    subscribeToDocument(path, onDocument, onError) {
+      return listenToServer(sdk.doc(firestore, path), (snapshot) => onDocument(parseSnapshot(snapshot)), onError);
+    },
+
+    /** Returns the function that unsubscribes. */
+    subscribeToPage(query, onPage, onError) {
+      return listenToServer(
+        buildQuery(firestore, query),
+        (snapshot) => onPage(buildPage(snapshot.docs.map(parseSnapshot), query)),
+        onError,
+      );
+    },
+
+    generateId() {
+      return sdk.doc(sdk.collection(firestore, "ids")).id;
+    },
+
+    close() {
+      return sdk.terminate(firestore);
+    },
+  };
+}

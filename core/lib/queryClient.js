@@ -1,0 +1,83 @@
+// A query key starts with the collection of the documents that it holds: ["gatherings", "list", filters].
+import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
+import { QueryClient } from "@tanstack/react-query";
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      // Collecting an unused query would also drop it from the stored cache, which queryPersistence.js bounds.
+      queries: { staleTime: MINUTE_MS, gcTime: Infinity, retry: 1 },
+      // By default an offline mutation is paused and sent on reconnection; here it must fail instead.
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+function flattenPages({ pages }) {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Builds useInfiniteQuery options from `fetchPage(cursor)`. The query's `data` is the items of all pages. */
+export function buildPagedQuery({ fetchPage, ...options }) {
+  return {
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    ...options,
+  };
+}
+
+// Cached data is a document, an array of documents or the pages of a paged query.
+function listDocuments(data) {
+  return data?.pages ? flattenPages(data) : [data].flat();
+}
+
+function mapDocuments(data, transform) {
+  if (data.pages) {
+    return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(transform) })) };
+  }
+  return Array.isArray(data) ? data.map(transform) : transform(data);
+}
+
+function findCachedCopies(queryClient, collection, id) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [collection] })
+    .map(({ queryKey, state }) => ({
+      queryKey,
+      state,
+      document: listDocuments(state.data).find((item) => item?.id === id),
+    }))
+    .filter(({ document }) => document);
+}
+
+/** Builds useQuery options for one document. It shows at once when a cached list already holds it. */
+export function buildDocumentQuery({ database, queryClient }, collection, id) {
+  function findNewestCopy() {
+    const copies = findCachedCopies(queryClient, collection, id);
+    return copies.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)[0];
+  }
+  return {
+    queryKey: [collection, "document", id],
+    queryFn: () => database.getDocument(`${collection}/${id}`),
+    enabled: Boolean(id),
+    initialData: () => findNewestCopy()?.document,
+    initialDataUpdatedAt() {
+      const { isInvalidated, dataUpdatedAt } = findNewestCopy().state;
+      return isInvalidated ? 0 : dataUpdatedAt;
+    },
+  };
+}
+
+/** Merges `fields` into every cached copy of a document. Other documents keep their identity, so their rows do not render. */
+export function updateCachedDocument(queryClient, collection, id, fields) {
+  for (const { queryKey, state } of findCachedCopies(queryClient, collection, id)) {
+    const data = mapDocuments(state.data, (document) => (document.id === id ? { ...document, ...fields } : document));
+    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+    // setQueryData clears a pending invalidation.
+    if (state.isInvalidated) {
+      queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+    }
+  }
+}

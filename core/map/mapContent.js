@@ -1,0 +1,57 @@
+// The clustering library rebuilds its index from all of its markers, in time proportional to their number.
+// These functions keep that number small, and keep it unchanged across most pans.
+import { getViewportBounds } from "@core/location/viewport";
+import { findDepartment } from "@pleins-phares/functions/domain/areas";
+import { computeDistanceKm, containsPoint } from "@pleins-phares/functions/domain/geometry";
+
+export const MAX_CLUSTERED_PIN_COUNT = 400;
+const LOADED_AREA_SCALE = 2;
+const MIN_DEPARTMENT_SUMMARY_SPAN_DEGREES = 1.2;
+const MIN_REGION_SUMMARY_SPAN_DEGREES = 12;
+const MAX_COLOCATED_DISTANCE_KM = 0.03;
+
+/** Returns the bounds whose pins are put on the map for `viewport`: a margin around it absorbs short pans. */
+export function getLoadedBounds(viewport) {
+  return getViewportBounds(viewport, LOADED_AREA_SCALE);
+}
+
+export function containsViewport(bounds, viewport) {
+  const [west, south, east, north] = getViewportBounds(viewport);
+  return containsPoint(bounds, { lat: south, lng: west }) && containsPoint(bounds, { lat: north, lng: east });
+}
+
+function groupPins(pins, getKey) {
+  const groups = new Map();
+  for (const pin of pins) {
+    const key = getKey(pin);
+    if (!groups.has(key)) {
+      groups.set(key, { key, pins: [] });
+    }
+    groups.get(key).pins.push(pin);
+  }
+  return [...groups.values()];
+}
+
+/** Returns `{ pins, groups }`: the pins to cluster or, when there are too many, one group per region or département. */
+export function selectMapContent(allPins, loadedBounds) {
+  if (allPins.length <= MAX_CLUSTERED_PIN_COUNT) {
+    return { pins: allPins, groups: [] };
+  }
+  const pins = allPins.filter((pin) => containsPoint(loadedBounds, pin));
+  const [west, , east] = loadedBounds;
+  if (pins.length <= MAX_CLUSTERED_PIN_COUNT || east - west < MIN_DEPARTMENT_SUMMARY_SPAN_DEGREES) {
+    return { pins, groups: [] };
+  }
+  const isCountryScale = east - west >= MIN_REGION_SUMMARY_SPAN_DEGREES;
+  return {
+    pins: [],
+    groups: groupPins(pins, ({ dept }) => (isCountryScale ? `region-${findDepartment(dept).region}` : `dept-${dept}`)),
+  };
+}
+
+/** Returns the pins that no zoom level separates from `origin`, by start date. */
+export function findColocatedPins(pins, origin) {
+  return pins
+    .filter((pin) => computeDistanceKm(pin, origin) <= MAX_COLOCATED_DISTANCE_KM)
+    .sort((first, second) => first.starts_at - second.starts_at);
+}

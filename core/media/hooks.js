@@ -1,0 +1,75 @@
+import { useServices } from "@core/lib/services";
+import { useSession } from "@core/lib/session";
+import { useRef, useState } from "react";
+import { createMediaStore } from "./mediaStore";
+
+export function useMediaStore() {
+  return createMediaStore(useSession(), useServices().files);
+}
+
+/**
+ * The media of a form, each uploaded as soon as it is added.
+ * An item is `{ id, previewUrl, url?, file?, progress?, error? }`; it has a `url` once it is stored.
+ */
+export function useUploads(kind, initialUrls = []) {
+  const { database } = useSession();
+  const mediaStore = useMediaStore();
+  const [initialItems] = useState(() => initialUrls.filter(Boolean).map((url) => ({ id: url, url, previewUrl: url })));
+  const [items, setItems] = useState(initialItems);
+  const requestsById = useRef(new Map());
+
+  function updateItem(id, fields) {
+    setItems((currentItems) => currentItems.map((item) => (item.id === id ? { ...item, ...fields } : item)));
+  }
+
+  function startUpload({ id, file, masks }) {
+    updateItem(id, { progress: 0, error: null });
+    const request = mediaStore.upload(file, kind, { masks, onProgress: (progress) => updateItem(id, { progress }) });
+    requestsById.current.set(id, request);
+    request.then(
+      (url) => updateItem(id, { url }),
+      (error) => updateItem(id, { error }),
+    );
+  }
+
+  /** Inserts `file` at `index`, by default at the end. `masks` are the rectangles that the server paints over. */
+  function addFile(file, { index = Infinity, masks } = {}) {
+    const item = { id: database.generateId(), file, masks, previewUrl: file.uri, progress: 0 };
+    setItems((currentItems) => [...currentItems.slice(0, index), item, ...currentItems.slice(index)]);
+    startUpload(item);
+  }
+
+  function removeItem({ id }) {
+    setItems((currentItems) => currentItems.filter((item) => item.id !== id));
+    // If this fails, maintenance deletes the unreferenced upload a day later.
+    Promise.allSettled([requestsById.current.get(id)?.then(mediaStore.remove)]);
+  }
+
+  /** Makes `file` the only item. */
+  function setFile(file) {
+    items.forEach(removeItem);
+    addFile(file);
+  }
+
+  function moveItem(item, index) {
+    const otherItems = items.filter(({ id }) => id !== item.id);
+    setItems([...otherItems.slice(0, index), item, ...otherItems.slice(index)]);
+  }
+
+  /** Retries the failed uploads, waits for all of them and resolves to the URLs in order. */
+  function resolveUrls() {
+    items.filter(({ error }) => error).forEach(startUpload);
+    return Promise.all(items.map(({ id, url }) => url ?? requestsById.current.get(id)));
+  }
+
+  return {
+    items,
+    isDirty: items !== initialItems,
+    addFile,
+    setFile,
+    removeItem,
+    moveItem,
+    retryItem: startUpload,
+    resolveUrls,
+  };
+}

@@ -1,0 +1,68 @@
+// A file is `{ uri, mimeType, width?, height?, durationMs? }`.
+import { AppError } from "@core/lib/errors";
+import { assertOnline, sendRequest } from "@core/lib/network";
+import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
+import {
+  exceedsDuration,
+  findSizeViolation,
+  MAX_VIDEO_DURATION_MS,
+  MEDIA_KINDS,
+} from "@pleins-phares/functions/domain/media";
+
+const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+
+function isPhoto({ mimeType }, kind) {
+  const isAcceptedGif = mimeType === "image/gif" && MEDIA_KINDS[kind].mediaTypes.includes("gif");
+  return mimeType.startsWith("image/") && !isAcceptedGif;
+}
+
+function assertWithinLimits({ mimeType, durationMs }, byteCount) {
+  if (mimeType.startsWith("video/") && exceedsDuration(durationMs, MAX_VIDEO_DURATION_MS)) {
+    throw new AppError(
+      "video_too_long",
+      `durationMs ${durationMs} exceeds MAX_VIDEO_DURATION_MS ${MAX_VIDEO_DURATION_MS}`,
+    );
+  }
+  const reason = findSizeViolation({ contentType: mimeType, byteCount });
+  if (reason) {
+    throw new AppError(reason, `byteCount ${byteCount} exceeds the limit for mimeType ${mimeType}`);
+  }
+}
+
+/** The app's side of media storage. `files` is the device adapter of that name. */
+export function createMediaStore(session, files) {
+  async function transferFile(file, uploadUrl, onProgress) {
+    const { status } = await sendRequest(() => files.uploadFile(file, uploadUrl, onProgress), UPLOAD_TIMEOUT_MS).catch(
+      (error) => {
+        throw new AppError("upload_failed", `transfer of uri ${file.uri} was interrupted`, { cause: error });
+      },
+    );
+    if (status !== 200) {
+      throw new AppError("upload_failed", `transfer of uri ${file.uri} ended with status ${status}`);
+    }
+  }
+
+  return {
+    /** Resolves to the URL of the stored media. `kind` is a key of MEDIA_KINDS; `onProgress` receives 0 to 1. */
+    async upload(sourceFile, kind, { masks = [], onProgress = () => {} } = {}) {
+      assertOnline();
+      const file = isPhoto(sourceFile, kind) ? await files.convertToJpeg(sourceFile) : sourceFile;
+      const byteCount = await files.getByteCount(file);
+      assertWithinLimits(file, byteCount);
+
+      const { mediaId, uploadUrl } = await session.runCommand("createUpload", {
+        kind,
+        contentType: file.mimeType,
+        byteCount,
+      });
+      await transferFile(file, uploadUrl, onProgress);
+      const { url } = await session.runMediaCommand("finalizeUpload", { mediaId, masks });
+      return url;
+    },
+
+    /** Deletes media that no document shows. */
+    remove(url) {
+      return session.runCommand("removeUpload", { url });
+    },
+  };
+}

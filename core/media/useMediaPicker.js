@@ -1,0 +1,71 @@
+import { useActionMenu } from "@core/components/ui/useActionMenu";
+import { AppError } from "@core/lib/errors";
+import { showErrorToast } from "@core/lib/toast";
+import * as ImagePicker from "expo-image-picker";
+import { useTranslation } from "react-i18next";
+
+const SOURCES = {
+  camera: { requestPermission: ImagePicker.requestCameraPermissionsAsync, launchPicker: ImagePicker.launchCameraAsync },
+  photos: {
+    requestPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
+    launchPicker: ImagePicker.launchImageLibraryAsync,
+  },
+};
+
+function convertAsset({ uri, type, mimeType, width, height, duration }) {
+  return {
+    uri,
+    mimeType: mimeType ?? (type === "video" ? "video/mp4" : "image/jpeg"),
+    width,
+    height,
+    durationMs: duration,
+  };
+}
+
+export function useMediaPicker() {
+  const { t } = useTranslation();
+  const { showMenu, explainPermission } = useActionMenu();
+
+  /** Resolves to the files picked from "camera" or "photos": none when cancelled, denied or failed. */
+  async function pickFiles(source, { maxCount = 1, ...pickerOptions } = {}) {
+    const { requestPermission, launchPicker } = SOURCES[source];
+    const { granted } = await requestPermission();
+    if (!granted) {
+      explainPermission(source);
+      return [];
+    }
+    try {
+      // Cropping or a quality under 1 would flatten an animated GIF.
+      const { assets } = await launchPicker({
+        mediaTypes: ["images"],
+        allowsEditing: false,
+        quality: 1,
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+        ...pickerOptions,
+      });
+      return (assets ?? []).slice(0, maxCount).map(convertAsset);
+    } catch (error) {
+      showErrorToast(new AppError("picker_failed", `picker source ${source} failed`, { cause: error }));
+      return [];
+    }
+  }
+
+  /** Offers the camera and the photo library, then calls `onFile` for each picked file. `onRemove` adds a third choice. */
+  function showPhotoMenu({ title, maxCount, onFile, onRemove }) {
+    async function pickFromSource(source) {
+      const files = await pickFiles(source, { maxCount });
+      files.forEach((file) => onFile(file));
+    }
+    showMenu({
+      title,
+      actions: [
+        { label: t("media.chooseFromLibrary"), icon: "images-outline", onPress: () => pickFromSource("photos") },
+        { label: t("media.takePhoto"), icon: "camera-outline", onPress: () => pickFromSource("camera") },
+        onRemove && { label: t("media.removePhoto"), icon: "trash-outline", isDestructive: true, onPress: onRemove },
+      ],
+    });
+  }
+
+  return { pickFiles, showPhotoMenu };
+}

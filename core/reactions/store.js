@@ -1,0 +1,88 @@
+import { isTransientError } from "@core/lib/errors";
+import { showErrorToast } from "@core/lib/toast";
+import { REACTIONS } from "@pleins-phares/functions/domain/reactions";
+import { onlineManager } from "@tanstack/react-query";
+import { createStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { applyReactionToCache, sendReaction } from "./service";
+
+export const RETRY_DELAY_MS = 10_000;
+
+function isLike(request) {
+  return REACTIONS[request.type].isLike;
+}
+
+export function isSameReaction(first, second) {
+  return first.type === second.type && first.targetId === second.targetId;
+}
+
+/**
+ * The account's unconfirmed reactions, `{ type, targetId, isActive }`, sent one at a time and in order.
+ * Likes stay queued across failures and restarts; any other reaction is dropped on its first failure.
+ */
+export function createReactionQueue(session) {
+  let isSending = false;
+  let retryTimer;
+
+  const store = createStore(
+    persist(() => ({ requests: [], enqueueRequest }), {
+      name: "reactionQueue",
+      storage: createJSONStorage(() => session.storage),
+      partialize: ({ requests }) => ({ requests: requests.filter(isLike) }),
+      onRehydrateStorage: () => sendRequests,
+    }),
+  );
+
+  function getRequests() {
+    return store.getState().requests;
+  }
+
+  function keepRequests(predicate) {
+    store.setState({ requests: getRequests().filter(predicate) });
+  }
+
+  function enqueueRequest(request) {
+    store.setState({ requests: [...getRequests().filter((queued) => !isSameReaction(queued, request)), request] });
+    sendRequests();
+  }
+
+  function scheduleRetry(error) {
+    if (!getRequests().every(isLike)) {
+      keepRequests(isLike);
+      showErrorToast(error);
+    }
+    retryTimer = setTimeout(sendRequests, RETRY_DELAY_MS);
+  }
+
+  async function sendRequests() {
+    const [request] = getRequests();
+    if (!request || isSending || session.signal.aborted) {
+      return;
+    }
+    clearTimeout(retryTimer);
+    isSending = true;
+    try {
+      applyReactionToCache(session, request, await sendReaction(session, request));
+    } catch (error) {
+      if (session.signal.aborted) {
+        return;
+      }
+      if (isTransientError(error)) {
+        scheduleRetry(error);
+        return;
+      }
+      showErrorToast(error);
+    } finally {
+      isSending = false;
+    }
+    keepRequests((queued) => queued !== request);
+    sendRequests();
+  }
+
+  const unsubscribe = onlineManager.subscribe(sendRequests);
+  session.signal.addEventListener("abort", () => {
+    unsubscribe();
+    clearTimeout(retryTimer);
+  });
+  return store;
+}

@@ -1,0 +1,3 @@
+import FavouritesScreen from "./FavouritesScreen";
+
+export const favouriteRoutes = [{ name: "Favourites", component: FavouritesScreen, path: "favourites" }];
