@@ -1,0 +1,44 @@
+body {
+  background: #03090d;
+  color-scheme: dark;
+}
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+.phone-frame {
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  margin: auto;
+  border: 1px solid #21485c;
+  border-radius: 32px;
+}
+.date-input {
+  padding: 14px;
+  border: 0;
+  border-radius: 10px;
+  background: #163b4f;
+  font: 18px Barlow_500Medium;
+}
+.map {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  touch-action: none;
+  user-select: none;
+  cursor: grab;
+}
+.map path {
+  vector-effect: non-scaling-stroke;
+  stroke-linejoin: round;
+}
+.map-marker {
+  position: absolute;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+}

@@ -1,0 +1,113 @@
+import { getTimeZone } from "../../functions/domain/areas.js";
+import { addDaysToLocalDate, fromLocalDateTime, toLocalDate } from "../../functions/domain/dates.js";
+import { DAY_MS, HOUR_MS } from "../../functions/domain/durations.js";
+import { findCommunes } from "../../functions/domain/postalCodes.js";
+import { endGatherings } from "../../functions/gatherings/endGatherings.js";
+import { readArtwork } from "./createSeeder.js";
+import { GATHERING_FORMATS } from "./gatheringFormats.js";
+import { USERS } from "./users.js";
+import { VENUES } from "./venues.js";
+
+const UPCOMING_GATHERING_COUNT = 77;
+const PUBLICATION_AGE_MS = 20 * DAY_MS;
+
+function findCommune({ postalCode, commune }) {
+  return findCommunes(postalCode).find(({ name }) => name === commune);
+}
+
+// Each pass over the venues is three weeks later than the previous one, and gives each venue another format.
+function planUpcomingGathering(index, now) {
+  const venue = VENUES[index % VENUES.length];
+  const passIndex = Math.floor(index / VENUES.length);
+  const format = GATHERING_FORMATS[(index + 3 * passIndex) % GATHERING_FORMATS.length];
+  const tomorrow = addDaysToLocalDate(toLocalDate(now, "Europe/Paris"), 1);
+  const weekOffset = 3 * passIndex + (index < 6 ? 0 : index % 3);
+  const day = addDaysToLocalDate(
+    tomorrow,
+    ((format.weekday - new Date(tomorrow).getUTCDay() + 7) % 7) + 7 * weekOffset,
+  );
+  const startsAt = fromLocalDateTime(`${day}T${format.startTime}`, getTimeZone(findCommune(venue).dept));
+  const fanCount = index < 6 ? 24 - 3 * index : index % 5;
+  const fans = USERS.slice(index % 3 === 1 && index < 12 ? 0 : 1 + (index % 20)).slice(0, fanCount);
+  return { id: `seed-gathering-${index}`, venue, format, startsAt, fanHandles: fans.map(({ handle }) => handle) };
+}
+
+// One gathering in each other phase, among the favourites of the main test account.
+function planOtherPhases(now) {
+  const currentHourMs = Math.floor(now / HOUR_MS) * HOUR_MS;
+  const fanHandles = USERS.slice(0, 9).map(({ handle }) => handle);
+  function getMorning(dayOffset) {
+    return fromLocalDateTime(`${addDaysToLocalDate(toLocalDate(now), dayOffset)}T10:00`, "Europe/Paris");
+  }
+  return [
+    {
+      id: "seed-gathering-ongoing",
+      venue: VENUES[6],
+      format: GATHERING_FORMATS[9],
+      startsAt: new Date(currentHourMs - HOUR_MS),
+      fanHandles,
+    },
+    {
+      id: "seed-gathering-ended",
+      venue: VENUES[0],
+      format: GATHERING_FORMATS[8],
+      startsAt: getMorning(-6),
+      fanHandles,
+    },
+    {
+      id: "seed-gathering-cancelled",
+      venue: VENUES[3],
+      format: GATHERING_FORMATS[5],
+      startsAt: getMorning(9),
+      fanHandles,
+      cancellationReason: "Les quais sont fermés à cause de la crue. On se rattrape le mois prochain !",
+    },
+  ];
+}
+
+async function publishGathering({ runCommand, uploadMedia }, { id, venue, format, startsAt }, publishedAt) {
+  const { dept, lat, lng } = findCommune(venue);
+  const gathering = {
+    title: `${format.title} ${venue.titleSuffix}`,
+    type: format.type,
+    starts_at: startsAt.toISOString(),
+    ends_at: new Date(startsAt.getTime() + format.durationHours * HOUR_MS).toISOString(),
+    postal_code: venue.postalCode,
+    commune: venue.commune,
+    dept,
+    address: venue.address,
+    lat,
+    lng,
+    cover_url: format.artwork && (await uploadMedia(venue.organiser, "cover", await readArtwork(format.artwork))),
+    description: format.description,
+  };
+  await runCommand(venue.organiser, "createGathering", { gatheringId: id, gathering }, publishedAt);
+}
+
+async function seedReactions({ runCommand }, handle, plans, reactedAt) {
+  for (const { id: targetId, venue, fanHandles } of plans) {
+    const fanIndex = fanHandles.indexOf(handle);
+    if (fanIndex >= 0 && handle !== venue.organiser) {
+      await runCommand(handle, "setReaction", { type: "gathering_like", targetId, isActive: true }, reactedAt);
+    }
+    if (fanIndex % 2 === 0) {
+      await runCommand(handle, "setReaction", { type: "gathering_save", targetId, isActive: true }, reactedAt);
+    }
+  }
+}
+
+export async function seedGatherings(seeder) {
+  const { context, now, runCommand } = seeder;
+  const publishedAt = new Date(now - PUBLICATION_AGE_MS);
+  const upcomingPlans = Array.from({ length: UPCOMING_GATHERING_COUNT }, (value, index) =>
+    planUpcomingGathering(index, now),
+  );
+  const plans = [...upcomingPlans, ...planOtherPhases(now)];
+
+  await Promise.all(plans.map((plan) => publishGathering(seeder, plan, publishedAt)));
+  await Promise.all(USERS.map(({ handle }) => seedReactions(seeder, handle, plans, publishedAt)));
+  for (const { id, venue, cancellationReason } of plans.filter((plan) => plan.cancellationReason)) {
+    await runCommand(venue.organiser, "cancelGathering", { gatheringId: id, cancellationReason });
+  }
+  await endGatherings(context);
+}
