@@ -1,0 +1,144 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { screen, waitFor } from "@testing-library/react-native";
+import { getInitialURL } from "expo-linking";
+import { getItemAsync } from "expo-secure-store";
+import { callAuthEmulator, requestJson } from "../../dev/emulators/restClient";
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../../dev/settings";
+import {
+  createAccount,
+  launchApp,
+  publishGathering,
+  quitApp,
+  readDocument,
+  saveAccountOnPhone,
+} from "../support/acceptance";
+import { pressButton, pressControl, typeText } from "../support/interactions";
+
+let lea;
+
+async function submitSignIn(email, password) {
+  await pressButton("Sign in");
+  await typeText("E-mail", email);
+  await typeText("Password", password);
+  await pressButton("Sign in");
+}
+
+function waitForStoredCache(userId, text) {
+  return waitFor(async () => expect(await AsyncStorage.getItem(`account:${userId}:queries`)).toContain(text));
+}
+
+beforeEach(async () => {
+  lea = await createAccount("lea");
+});
+
+describe("sign-in", () => {
+  test("accepts an e-mail with spaces and capitals", async () => {
+    await launchApp();
+
+    await submitSignIn(" Lea@PleinsPhares.example ", lea.password);
+
+    expect(await screen.findByText("Upcoming meets")).toBeOnTheScreen();
+  });
+
+  test("reports a wrong password", async () => {
+    await launchApp();
+
+    await submitSignIn(lea.email, "incorrect");
+
+    expect(await screen.findByText("Wrong e-mail or password.")).toBeOnTheScreen();
+  });
+
+  test("sends a password reset link", async () => {
+    await launchApp();
+    await pressButton("Sign in");
+    await typeText("E-mail", lea.email);
+
+    await pressButton("Forgot your password?");
+    await pressButton("Send the link");
+    await screen.findByText("Check your e-mail");
+
+    const { oobCodes } = await requestJson(
+      `http://${LOOPBACK_HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+    );
+    expect(oobCodes.at(-1)).toMatchObject({ email: lea.email, requestType: "PASSWORD_RESET" });
+  });
+
+  test("opens the shared link that started the app", async () => {
+    await publishGathering(lea, "ride");
+    getInitialURL.mockResolvedValueOnce("https://links.example/gatherings/ride?utm_source=chat");
+    await launchApp();
+
+    await submitSignIn(lea.email, lea.password);
+
+    expect(await screen.findByText("Place Guichard")).toBeOnTheScreen();
+  });
+});
+
+describe("saved accounts", () => {
+  test("a revoked account is dropped with a message", async () => {
+    await saveAccountOnPhone(lea);
+    await callAuthEmulator(LOOPBACK_HOST, "update", { localId: lea.userId, disableUser: true }, { isAdmin: true });
+    await launchApp();
+
+    await pressButton("@lea");
+
+    expect(await screen.findByText("This account was signed out. Sign in again with its password.")).toBeOnTheScreen();
+    expect(screen.queryByText("@lea")).not.toBeOnTheScreen();
+  });
+
+  test("an account is kept when the switch fails offline", async () => {
+    await saveAccountOnPhone(lea);
+    onlineManager.setOnline(false);
+    await launchApp();
+
+    await pressButton("@lea");
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.getByText("@lea")).toBeOnTheScreen();
+  });
+
+  test("signing out deletes the refresh token and the cache", async () => {
+    await launchApp(lea);
+    await waitForStoredCache(lea.userId, "users");
+
+    await pressButton("Switch account");
+    await pressButton("Sign out");
+    await screen.findByText("Sign out?");
+    await pressButton("Sign out");
+    await screen.findByText("Hit the road with us");
+
+    expect(await getItemAsync(`refresh_token.${lea.userId}`)).toBeNull();
+    expect(await AsyncStorage.getAllKeys()).toEqual(["savedAccounts"]);
+  });
+});
+
+describe("after a restart without a connection", () => {
+  beforeEach(async () => {
+    const max = await createAccount("max");
+    await publishGathering(lea, "ride");
+    await launchApp(max);
+    await screen.findByText("Balade du Beaujolais");
+    await pressControl("tab", "Map");
+    await waitForStoredCache(max.userId, "map_regions");
+    await pressControl("tab", "Home");
+    onlineManager.setOnline(false);
+    await pressControl("checkbox", "Like, 0");
+    await quitApp();
+    await launchApp();
+  });
+
+  test("the session, the list and the map are restored", async () => {
+    expect(await screen.findByText("Balade du Beaujolais")).toBeOnTheScreen();
+    await pressControl("tab", "Map");
+    expect(await screen.findByTestId("marker")).toHaveAccessibleName("Balade du Beaujolais");
+  });
+
+  test("a queued like is sent on reconnection", async () => {
+    await screen.findByRole("checkbox", { name: "Like, 1" });
+
+    onlineManager.setOnline(true);
+
+    await waitFor(async () => expect(await readDocument("gatherings/ride")).toMatchObject({ like_count: 1 }));
+  });
+});

@@ -1,0 +1,132 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { Platform, Share } from "react-native";
+import { buildGathering, buildUser } from "../support/builders";
+import { pressButton, pressControl, typeText } from "../support/interactions";
+import { buildCommandError, PREVIOUS_SCREEN_TEXT, renderScreen, setOnline } from "../support/renderScreen";
+
+async function renderDetail(overrides, commands) {
+  const documents = {
+    "gatherings/ride": buildGathering({ like_count: 7, ...overrides }),
+    "users/lea": buildUser({ display_name: "Léa Desmo" }),
+  };
+  const view = await renderScreen("GatheringDetail", { params: { gatheringId: "ride" }, documents, commands });
+  await screen.findByText("Organises this meet");
+  return view;
+}
+
+test.each([
+  "Sunday 11 April",
+  "09:00 – 16:30 · in 3 days",
+  "Place Guichard",
+  "69003 Lyon 3e Rhône (69)",
+  "Léa Desmo",
+  "Départ à 9 h 30, plein fait.",
+])("shows %j", async (text) => {
+  await renderDetail();
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("shows a title with markup as typed", async () => {
+  await renderDetail({ title: '<b>Rasso</b> & "café" 🏁' });
+
+  expect(screen.getByText('<b>Rasso</b> & "café" 🏁')).toBeOnTheScreen();
+});
+
+test("shares the link of the gathering", async () => {
+  await renderDetail();
+
+  await pressButton("Share");
+
+  expect(Share.share).toHaveBeenCalledWith({
+    message: "Balade du Beaujolais · Sun 11 Apr · 09:00 · Lyon 3e\nhttps://links.example/gatherings/ride",
+  });
+});
+
+test("opens directions in the phone's map app", async () => {
+  await renderDetail();
+
+  await pressButton("Directions");
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({ ios: "https://maps.apple.com/?daddr=45.761,4.852", android: "geo:45.761,4.852?q=45.761,4.852" }),
+  );
+});
+
+test("offers a way back from a removed gathering", async () => {
+  await renderScreen("GatheringDetail", { params: { gatheringId: "missing" } });
+
+  await pressButton("Go back");
+
+  expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+test("shows the reason of a cancellation", async () => {
+  await renderDetail({ status: "cancelled", cancellation_reason: "Orage." });
+
+  expect(screen.getByText("Orage.")).toBeOnTheScreen();
+});
+
+describe("reactions", () => {
+  test("a like counts before the server answers", async () => {
+    await renderDetail({}, { setReaction: () => new Promise(() => {}) });
+
+    await pressControl("checkbox", "Like, 7");
+
+    expect(screen.getByRole("checkbox", { name: "Like, 8" })).toBeChecked();
+  });
+
+  test("a refused like is undone and explained", async () => {
+    await renderDetail({}, { setReaction: () => Promise.reject(buildCommandError("blocked")) });
+
+    await pressControl("checkbox", "Like, 7");
+
+    expect(await screen.findByText("You cannot do this with this member.")).toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Like, 7" })).not.toBeChecked();
+  });
+
+  test("like, unlike and like offline send one like on reconnection", async () => {
+    const { runCommand } = await renderDetail({}, { setReaction: () => ({ count: 8 }) });
+    setOnline(false);
+    await pressControl("checkbox", "Like, 7");
+    await pressControl("checkbox", "Like, 8");
+    await pressControl("checkbox", "Like, 7");
+
+    setOnline(true);
+
+    await waitFor(() =>
+      expect(runCommand.mock.calls).toEqual([
+        ["setReaction", { type: "gathering_like", targetId: "ride", isActive: true }],
+      ]),
+    );
+  });
+
+  test("a save is not queued offline", async () => {
+    await renderDetail();
+    setOnline(false);
+
+    await pressControl("checkbox", "Save, 0");
+
+    expect(await screen.findByRole("checkbox", { name: "Save, 0" })).not.toBeChecked();
+  });
+});
+
+describe("for the organiser", () => {
+  test("has no like button", async () => {
+    await renderDetail({ organiser_id: "camille" });
+
+    expect(screen.queryByRole("checkbox", { name: /^Like/ })).not.toBeOnTheScreen();
+  });
+
+  test("cancels with a reason", async () => {
+    const { runCommand } = await renderDetail({ organiser_id: "camille" });
+
+    await pressButton("More options");
+    await pressButton("Cancel meet");
+    await typeText("Reason", "Orage.");
+    await pressButton("Confirm cancellation");
+
+    expect(runCommand).toHaveBeenCalledWith("cancelGathering", { gatheringId: "ride", cancellationReason: "Orage." });
+  });
+});

@@ -1,0 +1,33 @@
+import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
+import { expect, fillField, pressButton, test } from "../support/browser.js";
+import { captureScreen } from "../support/screenshots.js";
+
+test("accounts, sign-in and password reset", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByText("@camille.flat")).toBeVisible();
+  await captureScreen(page, "accounts.default");
+  await pressButton(page, "Ajouter un compte");
+  await fillField(page, "E-mail", getTestEmail("lea.desmo"));
+  await fillField(page, "Mot de passe", "incorrect");
+  await pressButton(page, "Se connecter");
+  await captureScreen(page, "sign-in.invalid");
+  await pressButton(page, /^Mot de passe oublié/);
+  await captureScreen(page, "reset-password.default");
+  await pressButton(page, "Envoyer le lien");
+  await captureScreen(page, "reset-password.sent");
+});
+
+test("sign-up", async ({ page }) => {
+  await page.goto("/");
+  await pressButton(page, "Créer un compte");
+  await captureScreen(page, "sign-up.default");
+  await fillField(page, "E-mail", getTestEmail(`pilote${Date.now()}`));
+  await fillField(page, "Mot de passe", TEST_PASSWORD);
+  await pressButton(page, "Continuer");
+  await fillField(page, "Nom affiché", "Léa");
+  await fillField(page, "Pseudo", "lea.desmo");
+  await page.getByRole("checkbox").click();
+  await pressButton(page, "Créer mon compte");
+  await expect(page.getByText("Ce pseudo est déjà pris.")).toBeVisible();
+  await captureScreen(page, "create-profile.invalid");
+});

@@ -1,0 +1,115 @@
+import {
+  expect,
+  fillField,
+  openAsCamille,
+  pickDateTime,
+  pickFromLibrary,
+  pressButton,
+  pressMenuItem,
+  selectArea,
+  test,
+} from "../support/browser.js";
+import { captureScreen, setReadFault } from "../support/screenshots.js";
+
+test("home", async ({ page }) => {
+  await openAsCamille(page);
+  await selectArea(page, "Rhône");
+  await expect(page.getByText("Balade du Beaujolais")).toBeVisible();
+  await captureScreen(page, "home.default");
+  await pressButton(page, /^Zone/);
+  await captureScreen(page, "home.area-picker");
+  await pressButton(page, "Fermer");
+  await pressButton(page, "Dates");
+  await page.getByRole("radio", { name: "Choisir des dates" }).click();
+  await captureScreen(page, "home.period-picker");
+  await pressButton(page, "Fermer");
+  await selectArea(page, "Lozère");
+  await captureScreen(page, "home.empty");
+  await setReadFault(page, "pending");
+  await selectArea(page, "Gironde");
+  await captureScreen(page, "home.loading");
+  await setReadFault(page, "failing");
+  await selectArea(page, "Nord");
+  await expect(page.getByText("Chargement impossible")).toBeVisible();
+  await captureScreen(page, "home.error");
+  await selectArea(page, "Rhône");
+  await page.context().setOffline(true);
+  await captureScreen(page, "home.offline");
+});
+
+test("map", async ({ page }) => {
+  await openAsCamille(page);
+  await page.getByRole("tab", { name: "Carte" }).click();
+  await selectArea(page, "Toute la France");
+  await captureScreen(page, "map.default");
+  await selectArea(page, "Occitanie");
+  await page.getByRole("checkbox", { name: "Moto" }).click();
+  await pressButton(page, "Sunset de l’étang de Thau");
+  await captureScreen(page, "map.preview");
+  await page.getByRole("checkbox", { name: "Moto" }).click();
+  await selectArea(page, "Lozère");
+  await captureScreen(page, "map.empty");
+  await selectArea(page, "Nord");
+  await pressButton(page, "3 rassos");
+  await captureScreen(page, "map.colocated");
+  await pressButton(page, "Fermer");
+  await page.context().setOffline(true);
+  await captureScreen(page, "map.offline");
+});
+
+for (const [state, gatheringId] of [
+  ["default", "1"],
+  ["organiser", "4"],
+  ["cancelled", "cancelled"],
+  ["overseas", "17"],
+  ["removed", "missing"],
+]) {
+  test(`gathering detail, ${state}`, async ({ page }) => {
+    await openAsCamille(page, `/gatherings/seed-gathering-${gatheringId}`);
+    await expect(page.getByRole("button", { name: "Retour" })).toBeVisible();
+    await captureScreen(page, `gathering-detail.${state}`);
+  });
+}
+
+test("gathering form", async ({ page }) => {
+  await openAsCamille(page);
+  await pressButton(page, "Créer");
+  await captureScreen(page, "gathering-form.default");
+  await pressButton(page, "Ajouter une photo");
+  await pickFromLibrary(page, "dev/seed/media/moto-cafe-racer.jpg");
+  await fillField(page, "Titre", "Café-bécanes de la Part-Dieu");
+  await page.getByRole("tab", { name: "Moto" }).click();
+  await fillField(page, "Code postal", "51300");
+  await captureScreen(page, "gathering-form.commune-picker");
+  await page.getByRole("radio").first().click();
+  await fillField(page, "Code postal", "69003");
+  await pickDateTime(page, "Fin", "2027-01-01T09:00");
+  await captureScreen(page, "gathering-form.invalid");
+  await fillField(page, "Code postal", "69399");
+  await pressButton(page, "Département");
+  await page.getByRole("radio", { name: "Ain", exact: true }).click();
+  await page.getByLabel("Description").scrollIntoViewIfNeeded();
+  await captureScreen(page, "gathering-form.manual-location");
+  await pressButton(page, "Fermer");
+  await captureScreen(page, "gathering-form.discard");
+});
+
+test("gathering cancellation", async ({ page }) => {
+  await openAsCamille(page, "/gatherings/seed-gathering-4");
+  await pressButton(page, "Plus d’options");
+  await pressMenuItem(page, "Annuler le rasso");
+  await pressButton(page, "Confirmer l’annulation");
+  await captureScreen(page, "gathering-cancellation.invalid");
+  await fillField(page, "Motif", "Orages annoncés toute la journée.");
+  await page.context().setOffline(true);
+  await pressButton(page, "Confirmer l’annulation");
+  await captureScreen(page, "gathering-cancellation.offline");
+});
+
+test("favourites", async ({ page }) => {
+  await openAsCamille(page, "/favourites");
+  await expect(page.getByText("Annulé", { exact: true })).toBeVisible();
+  await captureScreen(page, "favourites.default");
+  await page.context().setOffline(true);
+  await captureScreen(page, "favourites.offline");
+});

@@ -1,0 +1,98 @@
+// Playwright fixtures for the browser preview, in French, over the seeded data.
+import { test as baseTest, expect } from "@playwright/test";
+import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
+
+const MENU_PRESS_DURATION_MS = 100;
+const PHONE_INSETS = { top: 47, bottom: 20 };
+// Chromium itself logs every refused command and every request made while offline.
+const NETWORK_LOG_PATTERN = /^Failed to load resource|ERR_INTERNET_DISCONNECTED/;
+
+export { expect };
+
+/** `openPhone()` returns the page of another phone, with its own storage. A console error on any phone fails the test. */
+export const test = baseTest.extend({
+  async openPhone({ browser }, provideFixture) {
+    const contexts = [];
+    const errors = [];
+    await provideFixture(async (contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      const page = await context.newPage();
+      const devTools = await context.newCDPSession(page);
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: PHONE_INSETS });
+      page.on("pageerror", (error) => errors.push(error.stack));
+      page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+      contexts.push(context);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors.filter((error) => !NETWORK_LOG_PATTERN.test(error))).toEqual([]);
+  },
+
+  async page({ openPhone }, provideFixture) {
+    await provideFixture(await openPhone());
+  },
+});
+
+export function pressButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+/** Presses an item of the action sheet, which ignores presses until it has finished fading in. */
+export async function pressMenuItem(page, name) {
+  const item = page.getByRole("button", { name, exact: true }).last();
+  await expect(item.locator("xpath=ancestor::div[contains(@style, 'opacity')][1]")).toHaveCSS("opacity", "1");
+  await item.click({ delay: MENU_PRESS_DURATION_MS });
+}
+
+export function fillField(page, label, text) {
+  return page.getByLabel(label, { exact: true }).and(page.locator("input:visible, textarea:visible")).fill(text);
+}
+
+/** Opens the preview at `path` as the main seeded account. */
+export async function openAsCamille(page, path = "/") {
+  await page.goto(path);
+  await pressButton(page, /^Camille/);
+}
+
+/** Opens the preview at `path` and signs in as the seeded user `handle`. */
+export async function signInAs(page, handle, path = "/") {
+  await page.goto(path);
+  await pressButton(page, "Ajouter un compte");
+  await fillField(page, "E-mail", getTestEmail(handle));
+  await fillField(page, "Mot de passe", TEST_PASSWORD);
+  await pressButton(page, "Se connecter");
+}
+
+/** Creates an account with a unique handle, which it returns. */
+export async function signUp(page, displayName) {
+  const handle = `pilote${Date.now()}`;
+  await page.goto("/");
+  await pressButton(page, "Créer un compte");
+  await fillField(page, "E-mail", getTestEmail(handle));
+  await fillField(page, "Mot de passe", TEST_PASSWORD);
+  await pressButton(page, "Continuer");
+  await fillField(page, "Nom affiché", displayName);
+  await fillField(page, "Pseudo", handle);
+  await page.getByRole("checkbox").click();
+  await pressButton(page, "Créer mon compte");
+  return handle;
+}
+
+export async function pickDateTime(page, label, localDateTime) {
+  await pressButton(page, new RegExp(`^${label}, `));
+  await fillField(page, label, localDateTime);
+  await pressButton(page, "Valider");
+}
+
+/** Chooses "Choisir dans la galerie" in the open photo menu, and picks the files at `filePaths`. */
+export async function pickFromLibrary(page, filePaths) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressMenuItem(page, "Choisir dans la galerie");
+  await (await fileChooser).setFiles(filePaths);
+}
+
+export async function selectArea(page, name) {
+  await pressButton(page, /^Zone/);
+  await fillField(page, "Département, numéro ou région", name);
+  await page.getByRole("radio", { name, exact: true }).click();
+}

@@ -1,0 +1,79 @@
+// Documents as the app reads them (timestamps in epoch milliseconds), and inputs as the commands receive them.
+import { DAY_MS, HOUR_MS } from "../../functions/domain/durations";
+
+/** The clock of handler and screen tests: Thursday 8 April 2027, 10:00 in Paris. */
+export const NOW = new Date("2027-04-08T08:00:00Z");
+
+export const PHOTO_URL = "https://media.example/public/photo1/1QcSHQRnh493V4dIh4eXh1h4kJUI/full.webp";
+
+export function buildUser(overrides) {
+  return {
+    handle: "camille.flat",
+    display_name: "Camille",
+    bio: "",
+    avatar_url: null,
+    avatar_is_gif: false,
+    banner_url: null,
+    home_dept: null,
+    certified: false,
+    role: "user",
+    friend_count: 0,
+    gathering_count: 0,
+    vehicle_count: 0,
+    main_vehicle: null,
+    is_hidden: false,
+    is_suspended: false,
+    created_at: Date.parse("2027-01-10T12:00:00Z"),
+    deleted_at: null,
+    ...overrides,
+  };
+}
+
+export function buildGatheringInput(overrides) {
+  return {
+    title: "Balade du Beaujolais",
+    type: "moto",
+    starts_at: "2027-04-11T07:00:00Z",
+    ends_at: "2027-04-11T14:30:00Z",
+    postal_code: "69003",
+    commune: "Lyon 3e",
+    dept: "69",
+    address: "Place Guichard",
+    lat: 45.761,
+    lng: 4.852,
+    cover_url: null,
+    description: "Départ à 9 h 30, plein fait.",
+    ...overrides,
+  };
+}
+
+export function buildGathering(overrides) {
+  const input = buildGatheringInput();
+  return {
+    ...input,
+    starts_at: Date.parse(input.starts_at),
+    ends_at: Date.parse(input.ends_at),
+    region: "84",
+    time_zone: "Europe/Paris",
+    organiser_id: "lea",
+    status: "published",
+    like_count: 0,
+    save_count: 0,
+    is_hidden: false,
+    created_at: NOW.getTime(),
+    ...overrides,
+  };
+}
+
+export const BORDEAUX = { postal_code: "33000", commune: "Bordeaux", dept: "33", lat: 44.84, lng: -0.58 };
+export const MARSEILLE = { postal_code: "13008", commune: "Marseille 8e", dept: "13", lat: 43.27, lng: 5.38 };
+
+/** For tests on the real clock: a gathering that starts in 24 hours. */
+export function buildUpcomingGatheringInput(overrides) {
+  const startMs = Date.now() + DAY_MS;
+  return buildGatheringInput({
+    starts_at: new Date(startMs).toISOString(),
+    ends_at: new Date(startMs + HOUR_MS).toISOString(),
+    ...overrides,
+  });
+}

@@ -1,0 +1,6 @@
+import { buildGatheringInput } from "./builders";
+import { runCommand } from "./server";
+
+export function publishGathering(userId, gatheringId, overrides) {
+  return runCommand(userId, "createGathering", { gatheringId, gathering: buildGatheringInput(overrides) });
+}
