@@ -1,6 +1,8 @@
 import { FloatingTabBar } from "@core/components/layout/FloatingTabBar";
+import DiscoverScreen from "@core/screens/discover/DiscoverScreen";
 import HomeScreen from "@core/screens/home/HomeScreen";
 import MapScreen from "@core/screens/map/MapScreen";
+import GarageScreen from "@core/screens/vehicles/GarageScreen";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +10,8 @@ const Tabs = createBottomTabNavigator();
 const TAB_ROUTES = [
   { name: "Home", component: HomeScreen, icon: "home-outline", selectedIcon: "home" },
   { name: "Map", component: MapScreen, icon: "map-outline", selectedIcon: "map" },
+  { name: "Discover", component: DiscoverScreen, icon: "mdi:cards-outline", selectedIcon: "mdi:cards" },
+  { name: "Garage", component: GarageScreen, icon: "mdi:garage-open-variant", selectedIcon: "mdi:garage-variant" },
 ];
 
 export function TabNavigator() {

@@ -1,16 +1,33 @@
 import CreateProfileScreen from "@core/screens/auth/CreateProfileScreen";
 import { authRoutes } from "@core/screens/auth/routes";
 import { favouriteRoutes } from "@core/screens/favourites/routes";
+import { friendRoutes } from "@core/screens/friends/routes";
 import { gatheringRoutes } from "@core/screens/gatherings/routes";
+import { legalRoutes } from "@core/screens/legal/routes";
+import { listingRoutes } from "@core/screens/listings/routes";
+import { messageRoutes } from "@core/screens/messages/routes";
+import { notificationRoutes } from "@core/screens/notifications/routes";
+import { profileRoutes } from "@core/screens/profiles/routes";
+import { settingsRoutes } from "@core/screens/settings/routes";
+import { storyRoutes } from "@core/screens/stories/routes";
+import { vehicleRoutes } from "@core/screens/vehicles/routes";
 import { TabNavigator } from "./TabNavigator";
 
-export const signedOutRoutes = [...authRoutes];
+export const signedOutRoutes = [...authRoutes, ...legalRoutes];
 
-export const profileCreationRoutes = [{ name: "CreateProfile", component: CreateProfileScreen }];
+export const profileCreationRoutes = [{ name: "CreateProfile", component: CreateProfileScreen }, ...legalRoutes];
 
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },
   ...signedOutRoutes,
   ...favouriteRoutes,
   ...gatheringRoutes,
+  ...notificationRoutes,
+  ...storyRoutes,
+  ...messageRoutes,
+  ...listingRoutes,
+  ...vehicleRoutes,
+  ...settingsRoutes,
+  ...friendRoutes,
+  ...profileRoutes,
 ];

@@ -47,6 +47,7 @@ export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, goo
     },
     plugins: [
       "@react-native-community/datetimepicker",
+      ["expo-audio", { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
       [
         "expo-image-picker",
         {
@@ -67,6 +68,7 @@ export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, goo
       ["expo-notifications", { icon: `${assetDirectory}/notification-icon.png`, color: accent }],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-splash-screen", { image: `${assetDirectory}/splash.png`, imageWidth: 180, backgroundColor: background }],
+      "expo-video",
       ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
     ],
   };

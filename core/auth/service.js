@@ -1,5 +1,6 @@
 import { AppError, getErrorReason } from "@core/lib/errors";
 import { sendRequest } from "@core/lib/network";
+import { unregisterPushToken } from "@core/notifications/pushToken";
 import * as sdk from "firebase/auth";
 import { getRefreshToken, removeSavedAccount } from "./savedAccounts";
 
@@ -65,6 +66,7 @@ export async function switchAccount(services, userId) {
 }
 
 export async function signOut(services, session) {
+  await unregisterPushToken(services, session);
   await sdk.signOut(services.backend.auth);
   await removeSavedAccount(services, session.userId);
 }

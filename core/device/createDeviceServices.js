@@ -1,13 +1,16 @@
 import { config } from "@config";
 import { createBackend } from "@core/lib/backend";
 import { getReactNativePersistence } from "firebase/auth";
+import * as audio from "./audio";
 import { DatePicker } from "./DatePicker";
 import * as files from "./files";
 import * as location from "./location";
 import * as maps from "./maps";
 import * as network from "./network";
+import * as push from "./push";
 import * as secureStorage from "./secureStorage";
 import * as sharing from "./sharing";
+import * as video from "./video";
 
 export function createDeviceAdapters() {
   return {
@@ -17,6 +20,9 @@ export function createDeviceAdapters() {
     maps,
     network,
     secureStorage,
+    audio,
+    push,
+    video,
     sharing,
   };
 }

@@ -4,13 +4,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence } from "firebase/auth";
 import { connectToEmulators } from "../emulators/connectToEmulators";
 import { LOOPBACK_HOST } from "../settings";
+import * as audio from "./audio";
 import { DatePicker } from "./DatePicker";
 import * as files from "./files";
 import * as location from "./location";
 import * as maps from "./maps";
 import * as network from "./network";
+import * as push from "./push";
 import { addReadFaults } from "./readFaults";
 import * as sharing from "./sharing";
+import * as video from "./video";
 
 export const EMULATOR_HOST = window.location.hostname === "localhost" ? LOOPBACK_HOST : window.location.hostname;
 
@@ -25,6 +28,9 @@ export function createBrowserServices() {
     maps,
     network,
     secureStorage: AsyncStorage,
+    audio,
+    push,
+    video,
     sharing,
   };
 }

@@ -1,10 +1,18 @@
 import { createSeeder } from "./createSeeder.js";
+import { seedFriendships } from "./seedFriendships.js";
 import { seedGatherings } from "./seedGatherings.js";
+import { seedListings } from "./seedListings.js";
+import { seedMessages } from "./seedMessages.js";
+import { seedStories } from "./seedStories.js";
 import { seedUsers } from "./seedUsers.js";
+import { seedVehicles } from "./seedVehicles.js";
 
 /** Fills the emulators with a community dated from `context.now`, through the real command handlers. */
 export async function seedDatabase(context) {
   const seeder = createSeeder(context);
   await seedUsers(seeder);
-  await seedGatherings(seeder);
+  await Promise.all([seedFriendships(seeder), seedGatherings(seeder)]);
+  await seedVehicles(seeder);
+  await seedListings(seeder);
+  await Promise.all([seedStories(seeder), seedMessages(seeder)]);
 }

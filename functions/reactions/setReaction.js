@@ -4,6 +4,8 @@ import { assertNotBlocked } from "../friends/relations.js";
 import { assertGatheringActive } from "../gatherings/assertGatheringActive.js";
 import { CommandError } from "../lib/CommandError.js";
 import { getVisibleDocument } from "../lib/documents.js";
+import { notifyLike } from "../notifications/notifyLike.js";
+import { assertStoryVisible } from "../stories/assertStoryVisible.js";
 
 async function assertReactionAllowed(context, { collection, ownerField, isLike }, target) {
   if (isLike && target[ownerField] === context.userId) {
@@ -12,13 +14,16 @@ async function assertReactionAllowed(context, { collection, ownerField, isLike }
   if (collection === "gatherings") {
     assertGatheringActive(target, context.now);
   }
+  if (collection === "stories") {
+    await assertStoryVisible(context, target);
+  }
   await assertNotBlocked(context, target[ownerField]);
 }
 
 /** Sets the caller's reaction to `isActive` and returns the target's resulting `count`. Repeating it changes nothing. */
 export async function setReaction(context, { type, targetId, isActive }) {
   const { db, userId, now } = context;
-  const { collection, subcollection, countField, indexField } = REACTIONS[type];
+  const { collection, subcollection, countField, indexField, isLike } = REACTIONS[type];
   const targetReference = db.doc(`${collection}/${targetId}`);
   const reactionReference = targetReference.collection(subcollection).doc(userId);
 
@@ -44,5 +49,8 @@ export async function setReaction(context, { type, targetId, isActive }) {
     transaction.set(db.doc(`users/${userId}/indexes/reactions`), { [indexField]: indexChange }, { merge: true });
     return delta;
   });
+  if (isLike && countDelta > 0) {
+    await notifyLike(context, type, target);
+  }
   return { count: Math.max(target[countField] + countDelta, 0) };
 }

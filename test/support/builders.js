@@ -77,3 +77,58 @@ export function buildUpcomingGatheringInput(overrides) {
     ...overrides,
   });
 }
+
+export function buildVehicleInput(overrides) {
+  return {
+    category: "moto",
+    make: "Ducati",
+    model: "SuperSport S",
+    year: 2019,
+    power_hp: 110,
+    torque_nm: 93,
+    zero_to_100_s: 3.4,
+    top_speed_kmh: 240,
+    description: "Deuxième main, carnet complet.",
+    photo_urls: [],
+    ...overrides,
+  };
+}
+
+export function buildVehicle(overrides) {
+  return {
+    ...buildVehicleInput({ photo_urls: [PHOTO_URL] }),
+    owner_id: "lea",
+    active_listing_id: null,
+    like_count: 0,
+    is_hidden: false,
+    created_at: NOW.getTime() - DAY_MS,
+    ...overrides,
+  };
+}
+
+export function buildListingInput(overrides) {
+  return {
+    price_eur: 9400,
+    mileage_km: 18_200,
+    condition: "excellent",
+    dept: "69",
+    description: "Pneus neufs, dort au garage.",
+    extra_photo_urls: [],
+    ...overrides,
+  };
+}
+
+export function buildListing(overrides) {
+  return {
+    ...buildListingInput(),
+    vehicle_id: "ducati",
+    seller_id: "lea",
+    region: "84",
+    category: "moto",
+    vehicle: { make: "Ducati", model: "SuperSport S", year: 2019, photo_url: PHOTO_URL },
+    status: "active",
+    is_hidden: false,
+    created_at: NOW.getTime() - HOUR_MS,
+    ...overrides,
+  };
+}

@@ -4,3 +4,6 @@ import "./layout";
 import "./location";
 import "./media";
 import "./platform";
+import "./audio";
+import "./push";
+import "./video";

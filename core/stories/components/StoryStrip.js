@@ -1,0 +1,3 @@
+export function StoryStrip() {
+  return null;
+}

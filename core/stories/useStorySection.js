@@ -1,0 +1,3 @@
+export function useStorySection() {
+  return { query: { data: [] }, renderItem: () => null, empty: null };
+}

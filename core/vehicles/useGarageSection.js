@@ -1,0 +1,3 @@
+export function useGarageSection() {
+  return { query: { data: [] }, renderItem: () => null, empty: null };
+}
