@@ -1,1 +1,10 @@
-export function withdrawListingOfVehicle() {}
+import { findDocument } from "../lib/documents.js";
+import { writeClosedListing } from "./writeClosedListing.js";
+
+/** Withdraws the active listing of a `vehicle` being deleted. Call it between the reads and the writes of `transaction`. */
+export async function withdrawListingOfVehicle({ db }, transaction, vehicle) {
+  if (vehicle.active_listing_id) {
+    const listing = await findDocument(db.doc(`listings/${vehicle.active_listing_id}`), transaction);
+    writeClosedListing(db, transaction, listing, "withdrawn");
+  }
+}
