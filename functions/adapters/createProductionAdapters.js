@@ -1,5 +1,9 @@
 // The Firebase CLI asks for each parameter below that has neither a value nor a default before it deploys.
-import { defineSecret, defineString } from "firebase-functions/params";
+import { getMessaging } from "firebase-admin/messaging";
+import { defineBoolean, defineSecret, defineString } from "firebase-functions/params";
+import { createApnsChannel } from "./apnsChannel.js";
+import { createDevicePush } from "./devicePush.js";
+import { createFcmChannel } from "./fcmChannel.js";
 import { createS3MediaStore } from "./s3MediaStore.js";
 
 const mediaBucketUrl = defineString("MEDIA_BUCKET_URL");
@@ -8,9 +12,32 @@ const mediaRegion = defineString("MEDIA_REGION");
 const mediaAccessKeyId = defineString("MEDIA_ACCESS_KEY_ID");
 const mediaSecretAccessKey = defineSecret("MEDIA_SECRET_ACCESS_KEY");
 
-export const secrets = [mediaSecretAccessKey];
+const apnsKeyId = defineString("APNS_KEY_ID", { default: "" });
+const apnsTeamId = defineString("APNS_TEAM_ID", { default: "" });
+const apnsHost = defineString("APNS_HOST", { default: "api.push.apple.com" });
+const apnsBundleId = defineString("APNS_BUNDLE_ID", { default: "fr.pleinsphares.app" });
+// A secret cannot have a default. This one is not read while APNS_KEY_ID is empty.
+const apnsPrivateKey = defineSecret("APNS_PRIVATE_KEY");
+const isFcmEnabled = defineBoolean("FCM_ENABLED", { default: false });
 
-export function createProductionAdapters() {
+export const secrets = [mediaSecretAccessKey, apnsPrivateKey];
+
+function createIosChannel() {
+  if (!apnsKeyId.value()) {
+    return null;
+  }
+  return createApnsChannel({
+    bundleId: apnsBundleId.value(),
+    address: apnsHost.value(),
+    token: { key: Buffer.from(apnsPrivateKey.value()), keyId: apnsKeyId.value(), teamId: apnsTeamId.value() },
+  });
+}
+
+function createAndroidChannel() {
+  return isFcmEnabled.value() ? createFcmChannel(getMessaging()) : null;
+}
+
+export function createProductionAdapters({ db }) {
   return {
     mediaStore: createS3MediaStore({
       bucketUrl: mediaBucketUrl.value(),
@@ -19,10 +46,6 @@ export function createProductionAdapters() {
       accessKeyId: mediaAccessKeyId.value(),
       secretAccessKey: mediaSecretAccessKey.value(),
     }),
-    push: {
-      async send(userId) {
-        throw new Error(`no push channel is configured for userId ${userId}`);
-      },
-    },
+    push: createDevicePush({ db, channels: { ios: createIosChannel(), android: createAndroidChannel() } }),
   };
 }

@@ -1,1 +1,18 @@
-export const notificationCommands = {};
+import { MINUTE_MS } from "../domain/durations.js";
+import { registerPushTokenSchema, unregisterPushTokenSchema } from "../domain/notifications.js";
+import { emptySchema } from "../domain/schemas.js";
+import { markNotificationsRead } from "./markNotificationsRead.js";
+import { registerPushToken } from "./registerPushToken.js";
+import { unregisterPushToken } from "./unregisterPushToken.js";
+
+// A suspended account still receives the moderators' decisions, and can sign out.
+const options = {
+  rateLimit: { maxCallCount: 60, windowMs: MINUTE_MS },
+  allowedAccountStates: ["active", "account_suspended"],
+};
+
+export const notificationCommands = {
+  markNotificationsRead: { handler: markNotificationsRead, schema: emptySchema, ...options },
+  registerPushToken: { handler: registerPushToken, schema: registerPushTokenSchema, ...options },
+  unregisterPushToken: { handler: unregisterPushToken, schema: unregisterPushTokenSchema, ...options },
+};

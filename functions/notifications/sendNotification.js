@@ -1,27 +1,24 @@
-import { GrpcStatus } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
-import { DEFAULT_LANGUAGE } from "../domain/languages.js";
-import { buildNotificationText } from "../domain/notificationText.js";
-import { findDocument } from "../lib/documents.js";
+import { createIfAbsent } from "./createIfAbsent.js";
+import { sendPush } from "./sendPush.js";
+
+// Messages have their own list and unread count.
+const PUSH_ONLY_TYPES = ["message"];
 
 /**
- * Records a notification for `recipientId` and pushes it, at most once per `id`. `path` is the link that a tap
- * opens. A push failure is logged and does not fail the caller.
+ * Adds a notification to the inbox of `recipientId` and pushes it. `path` is the link that a tap opens.
+ * Resolves to false, and sends nothing, when the inbox already holds `id`.
  */
-export async function sendNotification({ db, push, now }, recipientId, { id, type, params, path }) {
-  try {
-    await db.doc(`users/${recipientId}/notifications/${id}`).create({ type, params, path, created_at: now });
-  } catch (error) {
-    if (error.code === GrpcStatus.ALREADY_EXISTS) {
-      return;
+export async function sendNotification(context, recipientId, { id, type, params = {}, path = null }) {
+  const { db, now } = context;
+  const notification = { type, params, path, actor_ids: params.actor_id ? [params.actor_id] : [] };
+
+  if (!PUSH_ONLY_TYPES.includes(type)) {
+    const reference = db.doc(`users/${recipientId}/notifications/${id}`);
+    const isCreated = await createIfAbsent(reference, { ...notification, is_read: false, created_at: now });
+    if (!isCreated) {
+      return false;
     }
-    throw error;
   }
-  try {
-    const settings = await findDocument(db.doc(`users/${recipientId}/private/settings`));
-    const text = buildNotificationText({ type, params }, settings?.language ?? DEFAULT_LANGUAGE);
-    await push.send(recipientId, { ...text, data: { type, path, recipientId } });
-  } catch (error) {
-    logger.error(`push of type ${type} to recipientId ${recipientId} failed`, error);
-  }
+  await sendPush(context, recipientId, notification);
+  return true;
 }

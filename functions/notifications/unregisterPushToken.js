@@ -1,0 +1,3 @@
+export async function unregisterPushToken({ push, userId }, { token }) {
+  await push.unregister({ user_id: userId, token });
+}
