@@ -25,6 +25,7 @@ export function createMediaServer(directory) {
   return express()
     .use(cors())
     .use("/public", express.static(path.join(directory, "public"), { immutable: true, maxAge: "1d" }))
+    .use("/public", (request, response) => response.sendStatus(404))
     .use(requireSignature)
     .put("/uploads/:mediaId", async (request, response) => {
       await mediaStore.write(request.path.slice(1), await buffer(request));
