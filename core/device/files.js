@@ -1,9 +1,17 @@
-import { File } from "expo-file-system";
+import { parseMediaUrl } from "@pleins-phares/functions/domain/media";
+import { File, Paths } from "expo-file-system";
 
 export { convertToJpeg } from "./convertToJpeg";
 
 export async function getByteCount({ uri }) {
   return new File(uri).size;
+}
+
+/** Copies the stored media at `uri` to the cache directory, and resolves to the local file. */
+export async function downloadFile({ uri, mimeType }) {
+  const destination = new File(Paths.cache, `${parseMediaUrl(uri).mediaId}-${uri.split("/").at(-1)}`);
+  const file = await File.downloadFileAsync(uri, destination, { idempotent: true });
+  return { uri: file.uri, mimeType };
 }
 
 /** Sends a file as the body of a PUT request, and resolves to the response's `{ status }`. */

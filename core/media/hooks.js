@@ -9,7 +9,7 @@ export function useMediaStore() {
 
 /**
  * The media of a form, each uploaded as soon as it is added.
- * An item is `{ id, previewUrl, url?, file?, progress?, error? }`; it has a `url` once it is stored.
+ * An item is `{ id, previewUrl, url?, file?, masks?, progress?, error? }`; it has a `url` once it is stored.
  */
 export function useUploads(kind, initialUrls = []) {
   const { database } = useSession();
@@ -51,6 +51,13 @@ export function useUploads(kind, initialUrls = []) {
     addFile(file);
   }
 
+  /** Replaces `item` with a new upload of its source, painted with `masks`. */
+  function maskItem(item, masks) {
+    const file = item.file ?? { uri: item.url, mimeType: "image/webp", isRemote: true };
+    removeItem(item);
+    addFile(file, { index: items.findIndex(({ id }) => id === item.id), masks });
+  }
+
   function moveItem(item, index) {
     const otherItems = items.filter(({ id }) => id !== item.id);
     setItems([...otherItems.slice(0, index), item, ...otherItems.slice(index)]);
@@ -68,6 +75,7 @@ export function useUploads(kind, initialUrls = []) {
     addFile,
     setFile,
     removeItem,
+    maskItem,
     moveItem,
     retryItem: startUpload,
     resolveUrls,

@@ -1,4 +1,4 @@
-// A file is `{ uri, mimeType, width?, height?, durationMs? }`.
+// A file is `{ uri, mimeType, width?, height?, durationMs?, isRemote? }`. The `uri` of a remote file is a media URL.
 import { AppError } from "@core/lib/errors";
 import { assertOnline, sendRequest } from "@core/lib/network";
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
@@ -9,7 +9,7 @@ import {
   MEDIA_KINDS,
 } from "@pleins-phares/functions/domain/media";
 
-const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+const TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 
 function isPhoto({ mimeType }, kind) {
   const isAcceptedGif = mimeType === "image/gif" && MEDIA_KINDS[kind].mediaTypes.includes("gif");
@@ -29,14 +29,20 @@ function assertWithinLimits({ mimeType, durationMs }, byteCount) {
   }
 }
 
+function runTransfer(file, request) {
+  return sendRequest(request, TRANSFER_TIMEOUT_MS).catch((error) => {
+    throw new AppError("upload_failed", `transfer of uri ${file.uri} was interrupted`, { cause: error });
+  });
+}
+
 /** The app's side of media storage. `files` is the device adapter of that name. */
 export function createMediaStore(session, files) {
-  async function transferFile(file, uploadUrl, onProgress) {
-    const { status } = await sendRequest(() => files.uploadFile(file, uploadUrl, onProgress), UPLOAD_TIMEOUT_MS).catch(
-      (error) => {
-        throw new AppError("upload_failed", `transfer of uri ${file.uri} was interrupted`, { cause: error });
-      },
-    );
+  function downloadFile(file) {
+    return runTransfer(file, () => files.downloadFile(file));
+  }
+
+  async function uploadFile(file, uploadUrl, onProgress) {
+    const { status } = await runTransfer(file, () => files.uploadFile(file, uploadUrl, onProgress));
     if (status !== 200) {
       throw new AppError("upload_failed", `transfer of uri ${file.uri} ended with status ${status}`);
     }
@@ -46,7 +52,8 @@ export function createMediaStore(session, files) {
     /** Resolves to the URL of the stored media. `kind` is a key of MEDIA_KINDS; `onProgress` receives 0 to 1. */
     async upload(sourceFile, kind, { masks = [], onProgress = () => {} } = {}) {
       assertOnline();
-      const file = isPhoto(sourceFile, kind) ? await files.convertToJpeg(sourceFile) : sourceFile;
+      const localFile = sourceFile.isRemote ? await downloadFile(sourceFile) : sourceFile;
+      const file = isPhoto(localFile, kind) ? await files.convertToJpeg(localFile) : localFile;
       const byteCount = await files.getByteCount(file);
       assertWithinLimits(file, byteCount);
 
@@ -55,7 +62,7 @@ export function createMediaStore(session, files) {
         contentType: file.mimeType,
         byteCount,
       });
-      await transferFile(file, uploadUrl, onProgress);
+      await uploadFile(file, uploadUrl, onProgress);
       const { url } = await session.runMediaCommand("finalizeUpload", { mediaId, masks });
       return url;
     },

@@ -10,6 +10,10 @@ export async function getByteCount({ uri }) {
   return blob.size;
 }
 
+export async function downloadFile({ uri, mimeType }) {
+  return { uri: URL.createObjectURL(await readBlob(uri)), mimeType };
+}
+
 export async function uploadFile({ uri, mimeType }, uploadUrl, onProgress) {
   const blob = await readBlob(uri);
   return new Promise((resolve, reject) => {

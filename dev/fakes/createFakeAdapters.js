@@ -1,3 +1,4 @@
+import { createFakePlateLookup } from "../../test/fakes/fakePlateLookup.js";
 import { PORTS } from "../settings.js";
 import { createDiskMediaStore } from "./diskMediaStore.js";
 import { createRecordingPush } from "./recordingPush.js";
@@ -9,5 +10,7 @@ export function createFakeAdapters({ db }) {
       baseUrl: `http://${process.env.DEV_HOST}:${PORTS.media}`,
     }),
     push: createRecordingPush(db),
+    plateLookup: createFakePlateLookup(),
+    plateHashSecret: "development-only",
   };
 }

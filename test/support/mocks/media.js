@@ -20,9 +20,10 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
   File: class File {
-    constructor(uri) {
-      this.uri = uri;
+    constructor(...segments) {
+      this.uri = segments.join("/");
     }
   },
 }));
@@ -36,5 +37,6 @@ beforeEach(() => {
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
 
   const { File } = jest.requireMock("expo-file-system");
+  File.downloadFileAsync = jest.fn(async (url, destination) => destination);
   Object.assign(File.prototype, { size: 400_000, upload: jest.fn().mockResolvedValue({ status: 200 }) });
 });

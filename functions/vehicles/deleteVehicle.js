@@ -1,0 +1,49 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { REACTIONS } from "../domain/reactions.js";
+import { assertOwner } from "../lib/assertOwner.js";
+import { findDocument, iteratePages } from "../lib/documents.js";
+import { withdrawListingOfVehicle } from "../listings/withdrawListingOfVehicle.js";
+import { deleteRemovedMedia } from "../media/deleteMedia.js";
+import { updateMediaReferences } from "../media/references.js";
+import { findNextMainVehicle } from "./mainVehicle.js";
+import { getPlateHashReference } from "./plateHashes.js";
+
+async function deleteLikes(db, vehicleReference) {
+  const { subcollection, indexField } = REACTIONS.vehicle_like;
+  const indexChange = { [indexField]: FieldValue.arrayRemove(vehicleReference.id) };
+  for await (const snapshots of iteratePages(vehicleReference.collection(subcollection))) {
+    const batch = db.batch();
+    for (const snapshot of snapshots) {
+      batch.delete(snapshot.ref);
+      batch.set(db.doc(`users/${snapshot.id}/indexes/reactions`), indexChange, { merge: true });
+    }
+    await batch.commit();
+  }
+}
+
+export async function deleteVehicle(context, { vehicleId }) {
+  const { db, userId } = context;
+  const reference = db.doc(`vehicles/${vehicleId}`);
+
+  const previousUrls = await db.runTransaction(async (transaction) => {
+    const vehicle = await findDocument(reference, transaction);
+    // A retry after a lost response or an interrupted call.
+    if (!vehicle) {
+      return [];
+    }
+    assertOwner(vehicle, "owner_id", userId);
+    const mainVehicle = await findNextMainVehicle(db, transaction, vehicle);
+
+    await withdrawListingOfVehicle(context, transaction, vehicle);
+    transaction.delete(reference);
+    transaction.delete(getPlateHashReference(context, vehicleId));
+    transaction.update(db.doc(`users/${userId}`), {
+      vehicle_count: FieldValue.increment(-1),
+      main_vehicle: mainVehicle,
+    });
+    updateMediaReferences(db, transaction, { reference, previousUrls: vehicle.photo_urls });
+    return vehicle.photo_urls;
+  });
+
+  await Promise.all([deleteRemovedMedia(context, { previousUrls }), deleteLikes(db, reference)]);
+}
