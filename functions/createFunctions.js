@@ -14,8 +14,9 @@ import { mediaProcessingCommands } from "./media/commands.js";
 import { runMaintenance } from "./runMaintenance.js";
 
 /**
- * Builds the deployable functions. `createAdapters({ db })` returns `{ mediaStore, push, plateLookup }`; it runs on
- * the first request, because the values of `secrets` are not readable during deployment.
+ * Builds the deployable functions. `createAdapters({ db })` returns
+ * `{ mediaStore, push, plateLookup, plateHashSecret }`. It runs on the first request, because the values of `secrets`
+ * are not readable during deployment.
  */
 export function createFunctions({ createAdapters, secrets = [] }) {
   const app = initializeApp();

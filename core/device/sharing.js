@@ -1,9 +1,13 @@
 import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
 
+export function shareText(message) {
+  return Share.share({ message });
+}
+
 export function shareLink({ message, url }) {
-  // Android ignores the separate `url` field.
-  return Share.share({ message: `${message}\n${url}` });
+  // Android ignores the separate `url` field of Share.share.
+  return shareText(`${message}\n${url}`);
 }
 
 /** Opens the phone's map app on a destination. */

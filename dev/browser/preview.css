@@ -42,3 +42,6 @@ textarea {
   background: none;
   cursor: pointer;
 }
+textarea {
+  field-sizing: content;
+}

@@ -1,3 +1,7 @@
+export async function shareText(message) {
+  window.prompt("", message);
+}
+
 export async function shareLink({ message, url }) {
   window.prompt(message, url);
 }

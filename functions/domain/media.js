@@ -6,7 +6,7 @@ const MEGABYTE = 1024 * 1024;
 const MAX_MEDIA_BYTES = 50 * MEGABYTE;
 const MAX_GIF_BYTES = 5 * MEGABYTE;
 const MAX_MEDIA_URL_LENGTH = 500;
-const MAX_MASK_COUNT = 4;
+export const MAX_MASK_COUNT = 4;
 // Encoders pad the last frame, so a "30 s" recording measures slightly more.
 const DURATION_TOLERANCE_MS = 500;
 

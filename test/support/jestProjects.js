@@ -1,4 +1,5 @@
 import { createRequire } from "node:module";
+import path from "node:path";
 
 const require = createRequire(import.meta.url);
 
@@ -6,6 +7,7 @@ const require = createRequire(import.meta.url);
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 process.env.TZ = "Europe/Paris";
 
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 const SHARED_ES_MODULES = ["p-limit", "p-timeout", "yocto-queue"];
 const SERVER_ES_MODULES = [
   "file-type",
@@ -40,6 +42,7 @@ function buildIgnorePatterns(esModules) {
 
 export function buildNodeProject(overrides) {
   return {
+    rootDir: ROOT_DIRECTORY,
     testEnvironment: "node",
     transform: {
       "\\.js$": [
@@ -67,6 +70,7 @@ export function buildAppProject(platform, overrides) {
     { ...babelOptions, presets: ["babel-preset-expo"] },
   ];
   return {
+    rootDir: ROOT_DIRECTORY,
     id: `pleins-phares-${platform}`,
     preset: `jest-expo/${platform}`,
     transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },

@@ -9,10 +9,12 @@ const FADE_DURATION_MS = 200;
 /** Shows a rendition of the image at `url`, fading in from its thumbhash, or the bundled `fallback` without a URL. */
 export function Photo({ url, rendition = "thumbnail", fallback, label = "", style, ...props }) {
   const isMotionReduced = useReducedMotion();
+  const uri = url && getRenditionUrl(url, rendition);
   const thumbhash = url && parseMediaUrl(url).thumbhash;
   return (
     <Image
-      source={url ? { uri: getRenditionUrl(url, rendition) } : fallback}
+      // The signature of private media changes, but the image does not.
+      source={uri ? { uri, cacheKey: uri.split("?")[0] } : fallback}
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={props.contentFit ?? "cover"}
       recyclingKey={url}
