@@ -17,29 +17,35 @@ const DURATION_LIMITS = {
   audio: { maxDurationMs: MAX_VOICE_NOTE_DURATION_MS, reason: "voice_note_too_long" },
 };
 
-function openInput(buffer) {
-  return new Input({ source: new BufferSource(buffer), formats: ALL_FORMATS });
-}
-
+// Only the packets that are present are measured, so a truncated file is shorter than its header declares.
 async function measureDurationMs(input) {
-  return Math.round((await input.computeDuration()) * SECOND_MS);
+  const durationMs = Math.round((await input.computeDuration()) * SECOND_MS);
+  const declaredDurationMs = ((await input.getDurationFromMetadata()) ?? 0) * SECOND_MS;
+  if (durationMs === 0 || exceedsDuration(declaredDurationMs, durationMs)) {
+    throw new CommandError(
+      "media_corrupt",
+      `recording ends at durationMs ${durationMs} of declaredDurationMs ${declaredDurationMs}`,
+    );
+  }
+  return durationMs;
 }
 
 // Copies the packets into a new container without its tags, which hold the recording location.
-async function remuxWithoutTags(input, isWebm) {
+async function remuxWithoutTags(input, { mediaType, isWebm }) {
   const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: "in-memory" });
   const output = new Output({ format, target: new BufferTarget() });
   const conversion = await Conversion.init({ input, output, tags: {}, showWarnings: false });
+  // A track of an unknown codec is dropped, which would leave only the sound of a video.
+  if (!conversion.utilizedTracks.some(({ type }) => type === mediaType)) {
+    throw new CommandError("media_unrecognized", `no track of mediaType ${mediaType} has a supported codec`);
+  }
   await conversion.execute();
   return Buffer.from(output.target.buffer);
 }
 
 async function remuxRecording(buffer, { mediaType, isWebm }) {
-  const input = openInput(buffer);
+  const input = new Input({ source: new BufferSource(buffer), formats: ALL_FORMATS });
   const durationMs = await measureDurationMs(input);
-  if (durationMs === 0) {
-    throw new CommandError("media_corrupt", "recording has durationMs 0");
-  }
   const videoTrack = await input.getPrimaryVideoTrack();
   const actualMediaType = videoTrack ? "video" : "audio";
   if (actualMediaType !== mediaType) {
@@ -50,14 +56,7 @@ async function remuxRecording(buffer, { mediaType, isWebm }) {
     throw new CommandError(reason, `durationMs ${durationMs} exceeds maxDurationMs ${maxDurationMs}`);
   }
 
-  const outputBuffer = await remuxWithoutTags(input, isWebm);
-  const outputDurationMs = await measureDurationMs(openInput(outputBuffer));
-  if (exceedsDuration(durationMs, outputDurationMs)) {
-    throw new CommandError(
-      "media_corrupt",
-      `recording is truncated at ${outputDurationMs} of durationMs ${durationMs}`,
-    );
-  }
+  const outputBuffer = await remuxWithoutTags(input, { mediaType, isWebm });
   const extension = isWebm ? "webm" : "mp4";
   return {
     mediaType,
