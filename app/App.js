@@ -1,4 +1,7 @@
 import { useActiveSession } from "@core/auth/hooks";
+import { usePushTapListener } from "@core/notifications/pushTapHooks";
+import { useTokenRevocation } from "@core/notifications/pushTokenHooks";
+import { usePushPresentation } from "@core/notifications/usePushPresentation";
 import { AppProviders } from "./AppProviders";
 import { Navigator } from "./Navigator";
 import { signedOutRoutes } from "./routes";
@@ -8,6 +11,10 @@ import { useStartup } from "./useStartup";
 
 function AccountRoot() {
   const session = useActiveSession();
+  usePushPresentation();
+  usePushTapListener();
+  useTokenRevocation(session === null);
+
   if (session === undefined) {
     return null;
   }

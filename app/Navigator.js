@@ -1,3 +1,4 @@
+import { useCurrentLinkStore } from "@core/lib/currentLink";
 import { usePendingLinkStore } from "@core/lib/links";
 import {
   DarkTheme,
@@ -21,9 +22,15 @@ function resolveLinkPath(routes, path) {
   return getStateFromPath(path, { screens })?.routes.find(({ name }) => name in screens);
 }
 
+/** The inverse of resolveLinkPath. Returns null for a route that no link opens. */
+function buildLinkPath(routes, { name, params }) {
+  const pattern = routes.find((route) => route.name === name)?.path;
+  return pattern?.replace(/:(\w+)/g, (placeholder, paramName) => params?.[paramName]) ?? null;
+}
+
 /**
  * A stack of `routes`, each `{ name, component, path?, isModal?, options? }`, that starts at the first one.
- * With `opensLinks`, it opens the pending link, which may have arrived before sign-in.
+ * With `opensLinks`, it opens the pending link, which may have arrived before sign-in, unless it is already open.
  */
 export function Navigator({ routes, opensLinks = false }) {
   const navigationRef = useNavigationContainerRef();
@@ -34,18 +41,28 @@ export function Navigator({ routes, opensLinks = false }) {
     if (opensLinks && isReady && path) {
       usePendingLinkStore.setState({ path: null });
       const route = resolveLinkPath(routes, path);
-      if (route) {
+      if (route && path !== useCurrentLinkStore.getState().path) {
         navigationRef.dispatch(StackActions.push(route.name, route.params));
       }
     }
   }, [opensLinks, isReady, path, routes, navigationRef]);
+
+  function storeCurrentLink() {
+    useCurrentLinkStore.setState({ path: buildLinkPath(routes, navigationRef.getCurrentRoute()) });
+  }
+
+  function handleReady() {
+    storeCurrentLink();
+    setIsReady(true);
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
       documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
+      onStateChange={storeCurrentLink}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, isModal, options }) => (

@@ -1,5 +1,7 @@
 import { useSavedAccountSync } from "@core/auth/hooks";
 import { useSession } from "@core/lib/session";
+import { useTappedPushLink } from "@core/notifications/pushTapHooks";
+import { useTokenRegistration } from "@core/notifications/pushTokenHooks";
 import { useProfile } from "@core/profiles/hooks";
 import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
@@ -10,6 +12,8 @@ import { profileCreationRoutes, signedInRoutes } from "./routes";
 function BackgroundTasks({ profile }) {
   useSavedAccountSync(profile);
   useReactionQueue();
+  useTokenRegistration();
+  useTappedPushLink();
   return null;
 }
 

@@ -189,7 +189,7 @@ describe("notifySavers", () => {
 
     const [{ payload }] = await readCollection("recorded_pushes");
     expect(payload).toMatchObject({
-      title: 'Annulé : <b>Rasso</b> & "café" 🏁',
+      title: 'Annulé\u00a0: <b>Rasso</b> & "café" 🏁',
       body: "Prévu dim. 4 juil., 9\u00a0h (heure de La Réunion). Orage.",
     });
   });

@@ -1,0 +1,83 @@
+import { useRelations } from "@core/friends/relations";
+import { useIsOnline } from "@core/lib/network";
+import { useSession } from "@core/lib/session";
+import { useLiveQuery } from "@core/lib/useLiveQuery";
+import { useWrite } from "@core/lib/useWrite";
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { buildInboxItems, selectVisibleNotifications } from "./inbox";
+import {
+  buildInboxQuery,
+  buildPushPreferencesQuery,
+  markNotificationsRead,
+  savePushPreference,
+  subscribeToUnreadNotifications,
+} from "./service";
+
+function useVisibleNotifications(notifications) {
+  const { excluded_user_ids: excludedUserIds } = useRelations();
+  return useMemo(
+    () => selectVisibleNotifications(notifications ?? [], excludedUserIds),
+    [notifications, excludedUserIds],
+  );
+}
+
+function useUnreadNotifications() {
+  const session = useSession();
+  const { data } = useLiveQuery({
+    queryKey: ["notifications", "unread"],
+    subscribe: (onData, onError) => subscribeToUnreadNotifications(session, onData, onError),
+  });
+  return useVisibleNotifications(data);
+}
+
+export function useUnreadNotificationCount() {
+  return useUnreadNotifications().length;
+}
+
+/** Returns every id that `notifications` has held since the component mounted. */
+function useAccumulatedIds(notifications) {
+  const [ids, setIds] = useState([]);
+  const addedIds = notifications.map(({ id }) => id).filter((id) => !ids.includes(id));
+  if (addedIds.length > 0) {
+    setIds([...ids, ...addedIds]);
+  }
+  return ids;
+}
+
+/** Returns the inbox's paged `query` and its `items`. Unread items are marked read, and stay `isNew` until unmount. */
+export function useInbox() {
+  const session = useSession();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const query = useInfiniteQuery(buildInboxQuery(session));
+  const notifications = useVisibleNotifications(query.data);
+  const unreadNotifications = useUnreadNotifications();
+  const newIds = useAccumulatedIds(unreadNotifications);
+
+  // After a failure of either step, the notifications stay unread until the next visit.
+  const { mutate: fetchAndMarkRead } = useMutation({
+    async mutationFn() {
+      await query.refetch({ throwOnError: true });
+      await markNotificationsRead(session);
+    },
+  });
+
+  useEffect(() => {
+    if (isFocused && isOnline && unreadNotifications.length > 0) {
+      fetchAndMarkRead();
+    }
+  }, [isFocused, isOnline, unreadNotifications, fetchAndMarkRead]);
+
+  const items = useMemo(() => buildInboxItems(notifications, newIds), [notifications, newIds]);
+  return { query, items };
+}
+
+export function usePushPreferences() {
+  return useQuery(buildPushPreferencesQuery(useSession()));
+}
+
+export function useSavePushPreference() {
+  return useWrite(savePushPreference, [["private", "push_preferences"]]);
+}

@@ -1,0 +1,32 @@
+import { useSavedAccountsStore } from "@core/auth/savedAccounts";
+import { useCurrentLinkStore } from "@core/lib/currentLink";
+import { useServices } from "@core/lib/services";
+import { NOTIFICATION_CATEGORIES } from "@pleins-phares/functions/domain/notifications";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+function shouldPresentPush({ type, path, recipientId }) {
+  const { accounts, activeUserId } = useSavedAccountsStore.getState();
+  if (recipientId !== activeUserId) {
+    return accounts.some((account) => account.user_id === recipientId);
+  }
+  const isForOpenChat = type === "message" && path === useCurrentLinkStore.getState().path;
+  return !isForOpenChat;
+}
+
+/** Names Android's channels in the app's language, and decides which pushes show a banner while the app is open. */
+export function usePushPresentation() {
+  const { t } = useTranslation();
+  const { push } = useServices();
+
+  useEffect(() => push.filterForegroundPushes(shouldPresentPush), [push]);
+
+  useEffect(() => {
+    const channels = NOTIFICATION_CATEGORIES.map((category) => ({
+      id: category,
+      name: t(`notifications.categories.${category}.title`),
+      isSilent: category === "likes",
+    }));
+    push.setChannels(channels).catch(console.error);
+  }, [push, t]);
+}
