@@ -41,7 +41,7 @@ export function usePushTapListener() {
 
   const handleTap = useEffectEvent(async (tappedPush) => {
     const { recipientId } = tappedPush;
-    // Android also reports a launch with unrelated intent extras as a tap.
+    // A push that our server did not send, such as a campaign from the Firebase console, only opens the app.
     if (!recipientId) {
       return;
     }

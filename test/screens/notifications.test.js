@@ -1,0 +1,126 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+import { requestPermissionsAsync } from "expo-notifications";
+import { buildGathering, buildUser, NOW } from "../support/builders";
+import { pressButton } from "../support/interactions";
+import { setPushPermission } from "../support/notifications";
+import { renderScreen, setOnline } from "../support/renderScreen";
+
+const NOTIFICATION_PATH = "users/camille/notifications/likes";
+const LIKE_GROUP = {
+  type: "gathering_like",
+  params: { actor_id: "lea", actor_name: "Former name", label: "Balade du Beaujolais" },
+  path: "gatherings/ride",
+  actor_ids: ["max", "lea"],
+  is_read: false,
+  created_at: NOW.getTime(),
+};
+const PROFILES = { "users/lea": buildUser({ display_name: "Léa" }), "users/max": buildUser({ display_name: "Max" }) };
+
+function renderInbox(documents) {
+  return renderScreen("Notifications", {
+    documents: { ...PROFILES, [NOTIFICATION_PATH]: LIKE_GROUP, ...documents },
+    commands: {
+      markNotificationsRead: (input, database) => database.setDocument(NOTIFICATION_PATH, { is_read: true }),
+    },
+  });
+}
+
+test("the Home button counts the unread notifications", async () => {
+  await renderScreen("Tabs", {
+    documents: {
+      [NOTIFICATION_PATH]: LIKE_GROUP,
+      "users/camille/notifications/read": { ...LIKE_GROUP, is_read: true },
+    },
+  });
+
+  expect(await screen.findByRole("button", { name: "Notifications, 1 unread" })).toBeOnTheScreen();
+});
+
+describe("inbox", () => {
+  test("shows the current name of the latest actor", async () => {
+    await renderInbox();
+
+    expect(await screen.findByText("Léa and 1 other like your meet")).toBeOnTheScreen();
+  });
+
+  test("leaves a blocked user out of a group", async () => {
+    await renderInbox({ "users/camille/indexes/relations": { friend_ids: [], excluded_user_ids: ["lea"] } });
+
+    expect(await screen.findByText("Max likes your meet")).toBeOnTheScreen();
+  });
+
+  test("keeps a notification highlighted after marking it read", async () => {
+    const { runCommand } = await renderInbox();
+
+    await waitFor(() => expect(runCommand).toHaveBeenCalledWith("markNotificationsRead", {}));
+
+    expect(await screen.findByRole("button", { name: /^New, Léa/ })).toBeOnTheScreen();
+  });
+
+  test("shows a notification that arrives while it is open", async () => {
+    const { database } = await renderScreen("Notifications", { documents: PROFILES });
+    await screen.findByText("Nothing new yet");
+
+    database.setDocument(NOTIFICATION_PATH, LIKE_GROUP);
+
+    expect(await screen.findByText("Léa and 1 other like your meet")).toBeOnTheScreen();
+  });
+
+  test("opens the screen of a tapped notification", async () => {
+    await renderInbox({ "gatherings/ride": buildGathering() });
+
+    await pressButton(/like your meet/);
+
+    expect(await screen.findByText("Place Guichard")).toBeOnTheScreen();
+  });
+});
+
+describe("permission prompt", () => {
+  test("explains before the system asks", async () => {
+    await renderInbox();
+
+    await screen.findByText("Don't miss a thing");
+
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test.each(["Notify me", "Not now"])("closes after %s", async (buttonName) => {
+    await renderInbox();
+
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(screen.queryByText("Don't miss a thing")).not.toBeOnTheScreen());
+  });
+});
+
+describe("settings", () => {
+  test("saves a switch", async () => {
+    const { database } = await renderScreen("NotificationSettings");
+
+    fireEvent(await screen.findByLabelText("Likes"), "valueChange", false);
+
+    await waitFor(() =>
+      expect(database.mergeDocument).toHaveBeenCalledWith("users/camille/private/push_preferences", { likes: false }),
+    );
+  });
+
+  test("reverts a switch that cannot be saved offline", async () => {
+    await renderScreen("NotificationSettings");
+    const likesSwitch = await screen.findByLabelText("Likes");
+    setOnline(false);
+
+    fireEvent(likesSwitch, "valueChange", false);
+
+    expect(await screen.findByRole("switch", { name: "Likes", checked: true })).toBeOnTheScreen();
+  });
+
+  test("links to the phone's Settings when the permission is denied", async () => {
+    setPushPermission("denied");
+    await renderScreen("NotificationSettings");
+
+    await pressButton("Open Settings");
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+});
