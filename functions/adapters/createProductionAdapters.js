@@ -2,6 +2,7 @@
 import { getMessaging } from "firebase-admin/messaging";
 import { defineBoolean, defineSecret, defineString } from "firebase-functions/params";
 import { createApnsChannel } from "./apnsChannel.js";
+import { createPlateAdapters, plateSecrets } from "./createPlateAdapters.js";
 import { createDevicePush } from "./devicePush.js";
 import { createFcmChannel } from "./fcmChannel.js";
 import { createS3MediaStore } from "./s3MediaStore.js";
@@ -20,7 +21,7 @@ const apnsBundleId = defineString("APNS_BUNDLE_ID", { default: "fr.pleinsphares.
 const apnsPrivateKey = defineSecret("APNS_PRIVATE_KEY");
 const isFcmEnabled = defineBoolean("FCM_ENABLED", { default: false });
 
-export const secrets = [mediaSecretAccessKey, apnsPrivateKey];
+export const secrets = [mediaSecretAccessKey, apnsPrivateKey, ...plateSecrets];
 
 function createIosChannel() {
   if (!apnsKeyId.value()) {
@@ -47,5 +48,6 @@ export function createProductionAdapters({ db }) {
       secretAccessKey: mediaSecretAccessKey.value(),
     }),
     push: createDevicePush({ db, channels: { ios: createIosChannel(), android: createAndroidChannel() } }),
+    ...createPlateAdapters(),
   };
 }

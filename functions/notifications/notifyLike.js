@@ -9,7 +9,7 @@ import { sendNotification } from "./sendNotification.js";
 const TARGET_DESCRIBERS = {
   gathering_like: ({ id, title }) => ({ label: title, path: `gatherings/${id}` }),
   vehicle_like: ({ id, make, model }) => ({ label: `${make} ${model}`, path: `vehicles/${id}` }),
-  story_like: ({ author_id, caption }) => ({ label: caption, path: `users/${author_id}` }),
+  story_like: ({ id, caption }) => ({ label: caption, path: `stories/${id}/stats` }),
 };
 
 // No transaction: simultaneous likes would contend for the group. `create` and `arrayUnion` are each atomic.
