@@ -10,7 +10,8 @@ import { useQuery } from "@tanstack/react-query";
 import { formatVehicleName } from "./format";
 import { createVehicle, deleteVehicle, fetchGarage, lookUpPlate, updateVehicle } from "./service";
 
-const INVALIDATED_KEYS = [["vehicles", "garage"], ["vehicles", "document"], ["listings"], ["users"]];
+const DOCUMENT_KEY = ["vehicles", "document"];
+const INVALIDATED_KEYS = [["vehicles", "garage"], ["listings"], ["users"]];
 
 export function useVehicle(vehicleId) {
   // The cached copy shows at once, but may predate a sale or reference deleted photos.
@@ -32,11 +33,18 @@ export function useCreateVehicle() {
 }
 
 export function useUpdateVehicle() {
-  return useWrite(updateVehicle, INVALIDATED_KEYS);
+  return useWrite(updateVehicle, [...INVALIDATED_KEYS, DOCUMENT_KEY]);
 }
 
-export function useDeleteVehicle() {
-  return useWrite(deleteVehicle, INVALIDATED_KEYS);
+/** `onDeleted` runs before the cached document is cleared, so that its screen closes without showing it as removed. */
+export function useDeleteVehicle(onDeleted) {
+  const { queryClient } = useSession();
+  const runDelete = useWrite(deleteVehicle, INVALIDATED_KEYS);
+  return useAction(async (vehicleId) => {
+    await runDelete(vehicleId);
+    onDeleted();
+    queryClient.setQueryData([...DOCUMENT_KEY, vehicleId], null);
+  });
 }
 
 export function useLookUpPlate() {

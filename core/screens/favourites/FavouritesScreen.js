@@ -2,12 +2,17 @@ import { Screen } from "@core/components/layout/Screen";
 import { ScreenHeader } from "@core/components/layout/ScreenHeader";
 import { SegmentedControl } from "@core/components/ui/SegmentedControl";
 import { FavouriteGatheringList } from "@core/gatherings/components/FavouriteGatheringList";
+import { FavouriteVehicleList } from "@core/vehicles/components/FavouriteVehicleList";
 import { spacing } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-const LISTS_BY_TYPE = { gathering_like: FavouriteGatheringList, gathering_save: FavouriteGatheringList };
+const LISTS_BY_TYPE = {
+  gathering_like: FavouriteGatheringList,
+  gathering_save: FavouriteGatheringList,
+  vehicle_like: FavouriteVehicleList,
+};
 
 export default function FavouritesScreen() {
   const { t } = useTranslation();

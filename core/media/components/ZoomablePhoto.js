@@ -1,0 +1,35 @@
+import { Photo } from "@core/components/ui/Photo";
+import { colors } from "@themes";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { useZoomGesture } from "../useZoomGesture";
+
+export function ZoomablePhoto({ url, label, frameSize, isZoomed, onZoomChange }) {
+  const [aspectRatio, setAspectRatio] = useState(frameSize.width / frameSize.height);
+  const width = Math.min(frameSize.width, frameSize.height * aspectRatio);
+  const contentSize = { width, height: width / aspectRatio };
+  const { gesture, zoomStyle } = useZoomGesture({ frameSize, contentSize, isZoomed, onZoomChange });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={frameSize}>
+        <Animated.View style={[frameSize, zoomStyle]}>
+          <Photo
+            url={url}
+            label={label}
+            rendition="full"
+            contentFit="contain"
+            allowDownscaling={false}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={styles.photo}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flex: 1, backgroundColor: colors.backgroundTransparent },
+});

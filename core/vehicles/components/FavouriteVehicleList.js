@@ -1,0 +1,30 @@
+import { QueryList } from "@core/components/layout/QueryList";
+import { EmptyState } from "@core/components/ui/EmptyState";
+import { useFavourites } from "@core/reactions/hooks";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { VEHICLE_GRID_PROPS } from "./VehicleGrid";
+
+export function FavouriteVehicleList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, items } = useFavourites("vehicle_like");
+  return (
+    <QueryList
+      {...VEHICLE_GRID_PROPS}
+      query={query}
+      items={items}
+      empty={
+        <EmptyState
+          icon="mdi:car-sports"
+          title={t("favourites.vehicle_like.emptyTitle")}
+          message={t("favourites.vehicle_like.emptyMessage")}
+          action={{
+            label: t("favourites.vehicle_like.browse"),
+            onPress: () => navigation.popTo("Tabs", { screen: "Discover" }),
+          }}
+        />
+      }
+    />
+  );
+}
