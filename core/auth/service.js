@@ -2,7 +2,7 @@ import { AppError, getErrorReason } from "@core/lib/errors";
 import { sendRequest } from "@core/lib/network";
 import { unregisterPushToken } from "@core/notifications/pushToken";
 import * as sdk from "firebase/auth";
-import { getRefreshToken, removeSavedAccount } from "./savedAccounts";
+import { getRefreshToken, removeSavedAccount, saveRefreshToken } from "./savedAccounts";
 
 const REVOCATION_CODES = ["TOKEN_EXPIRED", "USER_DISABLED", "USER_NOT_FOUND", "INVALID_REFRESH_TOKEN"];
 
@@ -27,6 +27,27 @@ export async function sendPasswordReset({ backend }, { email, language }) {
       throw error;
     }
   }
+}
+
+async function confirmPassword(user, password) {
+  const credential = sdk.EmailAuthProvider.credential(user.email, password);
+  try {
+    await sendRequest(() => sdk.reauthenticateWithCredential(user, credential));
+  } catch (error) {
+    throw getErrorReason(error) === "credentials_invalid"
+      ? new AppError("password_incorrect", `password of userId ${user.uid} was rejected`, { cause: error })
+      : error;
+  }
+}
+
+/** A password change revokes every refresh token of the account, so the saved one is replaced. */
+export async function changePassword(services, { currentPassword, newPassword }) {
+  const { auth } = services.backend;
+  await sendRequest(() => auth.authStateReady());
+  const user = auth.currentUser;
+  await confirmPassword(user, currentPassword);
+  await sendRequest(() => sdk.updatePassword(user, newPassword));
+  await saveRefreshToken(services, user.uid, user.refreshToken);
 }
 
 async function exchangeRefreshToken(backend, refreshToken) {

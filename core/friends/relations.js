@@ -1,19 +1,39 @@
 import { useSession } from "@core/lib/session";
+import { EMPTY_RELATIONS } from "@pleins-phares/functions/domain/friends";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-const NO_RELATIONS = { friend_ids: [], excluded_user_ids: [] };
+export const RELATIONS_KEY = ["indexes", "relations"];
+
+function getRelationsPath(userId) {
+  return `users/${userId}/indexes/relations`;
+}
 
 export function buildRelationsQuery({ database, userId }) {
   return {
-    queryKey: ["indexes", "relations"],
-    queryFn: async () => (await database.getDocument(`users/${userId}/indexes/relations`)) ?? NO_RELATIONS,
+    queryKey: RELATIONS_KEY,
+    queryFn: async () => ({ ...EMPTY_RELATIONS, ...(await database.getDocument(getRelationsPath(userId))) }),
   };
 }
 
-/** Returns `{ friend_ids, excluded_user_ids }`. The excluded users are those of a block in either direction. */
+/** Keeps the cached relations current, and calls `onChange` when they differ. Returns the function that unsubscribes. */
+export function subscribeToRelations({ database, queryClient, userId }, onChange) {
+  function storeRelations(relations) {
+    const previousRelations = queryClient.getQueryData(RELATIONS_KEY);
+    // setQueryData returns the cached object itself when the new one is equal to it.
+    const nextRelations = queryClient.setQueryData(RELATIONS_KEY, { ...EMPTY_RELATIONS, ...relations });
+    if (previousRelations && nextRelations !== previousRelations) {
+      onChange();
+    }
+  }
+  return database.subscribeToDocument(getRelationsPath(userId), storeRelations, () =>
+    queryClient.invalidateQueries({ queryKey: RELATIONS_KEY }),
+  );
+}
+
+/** Returns the signed-in user's relations, with the fields of EMPTY_RELATIONS. */
 export function useRelations() {
-  return useQuery(buildRelationsQuery(useSession())).data ?? NO_RELATIONS;
+  return useQuery(buildRelationsQuery(useSession())).data ?? EMPTY_RELATIONS;
 }
 
 /** Returns `items` without those whose `userIdField` is an excluded user. */

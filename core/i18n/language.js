@@ -15,6 +15,7 @@ export async function restoreLanguage() {
 }
 
 export async function selectLanguage(language) {
-  await AsyncStorage.setItem(LANGUAGE_KEY, language);
+  // The language changes before any await: a native picker reverts to its previous value unless it renders the new one.
   await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(LANGUAGE_KEY, language);
 }

@@ -1,10 +1,14 @@
+import { buildShareUrl } from "@core/lib/links";
+import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
+import { showErrorToast } from "@core/lib/toast";
 import { useWrite } from "@core/lib/useWrite";
 import { useQuery } from "@tanstack/react-query";
-import { buildProfileQuery, createProfile } from "./service";
+import { useTranslation } from "react-i18next";
+import { buildProfileQuery, createProfile, updateProfile } from "./service";
 
-export function useProfile(userId) {
-  return useQuery(buildProfileQuery(useSession(), userId));
+export function useProfile(userId, queryOptions) {
+  return useQuery({ ...buildProfileQuery(useSession(), userId), ...queryOptions });
 }
 
 /** Returns the signed-in user's profile, which is loaded before any signed-in screen is shown. */
@@ -14,4 +18,18 @@ export function useOwnProfile() {
 
 export function useCreateProfile() {
   return useWrite(createProfile, [["users"]]);
+}
+
+/** Returns the function that saves a partial change of the signed-in user's profile. */
+export function useUpdateProfile() {
+  // Story summaries hold a copy of their author's name and avatar.
+  return useWrite(updateProfile, [["users"], ["stories"]]);
+}
+
+/** Returns the function that opens the share sheet with the link of `user`'s profile. */
+export function useShareProfile(user) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const message = t("profiles.shareMessage", { name: user.display_name, handle: user.handle });
+  return () => sharing.shareLink({ message, url: buildShareUrl(`users/${user.id}`) }).catch(showErrorToast);
 }

@@ -1,6 +1,9 @@
 import { buildDocumentQuery } from "@core/lib/queryClient";
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 
+const PAGE_SIZE = 20;
+// Sorts after every character of a handle.
+const PREFIX_UPPER_BOUND = "~";
 const PROFILE_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function buildProfileQuery(session, userId) {
@@ -15,6 +18,35 @@ export function fetchProfiles(session, userIds) {
   return Promise.all(userIds.map((userId) => session.queryClient.fetchQuery(buildProfileQuery(session, userId))));
 }
 
+export function searchProfiles({ database }, { handlePrefix, cursor }) {
+  return database.getPage({
+    path: "users",
+    filters: [
+      ["is_hidden", "==", false],
+      ["handle", ">=", handlePrefix],
+      ["handle", "<", handlePrefix + PREFIX_UPPER_BOUND],
+    ],
+    order: [["handle", "asc"]],
+    limit: PAGE_SIZE,
+    cursor,
+  });
+}
+
+/** The profiles with the most friends in `dept`, or in all of France when `dept` is null. */
+export function fetchPopularProfiles({ database }, { dept, cursor }) {
+  return database.getPage({
+    path: "users",
+    filters: [["is_hidden", "==", false], ...(dept ? [["home_dept", "==", dept]] : [])],
+    order: [["friend_count", "desc"]],
+    limit: PAGE_SIZE,
+    cursor,
+  });
+}
+
 export function createProfile(session, profile) {
   return session.runCommand("createProfile", profile);
+}
+
+export function updateProfile(session, changes) {
+  return session.runCommand("updateProfile", changes);
 }

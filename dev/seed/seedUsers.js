@@ -1,9 +1,32 @@
+import sharp from "sharp";
 import { getTestEmail, getTestUserId, TEST_PASSWORD } from "../testLogins.js";
+import { readArtwork } from "./createSeeder.js";
 import { USERS } from "./users.js";
 
-async function seedUser({ context, runCommand }, { handle, name }) {
+// Regions of the 1200 x 900 artwork.
+const CROPS_BY_KIND = {
+  avatar: { region: { left: 500, top: 170, width: 560, height: 560 }, outputWidth: 240 },
+  banner: { region: { left: 0, top: 90, width: 1200, height: 720 }, outputWidth: 900 },
+};
+const HANDLES_WITH_BANNER = ["camille.flat", "cc.lyon", "lea.desmo", "v10.max"];
+
+async function uploadCrop({ uploadMedia }, { handle, artwork }, kind) {
+  const { region, outputWidth } = CROPS_BY_KIND[kind];
+  const image = sharp(await readArtwork(artwork));
+  return uploadMedia(handle, kind, await image.extract(region).resize(outputWidth).jpeg({ quality: 90 }).toBuffer());
+}
+
+async function seedUser(seeder, user) {
+  const { context, runCommand } = seeder;
+  const { handle, name, bio, dept, artwork } = user;
   await context.auth.createUser({ uid: getTestUserId(handle), email: getTestEmail(handle), password: TEST_PASSWORD });
   await runCommand(handle, "createProfile", { display_name: name, handle, language: "fr", hasAcceptedTerms: true });
+  await runCommand(handle, "updateProfile", {
+    bio,
+    home_dept: dept,
+    avatar_url: artwork ? await uploadCrop(seeder, user, "avatar") : null,
+    banner_url: HANDLES_WITH_BANNER.includes(handle) ? await uploadCrop(seeder, user, "banner") : null,
+  });
 }
 
 export function seedUsers(seeder) {

@@ -1,7 +1,9 @@
 import * as z from "zod";
 import { LANGUAGES } from "./languages.js";
-import { buildTextSchema } from "./schemas.js";
+import { mediaUrlSchema } from "./media.js";
+import { buildTextSchema, departmentSchema } from "./schemas.js";
 
+export const MAX_BIO_LENGTH = 300;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_HANDLE_LENGTH = 20;
 const MIN_HANDLE_LENGTH = 3;
@@ -25,3 +27,13 @@ export const createProfileSchema = z.strictObject({
   language: z.enum(LANGUAGES),
   hasAcceptedTerms: z.literal(true, "terms_required"),
 });
+
+export const profileSchema = z.strictObject({
+  display_name: displayNameSchema,
+  bio: buildTextSchema({ maxLength: MAX_BIO_LENGTH }),
+  home_dept: departmentSchema.nullable(),
+  avatar_url: mediaUrlSchema.nullable(),
+  banner_url: mediaUrlSchema.nullable(),
+});
+
+export const updateProfileSchema = profileSchema.partial().refine((changes) => Object.keys(changes).length > 0);

@@ -1,12 +1,16 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { createProfileSchema } from "../domain/profiles.js";
+import { createProfileSchema, updateProfileSchema } from "../domain/profiles.js";
 import { createProfile } from "./createProfile.js";
+import { updateProfile } from "./updateProfile.js";
+
+const rateLimit = { maxCallCount: 30, windowMs: HOUR_MS };
 
 export const profileCommands = {
   createProfile: {
     handler: createProfile,
     schema: createProfileSchema,
-    rateLimit: { maxCallCount: 30, windowMs: HOUR_MS },
+    rateLimit,
     allowedAccountStates: ["profile_missing", "active"],
   },
+  updateProfile: { handler: updateProfile, schema: updateProfileSchema, rateLimit },
 };

@@ -1,3 +1,4 @@
+import { EMPTY_RELATIONS } from "../domain/friends.js";
 import { CommandError } from "../lib/CommandError.js";
 
 export async function createProfile({ db, userId, now }, { display_name, handle, language }) {
@@ -35,6 +36,6 @@ export async function createProfile({ db, userId, now }, { display_name, handle,
     });
     transaction.set(db.doc(`users/${userId}/private/settings`), { language });
     transaction.set(db.doc(`users/${userId}/private/consents`), { terms_accepted_at: now });
-    transaction.set(db.doc(`users/${userId}/indexes/relations`), { friend_ids: [], excluded_user_ids: [] });
+    transaction.set(db.doc(`users/${userId}/indexes/relations`), EMPTY_RELATIONS);
   });
 }

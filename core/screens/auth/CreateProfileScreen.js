@@ -1,4 +1,5 @@
 import { AuthIntro } from "@core/auth/components/AuthIntro";
+import { LegalLinks } from "@core/auth/components/LegalLinks";
 import { useSignOut } from "@core/auth/hooks";
 import { CheckboxField } from "@core/components/form/CheckboxField";
 import { FormScreen } from "@core/components/form/FormScreen";
@@ -61,6 +62,7 @@ export default function CreateProfileScreen() {
         />
       </Card>
       <CheckboxField control={form.control} name="hasAcceptedTerms" label={t("auth.profile.terms")} />
+      <LegalLinks />
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { AuthIntro } from "@core/auth/components/AuthIntro";
 import { EmailField } from "@core/auth/components/EmailField";
+import { LegalLinks } from "@core/auth/components/LegalLinks";
 import { signUpSchema } from "@core/auth/schemas";
 import { signUp } from "@core/auth/service";
 import { FormScreen } from "@core/components/form/FormScreen";
@@ -41,6 +42,7 @@ export default function SignUpScreen() {
           onSubmitEditing={submitProps.onSubmit}
         />
       </Card>
+      <LegalLinks />
     </FormScreen>
   );
 }

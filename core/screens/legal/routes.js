@@ -1,1 +1,6 @@
-export const legalRoutes = [];
+import LegalScreen from "./LegalScreen";
+
+export const legalRoutes = [
+  { name: "Terms", component: LegalScreen },
+  { name: "PrivacyPolicy", component: LegalScreen },
+];

@@ -1,0 +1,25 @@
+import { Chip } from "@core/components/ui/Chip";
+import { ChipRow } from "@core/components/ui/ChipRow";
+import { spacing } from "@themes";
+import { StyleSheet } from "react-native";
+
+/** Chips above a list, of which exactly one is selected. `options` is a list of `{ value, label }`. */
+export function FilterChips({ options, value, onChange }) {
+  return (
+    <ChipRow style={styles.row}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { formatDepartment } from "@core/areas/area";
+import { EmptyState } from "@core/components/ui/EmptyState";
+import { useOwnProfile, useShareProfile } from "@core/profiles/hooks";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useFriendSuggestions } from "../hooks";
+import { FilterChips } from "./FilterChips";
+import { UserList } from "./UserList";
+
+/** The list of people to add, from the home département or from all of France. It fills its parent. */
+export function FriendSuggestions() {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  const shareProfile = useShareProfile(profile);
+  const [dept, setDept] = useState(profile.home_dept);
+  const { query, items } = useFriendSuggestions(dept);
+
+  return (
+    <>
+      {profile.home_dept && (
+        <FilterChips
+          options={[
+            { value: profile.home_dept, label: formatDepartment(profile.home_dept) },
+            { value: null, label: t("areas.allFrance") },
+          ]}
+          value={dept}
+          onChange={setDept}
+        />
+      )}
+      <UserList
+        key={dept}
+        query={query}
+        items={items}
+        empty={
+          <EmptyState
+            icon="sparkles"
+            title={t("friends.suggestions.emptyTitle")}
+            message={t("friends.suggestions.emptyMessage")}
+            action={{ label: t("profiles.shareOwn"), icon: "share-outline", onPress: shareProfile }}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { Screen } from "@core/components/layout/Screen";
+import { ScreenHeader } from "@core/components/layout/ScreenHeader";
+import { EmptyState } from "@core/components/ui/EmptyState";
+import { useUnblockButton } from "@core/friends/useBlock";
+import { useTranslation } from "react-i18next";
+
+/** Replaces the profile of a `user` whom the signed-in user blocked. */
+export function BlockedProfile({ user }) {
+  const { t } = useTranslation();
+  const unblockButtonProps = useUnblockButton(user);
+  return (
+    <Screen>
+      <ScreenHeader title={`@${user.handle}`} />
+      <EmptyState
+        icon="ban"
+        title={t("profiles.blocked.title", { name: user.display_name })}
+        message={t("profiles.blocked.message")}
+        action={unblockButtonProps}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { config } from "@config";
+import { useSignOut } from "@core/auth/hooks";
+import { ScrollScreen } from "@core/components/layout/ScrollScreen";
+import { Card } from "@core/components/ui/Card";
+import { Text } from "@core/components/ui/Text";
+import { showToast } from "@core/lib/toast";
+import { UserRow } from "@core/profiles/components/UserRow";
+import { useOwnProfile } from "@core/profiles/hooks";
+import { HomeDepartmentRow } from "@core/settings/components/HomeDepartmentRow";
+import { LanguageRow } from "@core/settings/components/LanguageRow";
+import { SettingsGroup } from "@core/settings/components/SettingsGroup";
+import { SettingsRow } from "@core/settings/components/SettingsRow";
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "@themes";
+import { openURL } from "expo-linking";
+import { useTranslation } from "react-i18next";
+
+const AVATAR_SIZE = 56;
+
+function RouteRow({ routeName, ...rowProps }) {
+  const navigation = useNavigation();
+  return <SettingsRow onPress={() => navigation.navigate(routeName)} {...rowProps} />;
+}
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  const confirmSignOut = useSignOut();
+
+  function openMailApp() {
+    openURL(`mailto:${config.contactEmail}`).catch(() =>
+      showToast(t("settings.noMailApp", { email: config.contactEmail }), "info"),
+    );
+  }
+
+  return (
+    <ScrollScreen title={t("settings.title")}>
+      <Card>
+        <UserRow
+          user={profile}
+          avatarSize={AVATAR_SIZE}
+          subtitle={t("profiles.edit")}
+          onPress={() => navigation.navigate("EditProfile")}
+        />
+      </Card>
+      <SettingsGroup title={t("settings.preferences")}>
+        <HomeDepartmentRow />
+        <RouteRow icon="notifications-outline" title={t("settings.notifications")} routeName="NotificationSettings" />
+        <LanguageRow />
+      </SettingsGroup>
+      <SettingsGroup title={t("settings.account")}>
+        <RouteRow icon="swap-horizontal" title={t("auth.accounts.open")} routeName="Accounts" />
+        <RouteRow icon="key-outline" title={t("settings.password.title")} routeName="ChangePassword" />
+        <RouteRow icon="ban-outline" title={t("friends.blocked.title")} routeName="BlockedAccounts" />
+      </SettingsGroup>
+      <SettingsGroup title={t("settings.about")}>
+        <RouteRow icon="document-text-outline" title={t("settings.terms")} routeName="Terms" />
+        <RouteRow icon="shield-checkmark-outline" title={t("settings.privacy")} routeName="PrivacyPolicy" />
+        <SettingsRow
+          icon="mail-outline"
+          title={t("settings.contact")}
+          subtitle={config.contactEmail}
+          onPress={openMailApp}
+        />
+        <RouteRow icon="ribbon-outline" title={t("settings.credits.title")} routeName="Credits" />
+      </SettingsGroup>
+      <Card>
+        <SettingsRow
+          icon="log-out-outline"
+          title={t("auth.signOut.action")}
+          titleColor={colors.danger}
+          trailing={null}
+          onPress={confirmSignOut}
+        />
+      </Card>
+      <Text variant="caption" color={colors.textSecondary} align="center" selectable>
+        {t("settings.version", { version: config.appVersion })}
+      </Text>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatDepartment } from "@core/areas/area";
+import { DepartmentPicker } from "@core/areas/components/AreaPickers";
+import { useAction } from "@core/lib/useWrite";
+import { useOwnProfile, useUpdateProfile } from "@core/profiles/hooks";
+import { colors } from "@themes";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { SettingsRow } from "./SettingsRow";
+
+export function HomeDepartmentRow() {
+  const { t } = useTranslation();
+  const { home_dept: homeDept } = useOwnProfile();
+  const { runAction: updateProfile, isPending } = useAction(useUpdateProfile());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        icon="location-outline"
+        title={t("profiles.homeDepartment")}
+        subtitle={homeDept ? formatDepartment(homeDept) : t("settings.noDepartment")}
+        trailing={isPending ? <ActivityIndicator color={colors.accent} aria-label={t("common.loading")} /> : undefined}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DepartmentPicker
+          dept={homeDept}
+          onSelect={(dept) => updateProfile({ home_dept: dept })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
