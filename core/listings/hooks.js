@@ -24,10 +24,10 @@ export function useListing(listingId) {
   return useQuery({ ...buildDocumentQuery(useSession(), "listings", listingId), refetchOnMount: "always" });
 }
 
-/** Returns the listing of `vehicle` once it is loaded and for as long as it is active, or null. */
-export function useActiveListing(vehicle) {
-  const { data: listing } = useListing(vehicle.active_listing_id);
-  return listing?.status === "active" ? listing : null;
+/** Trusts `vehicle` until its listing is loaded, which may turn out to be sold or hidden. */
+export function useIsForSale({ active_listing_id: listingId }) {
+  const { data: listing } = useListing(listingId);
+  return Boolean(listingId) && (listing === undefined || listing?.status === "active");
 }
 
 export function useCreateListing() {

@@ -1,9 +1,11 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
+import { hasPriceRange } from "./filters";
 
 const PAGE_SIZE = 20;
 
 /** Fetches a page of active listings: the newest first, or the cheapest first when a price bound is set. */
-export function fetchListings({ database }, { filters: { area, category, minPrice, maxPrice }, cursor }) {
+export function fetchListings({ database }, { filters, cursor }) {
+  const { area, category, minPrice, maxPrice } = filters;
   return database.getPage({
     path: "listings",
     filters: [
@@ -14,7 +16,7 @@ export function fetchListings({ database }, { filters: { area, category, minPric
       ...(minPrice ? [["price_eur", ">=", minPrice]] : []),
       ...(maxPrice ? [["price_eur", "<=", maxPrice]] : []),
     ],
-    order: [minPrice || maxPrice ? ["price_eur", "asc"] : ["created_at", "desc"]],
+    order: [hasPriceRange(filters) ? ["price_eur", "asc"] : ["created_at", "desc"]],
     limit: PAGE_SIZE,
     cursor,
   });
