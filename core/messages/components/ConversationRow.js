@@ -1,0 +1,73 @@
+import { CountBadge } from "@core/components/ui/CountBadge";
+import { Icon } from "@core/components/ui/Icon";
+import { Row } from "@core/components/ui/Row";
+import { Text } from "@core/components/ui/Text";
+import { Touchable } from "@core/components/ui/Touchable";
+import { formatElapsedTime } from "@core/i18n/format";
+import { useSession } from "@core/lib/session";
+import { useNavigation } from "@react-navigation/native";
+import { colors, radius, spacing } from "@themes";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useParticipant } from "../hooks";
+import { ParticipantRow } from "./ParticipantRow";
+
+const ICONS_BY_KIND = { photo: "image-outline", voice: "mic-outline" };
+
+export function ConversationRow({ conversation, unreadCount = 0, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const participant = useParticipant(conversation.other_user_id);
+  const { kind, text, sender_id: senderId } = conversation.last_message;
+  const summary = text || t(`messages.kinds.${kind}`);
+  const preview = senderId === userId ? t("messages.ownPreview", { summary }) : summary;
+  const elapsedTime = formatElapsedTime(conversation.updated_at, now);
+  const isUnread = unreadCount > 0;
+  const previewColor = isUnread ? colors.textPrimary : colors.textSecondary;
+  const labelParts = [
+    participant?.display_name ?? t("messages.deletedAccount"),
+    isUnread && t("messages.unread", { count: unreadCount }),
+    preview,
+    elapsedTime,
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(", ")}
+      onPress={() => navigation.push("Chat", { userId: conversation.other_user_id })}
+      style={styles.card}
+    >
+      <ParticipantRow
+        participant={participant}
+        avatarSize={52}
+        subtitle={null}
+        trailing={
+          <View style={styles.trailing}>
+            <Text variant="caption" color={isUnread ? colors.accent : colors.textSecondary}>
+              {elapsedTime}
+            </Text>
+            <Row gap={6} style={styles.indicators}>
+              {conversation.listing_id && <Icon name="pricetag-outline" size={15} color={colors.textSecondary} />}
+              <CountBadge count={unreadCount} />
+            </Row>
+          </View>
+        }
+      >
+        <Row gap={spacing.xs}>
+          {kind !== "text" && <Icon name={ICONS_BY_KIND[kind]} size={16} color={previewColor} />}
+          <Text color={previewColor} numberOfLines={1} style={styles.preview}>
+            {preview}
+          </Text>
+        </Row>
+      </ParticipantRow>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.surface },
+  trailing: { alignItems: "flex-end", gap: spacing.xs },
+  indicators: { minHeight: 19 },
+  preview: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import { Badge } from "@core/components/ui/Badge";
+import { ListRow } from "@core/components/ui/ListRow";
+import { Text } from "@core/components/ui/Text";
+import { Touchable } from "@core/components/ui/Touchable";
+import { formatMileage, formatPrice } from "@core/listings/format";
+import { VehiclePhoto } from "@core/vehicles/components/VehiclePhoto";
+import { formatVehicleName } from "@core/vehicles/format";
+import { useNavigation } from "@react-navigation/native";
+import { colors, radius, spacing } from "@themes";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+export function PinnedListing({ listing }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = formatVehicleName(listing.vehicle);
+  const isActive = listing.status === "active";
+  const priceOrStatus = isActive ? formatPrice(listing.price_eur) : t(`messages.listingStatuses.${listing.status}`);
+  return (
+    <Touchable
+      label={`${name}, ${priceOrStatus}`}
+      onPress={() => navigation.push("VehicleDetail", { vehicleId: listing.vehicle_id })}
+      style={styles.card}
+    >
+      <ListRow
+        leading={<VehiclePhoto url={listing.vehicle.photo_url} category={listing.category} style={styles.photo} />}
+        title={name}
+        titleLineCount={1}
+        subtitle={formatMileage(listing.mileage_km)}
+        trailing={
+          isActive ? (
+            <Text variant="title" color={colors.accent}>
+              {priceOrStatus}
+            </Text>
+          ) : (
+            <Badge label={priceOrStatus} color={colors.textSecondary} style={styles.badge} />
+          )
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: spacing.lg,
+    marginTop: 10,
+    marginBottom: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  photo: { width: 64, height: 48, borderRadius: radius.field },
+  badge: { alignSelf: "center" },
+});

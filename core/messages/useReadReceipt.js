@@ -1,0 +1,30 @@
+import { useIsOnline } from "@core/lib/network";
+import { useSession } from "@core/lib/session";
+import { useIsFocused } from "@react-navigation/native";
+import { focusManager, useMutation } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
+import { useUnreadCounts } from "./hooks";
+import { markConversationRead } from "./service";
+
+const MAX_RETRY_COUNT = 3;
+
+/** Marks the conversation with `otherUserId` as read while it is on screen, again after each `newestMessageId`. */
+export function useReadReceipt(otherUserId, newestMessageId) {
+  const session = useSession();
+  const hasUnreadMessages = useUnreadCounts()[otherUserId] > 0;
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isOnline = useIsOnline();
+  const shouldMarkRead = hasUnreadMessages && isScreenFocused && isAppActive && isOnline;
+  // After the last retry the badge stays, and the next opening of the chat tries again.
+  const { mutate: markRead } = useMutation({
+    mutationFn: () => markConversationRead(session, otherUserId),
+    retry: MAX_RETRY_COUNT,
+  });
+
+  useEffect(() => {
+    if (shouldMarkRead && newestMessageId) {
+      markRead();
+    }
+  }, [shouldMarkRead, newestMessageId, markRead]);
+}

@@ -1,0 +1,80 @@
+import { getTestUserId } from "../../dev/testLogins.js";
+import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signInAs, test } from "../support/browser.js";
+import { captureScreen, setReadFault } from "../support/screenshots.js";
+
+const FOUR_LINES = "Je viens avec un ami\nqui connaît bien les Ducati.\nOn apporte le café\net les croissants.";
+const KEYBOARD_HEIGHT = 300;
+
+test("conversations and chat", async ({ openPhone }) => {
+  const page = await openPhone({ permissions: ["microphone"] });
+  await openAsCamille(page, "/chats");
+  await expect(page.getByText("Parfait, j’y serai dès 8 h 45.")).toBeVisible();
+  await captureScreen(page, "conversations.default");
+  await pressButton(page, "Nouveau message");
+  await captureScreen(page, "conversations.new");
+  await pressButton(page, "Fermer");
+
+  await setReadFault(page, "pending");
+  await pressButton(page, /Vocal, /);
+  await captureScreen(page, "chat.loading");
+  await setReadFault(page, null);
+  await pressButton(page, "Retour");
+
+  await pressButton(page, /Parfait, j’y serai/);
+  await pressButton(page, "Écouter le vocal");
+  await expect(page.getByRole("slider")).toHaveAttribute("aria-valuetext", /^0:0[3-9]/);
+  await captureScreen(page, "chat.default");
+  await page.getByRole("button", { name: "Enregistrer un vocal" }).hover();
+  await page.mouse.down();
+  await expect(page.getByRole("timer")).toHaveText(/^0:0[2-9]/);
+  await captureScreen(page, "chat.recording");
+  await page.mouse.move(100, 790, { steps: 5 });
+  await page.mouse.up();
+  await pressButton(page, "Retour");
+
+  await setReadFault(page, "failing");
+  await pressButton(page, /Parfait, j’y serai/);
+  await expect(page.getByText("Reconnexion…")).toBeVisible();
+  await captureScreen(page, "chat.reconnecting");
+  await page.context().setOffline(true);
+  await fillField(page, "Ton message", "À dimanche");
+  await pressButton(page, "Envoyer");
+  await captureScreen(page, "chat.offline");
+});
+
+test("chat on a small phone", async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 320, height: 568 }, permissions: ["microphone"] });
+  await openAsCamille(page, `/chats/${getTestUserId("karim_sti")}`);
+  await expect(page.getByRole("button", { name: "Écouter le vocal" })).toBeEnabled();
+  await pressButton(page, "Enregistrer un vocal");
+  await expect(page.getByRole("timer")).toHaveText(/^0:0[2-9]/);
+  await captureScreen(page, "chat.hands-free");
+  await pressButton(page, "Annuler le vocal");
+
+  await page.goto(`/chats/${getTestUserId("lea.desmo")}`);
+  await fillField(page, "Ton message", FOUR_LINES);
+  await captureScreen(page, "chat.small");
+  await page.setViewportSize({ width: 320, height: 568 - KEYBOARD_HEIGHT });
+  await captureScreen(page, "chat.keyboard");
+  await expect(page.getByLabel("Ton message")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Envoyer", exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test("chat without messages", async ({ page }) => {
+  await signInAs(page, "samuel.2cv", "/chats");
+  await expect(page.getByText("Pas encore de conversation")).toBeVisible();
+  await captureScreen(page, "conversations.empty");
+  await page.goto("/vehicles/seed-vehicle-e30-julien");
+  await pressButton(page, /vendeur$/);
+  await expect(page.getByText("Pas encore de message")).toBeVisible();
+  await captureScreen(page, "chat.empty");
+  await pressButton(page, "Plus d’options");
+  await captureScreen(page, "chat.menu");
+  await pressMenuItem(page, "Annuler");
+  await page.goto(`/chats/${getTestUserId("clara.r8")}`);
+  await expect(page.getByText(/^Les messages sont réservés/)).toBeVisible();
+  await captureScreen(page, "chat.not-friends");
+  await page.goto("/chats/deleted");
+  await expect(page.getByText("Compte supprimé")).toBeVisible();
+  await captureScreen(page, "chat.deleted");
+});
