@@ -1,12 +1,24 @@
 import { endGatherings } from "./gatherings/endGatherings.js";
 import { removeUnreferencedMedia } from "./media/removeUnreferencedMedia.js";
+import { createGatheringReminders } from "./notifications/createGatheringReminders.js";
+import { removeOldNotifications } from "./notifications/removeOldNotifications.js";
+import { maintainStories } from "./stories/maintainStories.js";
 
-const TASKS = [endGatherings, removeUnreferencedMedia];
+// The tasks run in order: removeUnreferencedMedia would race with a task that deletes media.
+const TASKS = [
+  createGatheringReminders,
+  endGatherings,
+  maintainStories,
+  removeOldNotifications,
+  removeUnreferencedMedia,
+];
 
 /** Runs every scheduled task for `context.now`. A failed task does not stop the others. */
 export async function runMaintenance(context) {
-  const results = await Promise.allSettled(TASKS.map((runTask) => runTask(context)));
-  const errors = results.filter(({ status }) => status === "rejected").map(({ reason }) => reason);
+  const errors = [];
+  for (const runTask of TASKS) {
+    await runTask(context).catch((error) => errors.push(error));
+  }
   if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} of ${TASKS.length} maintenance tasks failed`);
   }

@@ -6,10 +6,12 @@ import { MessagesButton } from "@core/messages/components/MessagesButton";
 import { NotificationsButton } from "@core/notifications/components/NotificationsButton";
 import { ProfileButton } from "@core/profiles/components/ProfileButton";
 import { StoryStrip } from "@core/stories/components/StoryStrip";
+import { useRefreshStories } from "@core/stories/hooks";
 import { sizes, spacing } from "@themes";
 import { StyleSheet } from "react-native";
 
 export default function HomeScreen() {
+  const refreshStories = useRefreshStories();
   return (
     <Screen>
       <Row gap={0} style={styles.header}>
@@ -20,7 +22,7 @@ export default function HomeScreen() {
           <ProfileButton />
         </Row>
       </Row>
-      <UpcomingGatheringList header={<StoryStrip />} />
+      <UpcomingGatheringList header={<StoryStrip />} onRefresh={refreshStories} />
     </Screen>
   );
 }

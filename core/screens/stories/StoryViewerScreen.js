@@ -1,0 +1,40 @@
+import { Screen } from "@core/components/layout/Screen";
+import { AuthorStories } from "@core/stories/components/viewer/AuthorStories";
+import { SwipeContainer } from "@core/stories/components/viewer/SwipeContainer";
+import { useState } from "react";
+
+/** Opens on `authorId`, at `storyId` or else at the first unseen story, and continues through `authorIds`. */
+export default function StoryViewerScreen({ navigation, route }) {
+  const { authorId, storyId, authorIds = [authorId] } = route.params;
+  const [isDragging, setIsDragging] = useState(false);
+  const authorIndex = authorIds.indexOf(authorId);
+
+  function closeViewer() {
+    navigation.goBack();
+  }
+
+  function changeAuthor(step) {
+    const nextAuthorId = authorIds[authorIndex + step];
+    if (nextAuthorId) {
+      navigation.setParams({ authorId: nextAuthorId, storyId: undefined });
+    } else {
+      closeViewer();
+    }
+  }
+
+  return (
+    <Screen isFullBleed>
+      <SwipeContainer onDraggingChange={setIsDragging} onDismiss={closeViewer} onStep={changeAuthor}>
+        <AuthorStories
+          key={authorId}
+          authorId={authorId}
+          initialStoryId={storyId}
+          nextAuthorId={authorIds[authorIndex + 1]}
+          isDragging={isDragging}
+          onPreviousAuthor={authorIndex > 0 ? () => changeAuthor(-1) : undefined}
+          onNextAuthor={() => changeAuthor(1)}
+        />
+      </SwipeContainer>
+    </Screen>
+  );
+}

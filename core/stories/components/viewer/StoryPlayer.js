@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import { useRecordStoryView } from "../../hooks";
+import { useStoryMedia } from "../../useStoryMedia";
+import { useStoryMenu } from "../../useStoryMenu";
+import { useStoryProgress } from "../../useStoryProgress";
+import { CanvasTopBar } from "../CanvasBars";
+import { StoryCanvas } from "../StoryCanvas";
+import { StoryVideo } from "../StoryVideo";
+import { MediaStatus } from "./MediaStatus";
+import { ProgressSegments } from "./ProgressSegments";
+import { ViewerFooter } from "./ViewerFooter";
+import { ViewerHeader } from "./ViewerHeader";
+
+const PHOTO_DURATION_MS = 6000;
+const HOLD_DELAY_MS = 220;
+
+/** Plays one story. Its timer starts, and its view is recorded, once the media has loaded. */
+export function StoryPlayer({ story, index, storyCount, isSuspended, onPrevious, onNext, onReplay }) {
+  const { t } = useTranslation();
+  const { urls, signingQuery } = useStoryMedia(story);
+  const { isMenuOpen, openMenu } = useStoryMenu(story);
+  const [mediaStatus, setMediaStatus] = useState("loading");
+  const [isHeld, setIsHeld] = useState(false);
+  const [isPausedByButton, setIsPausedByButton] = useState(false);
+  const [isReplying, setIsReplying] = useState(false);
+
+  const isVideo = story.media_type === "video";
+  const isReady = mediaStatus === "readyToPlay";
+  const isPaused = isSuspended || isHeld || isPausedByButton || isReplying || isMenuOpen;
+  const hasSigningFailed = !urls.imageUrl && (signingQuery.isError || signingQuery.isPaused);
+  const progress = useStoryProgress({
+    durationMs: isVideo ? story.duration_ms : PHOTO_DURATION_MS,
+    isRunning: isReady && !isPaused,
+    onEnd: isVideo ? undefined : onNext,
+  });
+  useRecordStoryView(story.id, isReady);
+
+  const photoProps = {
+    label: t("stories.photo"),
+    onLoad: () => setMediaStatus("readyToPlay"),
+    onError: () => setMediaStatus("error"),
+  };
+
+  function buildTapProps(onTap) {
+    return {
+      role: "button",
+      delayLongPress: HOLD_DELAY_MS,
+      onPress: isReplying ? () => Keyboard.dismiss() : onTap,
+      onLongPress: () => setIsHeld(true),
+      onPressOut: () => setIsHeld(false),
+    };
+  }
+
+  return (
+    <View style={styles.player}>
+      <StoryCanvas
+        thumbnailUrl={urls.thumbnailUrl}
+        imageUrl={urls.imageUrl}
+        imageProps={isVideo ? undefined : photoProps}
+        overlay={story.overlay}
+      >
+        {urls.videoUrl && (
+          <StoryVideo url={urls.videoUrl} isPaused={isPaused} onStatusChange={setMediaStatus} onEnd={onNext} />
+        )}
+      </StoryCanvas>
+      <Pressable aria-label={t("stories.viewer.previous")} style={styles.previousArea} {...buildTapProps(onPrevious)} />
+      <Pressable aria-label={t("stories.viewer.next")} style={styles.nextArea} {...buildTapProps(onNext)} />
+      {!isReady && (
+        <MediaStatus
+          hasFailed={mediaStatus === "error" || hasSigningFailed}
+          error={signingQuery.error}
+          onRetry={onReplay}
+        />
+      )}
+      <View style={[styles.controls, isHeld && styles.hidden]}>
+        <CanvasTopBar>
+          <ProgressSegments index={index} storyCount={storyCount} progress={progress} />
+          <ViewerHeader
+            story={story}
+            isPaused={isPausedByButton}
+            onPausedChange={setIsPausedByButton}
+            onMenuPress={openMenu}
+          />
+        </CanvasTopBar>
+        <ViewerFooter story={story} onReplyingChange={setIsReplying} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1, flexDirection: "row" },
+  previousArea: { flex: 1 },
+  nextArea: { flex: 2 },
+  controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  hidden: { opacity: 0 },
+});

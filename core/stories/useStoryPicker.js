@@ -1,0 +1,52 @@
+import { AppError } from "@core/lib/errors";
+import { useServices } from "@core/lib/services";
+import { useAction } from "@core/lib/useWrite";
+import { useMediaPicker } from "@core/media/useMediaPicker";
+import { SECOND_MS } from "@pleins-phares/functions/domain/durations";
+import { exceedsDuration, findSizeViolation, MAX_VIDEO_DURATION_MS } from "@pleins-phares/functions/domain/media";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+// Android's camera opens for either photos or videos, so they are separate choices.
+const PICKERS = [
+  { labelKey: "media.chooseFromLibrary", icon: "images-outline", source: "photos", mediaTypes: ["images", "videos"] },
+  { labelKey: "media.takePhoto", icon: "camera-outline", source: "camera", mediaTypes: ["images"] },
+  { labelKey: "stories.editor.recordVideo", icon: "videocam-outline", source: "camera", mediaTypes: ["videos"] },
+];
+
+async function prepareVideo({ files, video }, file) {
+  const { durationMs, poster } = await video.inspectVideo(file).catch((error) => {
+    throw new AppError("media_corrupt", `uri ${file.uri} could not be decoded as a video`, { cause: error });
+  });
+  const byteCount = await files.getByteCount(file);
+  const reason = exceedsDuration(durationMs, MAX_VIDEO_DURATION_MS)
+    ? "video_too_long"
+    : findSizeViolation({ contentType: file.mimeType, byteCount });
+  if (reason) {
+    throw new AppError(reason, `video of durationMs ${durationMs} and byteCount ${byteCount} exceeds a limit`);
+  }
+  return { file: { ...file, durationMs }, poster };
+}
+
+/**
+ * Holds the picked `media`, `{ file, poster }`, where `poster` is null for a photo. `pickActions` are the menu actions
+ * that replace it. A video over a limit is refused as soon as it is picked.
+ */
+export function useStoryPicker() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { pickFiles } = useMediaPicker();
+  const [media, setMedia] = useState(null);
+  const { runAction: pickMedia, isPending: isPicking } = useAction(async ({ source, mediaTypes }) => {
+    const [file] = await pickFiles(source, { mediaTypes, videoMaxDuration: MAX_VIDEO_DURATION_MS / SECOND_MS });
+    if (file) {
+      setMedia(file.mimeType.startsWith("video/") ? await prepareVideo(services, file) : { file, poster: null });
+    }
+  });
+  const pickActions = PICKERS.map(({ labelKey, icon, ...picker }) => ({
+    label: t(labelKey),
+    icon,
+    onPress: () => pickMedia(picker),
+  }));
+  return { media, isPicking, pickActions };
+}

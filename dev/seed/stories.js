@@ -1,0 +1,82 @@
+// `artwork` names a picture in media/. The first `viewerCount` of VIEWER_HANDLES have seen the story.
+export const STORIES = [
+  {
+    handle: "camille.flat",
+    artwork: "story-3",
+    ageHours: 76,
+    viewerCount: 5,
+    caption: "Week-end à Valensole, décapotée.",
+  },
+  {
+    handle: "camille.flat",
+    artwork: "story-1",
+    ageHours: 4.5,
+    viewerCount: 9,
+    text: "Lever de soleil au col",
+    caption: "Debout à 5 h, aucun regret.",
+    vehicleId: "seed-vehicle-camille-flat",
+  },
+  {
+    handle: "camille.flat",
+    artwork: "story-2",
+    ageHours: 1,
+    viewerCount: 3,
+    audience: "friends",
+    text: "Paris by night",
+    style: "dark",
+  },
+  {
+    handle: "lea.desmo",
+    artwork: "story-1",
+    ageHours: 2.5,
+    text: "Repérage terminé !",
+    caption: "Les cols sont secs, on se voit dimanche.",
+    gatheringId: "seed-gathering-1",
+  },
+  {
+    handle: "lea.desmo",
+    artwork: "moto-sportbike",
+    ageHours: 2,
+    text: "Pneus neufs",
+    style: "light",
+    vehicleId: "seed-vehicle-lea-desmo",
+  },
+  {
+    handle: "lea.desmo",
+    artwork: "story-2",
+    ageHours: 0.4,
+    audience: "friends",
+    caption: "J’essaie la prochaine. Ça reste entre nous.",
+  },
+  {
+    handle: "karim_sti",
+    artwork: "car-impreza-wrx-sti",
+    ageHours: 3,
+    text: "Prête pour vendredi",
+    style: "plate",
+    gatheringId: "seed-gathering-2",
+  },
+  { handle: "odile.deuche", artwork: "car-2cv", ageHours: 7, caption: "300 000 km ce matin, et toujours le sourire." },
+  { handle: "paul.thruxton", artwork: "story-2", ageHours: 15, text: "Dernier café", style: "plain" },
+  {
+    handle: "v10.max",
+    artwork: "car-r8",
+    ageHours: 5,
+    text: "Dix cylindres au réveil",
+    vehicleId: "seed-vehicle-v10-max",
+  },
+  { handle: "miata.zoe", artwork: "story-3", ageHours: 9, caption: "La lavande, les montgolfières et pas de toit." },
+];
+
+// The friends of camille.flat come first, since only they may see her friends-only story.
+export const VIEWER_HANDLES = [
+  "lea.desmo",
+  "karim_sti",
+  "ines.mt",
+  "paul.thruxton",
+  "odile.deuche",
+  "tom.trail",
+  "v10.max",
+  "gti.nico",
+  "miata.zoe",
+];

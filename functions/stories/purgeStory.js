@@ -1,0 +1,37 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { listStoryMediaUrls } from "../domain/stories.js";
+import { iteratePages } from "../lib/documents.js";
+import { updateMediaReferences } from "../media/references.js";
+import { removeUpload } from "../media/removeUpload.js";
+import { rebuildStorySummaries } from "./rebuildStorySummaries.js";
+
+async function deleteLikes(db, reference) {
+  for await (const snapshots of iteratePages(reference.collection("likes"))) {
+    const batch = db.batch();
+    for (const snapshot of snapshots) {
+      const indexChange = { liked_story_ids: FieldValue.arrayRemove(reference.id) };
+      batch.set(db.doc(`users/${snapshot.id}/indexes/reactions`), indexChange, { merge: true });
+      batch.delete(snapshot.ref);
+    }
+    await batch.commit();
+  }
+}
+
+/** Deletes `story` with its summary entries, likes, views and media. It checks no permission. */
+export async function purgeStory(context, story) {
+  const { db } = context;
+  const reference = db.doc(`stories/${story.id}`);
+  const mediaUrls = listStoryMediaUrls(story);
+
+  // Hiding stops new views and likes. The document outlives its subcollections, so an interrupted purge can resume.
+  await db.runTransaction(async (transaction) => {
+    await rebuildStorySummaries(context, transaction, story.author_id, [{ ...story, is_hidden: true }]);
+    transaction.update(reference, { is_hidden: true });
+  });
+  await Promise.all([deleteLikes(db, reference), db.recursiveDelete(reference.collection("views"))]);
+
+  const batch = db.batch().delete(reference);
+  updateMediaReferences(db, batch, { reference, previousUrls: mediaUrls });
+  await batch.commit();
+  await Promise.all(mediaUrls.map((url) => removeUpload({ ...context, userId: story.author_id }, { url })));
+}

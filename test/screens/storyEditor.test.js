@@ -1,0 +1,145 @@
+import { act, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { buildGathering, buildVehicle, PHOTO_URL } from "../support/builders";
+import { pressButton, pressControl, typeText } from "../support/interactions";
+import { PREVIOUS_SCREEN_TEXT, renderScreen } from "../support/renderScreen";
+
+const { VideoPlayer } = jest.requireMock("expo-video");
+const createStory = jest.fn();
+
+async function pickFromLibrary() {
+  const result = await renderScreen("CreateStory", {
+    documents: { "gatherings/ride": buildGathering(), "vehicles/ducati": buildVehicle({ owner_id: "camille" }) },
+    commands: { createStory },
+  });
+  await pressButton("Choose from library");
+  return result;
+}
+
+function pickVideo({ durationSeconds = 10, byteCount = 400_000 }) {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///clip.mp4", type: "video" }] });
+  VideoPlayer.prototype.duration = durationSeconds;
+  File.prototype.size = byteCount;
+  return pickFromLibrary();
+}
+
+async function publishDraft(buttonName = "Publish") {
+  await pressButton(buttonName);
+  await screen.findByText(PREVIOUS_SCREEN_TEXT);
+  return createStory.mock.lastCall[0].story;
+}
+
+test("fits the picture without cropping it", async () => {
+  await pickFromLibrary();
+
+  expect(await screen.findByLabelText("Story preview")).toHaveProp("contentFit", "contain");
+});
+
+test("publishes a video of 30.0 s with its poster", async () => {
+  await pickVideo({ durationSeconds: 30 });
+
+  expect(await publishDraft()).toMatchObject({ poster_url: PHOTO_URL });
+});
+
+test.each([
+  [{ durationSeconds: 31 }, "This video is longer than 30 seconds."],
+  [{ byteCount: 51 * 1024 * 1024 }, "This file is over 50 MB."],
+])("refuses a video with %j before any upload", async (video, expectedMessage) => {
+  const { runCommand } = await pickVideo(video);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(runCommand).not.toHaveBeenCalled();
+});
+
+test("uploads a friends-only story as private media", async () => {
+  const { runCommand } = await pickFromLibrary();
+  await pressButton("Audience: Everyone");
+  await pressControl("radio", "My friends");
+
+  await publishDraft();
+
+  expect(runCommand.mock.calls[0]).toMatchObject(["createUpload", { kind: "friends_story" }]);
+});
+
+test("publishes the text with its style and position", async () => {
+  await pickFromLibrary();
+  await pressButton("Text on the picture");
+  await typeText("Text", "En route");
+  await pressControl("radio", "Plate blue");
+  await pressControl("tab", "Bottom");
+  await pressButton("Confirm");
+
+  expect(await publishDraft()).toMatchObject({ overlay: { text: "En route", style: "plate", x: 0.5, y: 0.66 } });
+});
+
+test("stores a drag as a fraction of the canvas", async () => {
+  await pickFromLibrary();
+  await pressButton("Text on the picture");
+  await typeText("Text", "En route");
+  await pressButton("Confirm");
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("overlay-pan"), [{ translationX: 0 }, { translationX: 97.5 }]),
+  );
+
+  expect(await publishDraft()).toMatchObject({ overlay: { x: 0.75, y: 0.26 } });
+});
+
+test("a linked vehicle replaces the linked gathering", async () => {
+  await pickFromLibrary();
+  await pressButton("Link a meet or a vehicle");
+  await pressButton(/Balade du Beaujolais/);
+  await pressButton("Link a meet or a vehicle");
+  await pressControl("tab", "My garage");
+  await pressButton(/Ducati SuperSport S/);
+
+  expect(await publishDraft()).toMatchObject({ linked_gathering_id: null, linked_vehicle_id: "ducati" });
+});
+
+test("reports a caption of 201 characters", async () => {
+  await pickFromLibrary();
+
+  await typeText("Caption", "a".repeat(201));
+
+  expect(await screen.findByText("This text is too long.")).toBeOnTheScreen();
+});
+
+test("a failed upload keeps the draft for a retry", async () => {
+  File.prototype.upload.mockResolvedValueOnce({ status: 500 });
+  await pickFromLibrary();
+  await typeText("Caption", "Au sommet");
+  await pressButton("Publish");
+  await screen.findByText("The upload failed. Your draft is kept.");
+
+  expect(await publishDraft("Retry")).toMatchObject({ caption: "Au sommet" });
+});
+
+test("a retry after a lost response repeats the command without a second upload", async () => {
+  createStory.mockRejectedValueOnce({ code: "functions/deadline-exceeded" });
+  await pickFromLibrary();
+  await pressButton("Publish");
+
+  await publishDraft("Retry");
+
+  expect(createStory.mock.calls[1][0]).toEqual(createStory.mock.calls[0][0]);
+  expect(File.prototype.upload).toHaveBeenCalledTimes(1);
+});
+
+test("asks before discarding a draft", async () => {
+  await pickFromLibrary();
+  await screen.findByLabelText("Story preview");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
+});
+
+test("links to Settings when photo access is denied", async () => {
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await pickFromLibrary();
+
+  expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+});
