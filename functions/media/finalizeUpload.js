@@ -5,12 +5,12 @@ import { CommandError } from "../lib/CommandError.js";
 import { getVisibleDocument } from "../lib/documents.js";
 import { assertSizeAllowed } from "./assertSizeAllowed.js";
 
-// The tracks, not the container, tell a video from an audio recording.
+// The tracks, not the container, tell a video from an audio recording: an iPhone voice memo can be a MOV.
 const EXTENSIONS_BY_MEDIA_TYPE = {
   image: ["jpg", "png", "webp"],
   gif: ["gif"],
   video: ["mp4", "m4v", "mov", "webm"],
-  audio: ["m4a", "mp4", "3gp", "webm"],
+  audio: ["m4a", "mp4", "mov", "3gp", "webm"],
 };
 
 async function processUpload(buffer, { kind, masks }) {

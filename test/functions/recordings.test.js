@@ -14,6 +14,7 @@ test.each([
   ["MOV", "public_story", () => createVideo({ container: "mov" })],
   ["WebM", "public_story", () => createVideo({ container: "webm" })],
   ["M4A", "voice_note", createVoiceNote],
+  ["a voice memo in a MOV container", "voice_note", () => createVoiceNote({ container: "mov" })],
 ])("removes the location from %s", async (formatName, kind, createRecording) => {
   const recording = await createRecording();
 

@@ -53,9 +53,9 @@ export async function createVideo({ durationMs = 3000, container = "mp4", rotati
   return { buffer, contentType: output.format.mimeType };
 }
 
-/** Resolves to the `{ buffer, contentType }` of an M4A recording. */
-export async function createVoiceNote({ durationMs = 3000 } = {}) {
-  const output = createOutput("mp4");
+/** Resolves to the `{ buffer, contentType }` of an AAC recording. `container` is "mp4" or "mov". */
+export async function createVoiceNote({ durationMs = 3000, container = "mp4" } = {}) {
+  const output = createOutput(container);
   const source = new EncodedAudioPacketSource("aac");
   output.addAudioTrack(source);
   const buffer = await writePackets(output, source, { decoderConfig: AUDIO_CONFIG, durationMs });
