@@ -1,0 +1,53 @@
+import { expect, openAsCamille, pressButton, signUp, test } from "../support/browser.js";
+import { captureScreen, setReadFault } from "../support/screenshots.js";
+
+async function openInbox(page) {
+  await pressButton(page, /^Notifications/);
+  await expect(page.getByText("Ne rate plus rien")).toBeVisible();
+}
+
+test("inbox and settings", async ({ page }) => {
+  await openAsCamille(page);
+  await expect(page.getByRole("button", { name: /^Notifications/ })).toBeVisible();
+  await captureScreen(page, "home.notification-badge");
+  await openInbox(page);
+  await captureScreen(page, "notifications.prompt");
+  await pressButton(page, "Plus tard");
+  await captureScreen(page, "notifications.default");
+  await pressButton(page, "Réglages des notifications");
+  await expect(page.getByText("Rappels")).toBeVisible();
+  await captureScreen(page, "notification-settings.default");
+  // Playwright dismisses the preview's permission dialog.
+  await pressButton(page, "Me prévenir");
+  await captureScreen(page, "notification-settings.denied");
+});
+
+test("inbox without data", async ({ page }) => {
+  await openAsCamille(page);
+  await expect(page.getByRole("button", { name: /^Notifications/ })).toBeVisible();
+  await setReadFault(page, "failing");
+  await pressButton(page, /^Notifications/);
+  await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
+  await captureScreen(page, "notifications.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "notifications.loading");
+});
+
+test("empty inbox", async ({ page }) => {
+  await signUp(page, "Alex");
+  await pressButton(page, "Notifications");
+  await expect(page.getByText("Rien de neuf pour l’instant")).toBeVisible();
+  await captureScreen(page, "notifications.empty");
+});
+
+test("small phone", async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 320, height: 568 } });
+  await openAsCamille(page);
+  await openInbox(page);
+  await captureScreen(page, "notifications.small");
+  await pressButton(page, "Réglages des notifications");
+  await expect(page.getByText("Rappels")).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, "notification-settings.small-offline");
+});
