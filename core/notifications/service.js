@@ -8,7 +8,6 @@ const MAX_UNREAD_COUNT = 100;
 const OUTDATED_KEYS_BY_CATEGORY = {
   gathering_changes: [["gatherings"]],
   announcements: [["gatherings"]],
-  friends: [["friendships"], ["indexes", "relations"]],
   account: [["users"]],
 };
 
