@@ -1,10 +1,12 @@
 import { useSavedAccountSync } from "@core/auth/hooks";
+import { useRelationsSync } from "@core/friends/hooks";
 import { useSession } from "@core/lib/session";
 import { useTappedPushLink } from "@core/notifications/pushTapHooks";
 import { useTokenRegistration } from "@core/notifications/pushTokenHooks";
 import { useProfile } from "@core/profiles/hooks";
 import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
+import { useLanguageSync } from "@core/settings/hooks";
 import { Navigator } from "./Navigator";
 import { profileCreationRoutes, signedInRoutes } from "./routes";
 
@@ -12,6 +14,8 @@ import { profileCreationRoutes, signedInRoutes } from "./routes";
 function BackgroundTasks({ profile }) {
   useSavedAccountSync(profile);
   useReactionQueue();
+  useRelationsSync();
+  useLanguageSync();
   useTokenRegistration();
   useTappedPushLink();
   return null;
