@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { buildGathering } from "../support/builders";
+import { buildGathering, buildVehicle } from "../support/builders";
 import { pressControl } from "../support/interactions";
 import { renderScreen } from "../support/renderScreen";
 
@@ -7,7 +7,8 @@ function renderFavourites(overrides) {
   return renderScreen("Favourites", {
     documents: {
       "gatherings/ride": buildGathering(overrides),
-      "users/camille/indexes/reactions": { saved_gathering_ids: ["ride"] },
+      "vehicles/ducati": buildVehicle(),
+      "users/camille/indexes/reactions": { saved_gathering_ids: ["ride"], liked_vehicle_ids: ["ducati"] },
     },
     commands: { setReaction: () => ({ count: 0 }) },
   });
@@ -36,4 +37,21 @@ test("removing a save removes its row", async () => {
   await pressControl("checkbox", "Save");
 
   expect(await screen.findByText("No saved meets")).toBeOnTheScreen();
+});
+
+test("lists a liked vehicle", async () => {
+  await renderFavourites();
+
+  await pressControl("tab", "Vehicles");
+
+  expect(await screen.findByText("Ducati SuperSport S")).toBeOnTheScreen();
+});
+
+test("unliking a vehicle removes its tile", async () => {
+  await renderFavourites();
+  await pressControl("tab", "Vehicles");
+
+  await pressControl("checkbox", "Like");
+
+  expect(await screen.findByText("No liked vehicles")).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { ScreenHeader } from "@core/components/layout/ScreenHeader";
 import { Button } from "@core/components/ui/Button";
 import { IconButton } from "@core/components/ui/IconButton";
 import { Text } from "@core/components/ui/Text";
+import { MAX_MASK_COUNT } from "@pleins-phares/functions/domain/media";
 import { colors, spacing } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,8 +13,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { createMask } from "../masks";
 import { MaskCanvas } from "./MaskCanvas";
 import { MaskControls } from "./MaskControls";
-
-const MAX_MASK_COUNT = 4;
 
 /** The full-screen editor of the masks of a useUploads `item`, open for as long as it is mounted. */
 export function MaskEditor({ item, onApply, onClose }) {
@@ -38,7 +37,13 @@ export function MaskEditor({ item, onApply, onClose }) {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      backdropColor={colors.background}
+      onRequestClose={onClose}
+    >
       {/* On Android, a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.flexible}>
         <Screen>

@@ -22,8 +22,8 @@ function AddTile() {
   return (
     <Touchable label={t("vehicles.addVehicle")} onPress={addVehicle} style={styles.addTile}>
       <Icon name="add" size={30} color={colors.accent} />
-      <Text variant="strong" color={colors.accent}>
-        {t("vehicles.add")}
+      <Text variant="strong" color={colors.accent} align="center">
+        {t("vehicles.addVehicle")}
       </Text>
     </Touchable>
   );
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    padding: spacing.sm,
     borderWidth: 1,
     borderStyle: "dashed",
     borderColor: colors.mapLine,
