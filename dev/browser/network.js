@@ -3,6 +3,7 @@ export function subscribeToConnectivity(onChange) {
   for (const eventName of ["online", "offline"]) {
     window.addEventListener(eventName, () => onChange(eventName === "online"), { signal: abortController.signal });
   }
-  onChange(navigator.onLine);
+  // The emulators are on loopback, which works on a machine that navigator.onLine reports as offline.
+  onChange(true);
   return () => abortController.abort();
 }

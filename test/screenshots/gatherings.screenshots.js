@@ -7,6 +7,7 @@ import {
   pressButton,
   pressMenuItem,
   selectArea,
+  setOffline,
   test,
 } from "../support/browser.js";
 import { captureScreen, setReadFault } from "../support/screenshots.js";
@@ -33,7 +34,7 @@ test("home", async ({ page }) => {
   await expect(page.getByText("Chargement impossible")).toBeVisible();
   await captureScreen(page, "home.error");
   await selectArea(page, "Rhône");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await captureScreen(page, "home.offline");
 });
 
@@ -53,7 +54,7 @@ test("map", async ({ page }) => {
   await pressButton(page, "3 rassos");
   await captureScreen(page, "map.colocated");
   await pressButton(page, "Fermer");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await captureScreen(page, "map.offline");
 });
 
@@ -101,7 +102,7 @@ test("gathering cancellation", async ({ page }) => {
   await pressButton(page, "Confirmer l’annulation");
   await captureScreen(page, "gathering-cancellation.invalid");
   await fillField(page, "Motif", "Orages annoncés toute la journée.");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await pressButton(page, "Confirmer l’annulation");
   await captureScreen(page, "gathering-cancellation.offline");
 });
@@ -110,6 +111,6 @@ test("favourites", async ({ page }) => {
   await openAsCamille(page, "/favourites");
   await expect(page.getByText("Annulé", { exact: true })).toBeVisible();
   await captureScreen(page, "favourites.default");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await captureScreen(page, "favourites.offline");
 });

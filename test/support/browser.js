@@ -16,6 +16,8 @@ export const test = baseTest.extend({
     const errors = [];
     await provideFixture(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
+      // Firebase Auth shortens its timeouts to 5 s on a machine without a network.
+      await context.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: true }));
       const page = await context.newPage();
       const devTools = await context.newCDPSession(page);
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: PHONE_INSETS });
@@ -32,6 +34,12 @@ export const test = baseTest.extend({
     await provideFixture(await openPhone());
   },
 });
+
+export async function setOffline(page, isOffline = true) {
+  await page.context().setOffline(isOffline);
+  // Chromium fires no event of its own on a machine without a network.
+  await page.evaluate((eventName) => window.dispatchEvent(new Event(eventName)), isOffline ? "offline" : "online");
+}
 
 export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();

@@ -9,6 +9,7 @@ import { Section } from "@core/components/ui/Section";
 import { Text } from "@core/components/ui/Text";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
+import { SavedGatheringPushPrompt } from "@core/notifications/components/SavedGatheringPushPrompt";
 import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
 import { useNavigation } from "@react-navigation/native";
 import { colors, spacing } from "@themes";
@@ -48,6 +49,7 @@ export function GatheringDetail({ query }) {
           <GatheringHero gathering={gathering} />
           <View style={styles.content}>
             <PhaseNotice gathering={gathering} />
+            {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <GatheringFacts gathering={gathering} />
             {gathering.description !== "" && (
               <Section title={t("gatherings.detail.programme")}>
