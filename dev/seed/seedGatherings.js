@@ -8,27 +8,27 @@ import { GATHERING_FORMATS } from "./gatheringFormats.js";
 import { USERS } from "./users.js";
 import { VENUES } from "./venues.js";
 
-const UPCOMING_GATHERING_COUNT = 77;
+// The first venues are around Lyon, home of the main test account: they meet this week and have the most fans.
+const LOCAL_VENUE_COUNT = 6;
+const PLANNED_WEEK_COUNT = 7;
 const PUBLICATION_AGE_MS = 20 * DAY_MS;
 
 function findCommune({ postalCode, commune }) {
   return findCommunes(postalCode).find(({ name }) => name === commune);
 }
 
-// Each pass over the venues is three weeks later than the previous one, and gives each venue another format.
-function planUpcomingGathering(index, now) {
-  const venue = VENUES[index % VENUES.length];
-  const passIndex = Math.floor(index / VENUES.length);
-  const format = GATHERING_FORMATS[(index + 3 * passIndex) % GATHERING_FORMATS.length];
+function planUpcomingGathering(venue, index, now) {
+  const format = GATHERING_FORMATS[index % GATHERING_FORMATS.length];
+  const isLocal = index < LOCAL_VENUE_COUNT;
   const tomorrow = addDaysToLocalDate(toLocalDate(now, "Europe/Paris"), 1);
-  const weekOffset = 3 * passIndex + (index < 6 ? 0 : index % 3);
+  const weekOffset = isLocal ? 0 : index % PLANNED_WEEK_COUNT;
   const day = addDaysToLocalDate(
     tomorrow,
     ((format.weekday - new Date(tomorrow).getUTCDay() + 7) % 7) + 7 * weekOffset,
   );
   const startsAt = fromLocalDateTime(`${day}T${format.startTime}`, getTimeZone(findCommune(venue).dept));
-  const fanCount = index < 6 ? 24 - 3 * index : index % 5;
-  const fans = USERS.slice(index % 3 === 1 && index < 12 ? 0 : 1 + (index % 20)).slice(0, fanCount);
+  const fanCount = isLocal ? 24 - 3 * index : 1 + (index % 3);
+  const fans = USERS.slice(isLocal ? (index + 1) % 2 : 1 + (index % 20)).slice(0, fanCount);
   return { id: `seed-gathering-${index}`, venue, format, startsAt, fanHandles: fans.map(({ handle }) => handle) };
 }
 
@@ -99,9 +99,7 @@ async function seedReactions({ runCommand }, handle, plans, reactedAt) {
 export async function seedGatherings(seeder) {
   const { context, now, runCommand } = seeder;
   const publishedAt = new Date(now - PUBLICATION_AGE_MS);
-  const upcomingPlans = Array.from({ length: UPCOMING_GATHERING_COUNT }, (value, index) =>
-    planUpcomingGathering(index, now),
-  );
+  const upcomingPlans = VENUES.map((venue, index) => planUpcomingGathering(venue, index, now));
   const plans = [...upcomingPlans, ...planOtherPhases(now)];
 
   await Promise.all(plans.map((plan) => publishGathering(seeder, plan, publishedAt)));
