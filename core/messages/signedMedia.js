@@ -8,10 +8,14 @@ function createSignatureCache() {
   return new Map();
 }
 
-/** Resolves to `{ [messageId]: { url, previewUrl } }`. Only URLs that are missing or about to expire are requested. */
+/** Returns the `{ [messageId]: { url, previewUrl } }` signed so far in the conversation with `otherUserId`. */
+export function getSignedMedia(session, otherUserId) {
+  return session.getStore(createSignatureCache).get(otherUserId) ?? {};
+}
+
+/** Signs those of `messageIds` whose URLs are missing or about to expire, and resolves to getSignedMedia. */
 export async function fetchSignedMedia(session, otherUserId, messageIds) {
-  const cache = session.getStore(createSignatureCache);
-  const mediaByMessageId = { ...cache.get(otherUserId) };
+  const mediaByMessageId = { ...getSignedMedia(session, otherUserId) };
   const now = Date.now();
   const unsignedIds = messageIds.filter((id) => (mediaByMessageId[id]?.renewsAt ?? 0) <= now);
 
@@ -24,6 +28,6 @@ export async function fetchSignedMedia(session, otherUserId, messageIds) {
       mediaByMessageId[messageId] = { ...urls, renewsAt: now + RENEWAL_AGE_MS };
     }
   }
-  cache.set(otherUserId, { ...cache.get(otherUserId), ...mediaByMessageId });
+  session.getStore(createSignatureCache).set(otherUserId, mediaByMessageId);
   return mediaByMessageId;
 }

@@ -1,16 +1,16 @@
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
-import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createOutbox } from "./outbox";
 import { buildMessagesQuery, loadOlderMessages, unloadOlderMessages } from "./service";
-import { fetchSignedMedia } from "./signedMedia";
+import { fetchSignedMedia, getSignedMedia } from "./signedMedia";
 
 const NO_MESSAGES = [];
 const RENEWAL_CHECK_INTERVAL_MS = 20_000;
 
-/** Returns the result of fetchSignedMedia for `messages`, once known. Signed URLs are kept in memory only. */
+/** Keeps the media of `messages` signed. Signed URLs are kept in memory only. */
 function useSignedMedia(otherUserId, messages) {
   const session = useSession();
   const messageIds = messages.filter((message) => message.media_url).map(({ id }) => id);
@@ -18,7 +18,8 @@ function useSignedMedia(otherUserId, messages) {
     queryKey: ["signedMedia", otherUserId, messageIds],
     queryFn: () => fetchSignedMedia(session, otherUserId, messageIds),
     enabled: messageIds.length > 0,
-    placeholderData: keepPreviousData,
+    initialData: () => getSignedMedia(session, otherUserId),
+    staleTime: 0,
     refetchInterval: RENEWAL_CHECK_INTERVAL_MS,
     gcTime: 0,
     meta: { isEphemeral: true },
@@ -57,7 +58,7 @@ export function useMessages(otherUserId) {
 
   function getMedia({ id, file }) {
     const fileUri = file?.uri ?? fileUris[id];
-    return fileUri ? { url: fileUri, previewUrl: fileUri } : signedMedia?.[id];
+    return fileUri ? { url: fileUri, previewUrl: fileUri } : signedMedia[id];
   }
 
   function loadOlderPage() {

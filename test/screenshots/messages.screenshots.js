@@ -1,5 +1,14 @@
 import { getTestUserId } from "../../dev/testLogins.js";
-import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signInAs, test } from "../support/browser.js";
+import {
+  expect,
+  fillField,
+  openAsCamille,
+  pressButton,
+  pressMenuItem,
+  setOffline,
+  signInAs,
+  test,
+} from "../support/browser.js";
 import { captureScreen, setReadFault } from "../support/screenshots.js";
 
 const FOUR_LINES = "Je viens avec un ami\nqui connaît bien les Ducati.\nOn apporte le café\net les croissants.";
@@ -36,7 +45,7 @@ test("conversations and chat", async ({ openPhone }) => {
   await pressButton(page, /Parfait, j’y serai/);
   await expect(page.getByText("Reconnexion…")).toBeVisible();
   await captureScreen(page, "chat.reconnecting");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await fillField(page, "Ton message", "À dimanche");
   await pressButton(page, "Envoyer");
   await captureScreen(page, "chat.offline");
