@@ -48,6 +48,21 @@ export function buildPage(items, { order = [], limit }) {
 
 // Reads come from the server only: offline, the SDK's empty memory cache would overwrite the stored query cache.
 export function createDatabase(firestore) {
+  const pendingReads = new Map();
+
+  // The SDK answers a read with the result of an identical one in flight, which may predate a write made since.
+  async function sendRead(key, read) {
+    const request = Promise.allSettled([pendingReads.get(key)]).then(() => sendRequest(read));
+    pendingReads.set(key, request);
+    try {
+      return await request;
+    } finally {
+      if (pendingReads.get(key) === request) {
+        pendingReads.delete(key);
+      }
+    }
+  }
+
   // Without metadata changes, a listener is not told when the server confirms a result first served from the cache.
   function listenToServer(target, onSnapshot, onError) {
     return sdk.onSnapshot(
@@ -66,7 +81,7 @@ export function createDatabase(firestore) {
     /** Resolves to null when the document is missing or the rules deny it: to the user, both mean removed. */
     async getDocument(path) {
       try {
-        return parseSnapshot(await sendRequest(() => sdk.getDocFromServer(sdk.doc(firestore, path))));
+        return parseSnapshot(await sendRead(path, () => sdk.getDocFromServer(sdk.doc(firestore, path))));
       } catch (error) {
         if (error.code === "permission-denied") {
           return null;
@@ -76,7 +91,7 @@ export function createDatabase(firestore) {
     },
 
     async getPage(query) {
-      const snapshot = await sendRequest(() => sdk.getDocsFromServer(buildQuery(firestore, query)));
+      const snapshot = await sendRead(JSON.stringify(query), () => sdk.getDocsFromServer(buildQuery(firestore, query)));
       return buildPage(snapshot.docs.map(parseSnapshot), query);
     },
 
