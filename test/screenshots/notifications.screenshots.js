@@ -1,4 +1,4 @@
-import { expect, openAsCamille, pressButton, signUp, test } from "../support/browser.js";
+import { expect, openAsCamille, pressButton, setOffline, signUp, test } from "../support/browser.js";
 import { captureScreen, setReadFault } from "../support/screenshots.js";
 
 async function openInbox(page) {
@@ -48,6 +48,6 @@ test("small phone", async ({ openPhone }) => {
   await captureScreen(page, "notifications.small");
   await pressButton(page, "Réglages des notifications");
   await expect(page.getByText("Rappels")).toBeVisible();
-  await page.context().setOffline(true);
+  await setOffline(page);
   await captureScreen(page, "notification-settings.small-offline");
 });
