@@ -30,8 +30,8 @@ const LISTINGS = [
   },
   {
     handle: "petru.corsa",
-    price_eur: 64_900,
-    mileage_km: 31_000,
+    price_eur: 89_000,
+    mileage_km: 91_000,
     condition: "excellent",
     description: "Entretien chez un spécialiste Alpine, jamais de circuit. Je peux la livrer à Marseille ou à Toulon.",
   },
@@ -51,8 +51,8 @@ const LISTINGS = [
   },
   {
     handle: "manon.gs",
-    price_eur: 11_500,
-    mileage_km: 46_800,
+    price_eur: 4900,
+    mileage_km: 101_300,
     condition: "good",
     description: "Vendue avec trois valises, pare-carters et poignées chauffantes. Prête à repartir.",
   },
@@ -65,16 +65,16 @@ const LISTINGS = [
   },
   {
     handle: "clara.r8",
-    price_eur: 109_000,
-    mileage_km: 42_300,
+    price_eur: 58_500,
+    mileage_km: 82_300,
     condition: "excellent",
     description: "Suivi complet en concession, film de protection à l’avant, quatre pneus récents.",
   },
   {
     handle: "hugo.racer",
     price_eur: 12_800,
-    mileage_km: 350,
-    condition: "new",
+    mileage_km: 54_000,
+    condition: "excellent",
     description: "Tout juste sortie de l’atelier, rodage à terminer. Pièces d’origine fournies.",
   },
   {

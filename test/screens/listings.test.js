@@ -118,6 +118,14 @@ describe("Vehicle detail", () => {
     return renderScreen("VehicleDetail", { params: { vehicleId: "ducati" }, documents });
   }
 
+  test("lets a buyer open the chat about the listing", async () => {
+    await renderDetail(buildSaleDocuments("lea"));
+
+    await pressButton("Message seller");
+
+    expect(await screen.findByText("Hi! Is it still available?")).toBeOnTheScreen();
+  });
+
   test("lets the seller change the price", async () => {
     const { runCommand } = await renderDetail(buildSaleDocuments("camille"));
     await pressButton("Manage listing");

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressMenuItem,
   selectArea,
+  setOffline,
   signInAs,
   test,
 } from "../support/browser.js";
@@ -56,18 +57,21 @@ test("deck", async ({ page }) => {
   await setReadFault(page, null);
   await pressButton(page, "Réessayer");
   await waitForCard(page);
-  await page.context().setOffline(true);
+  await setOffline(page);
   await captureScreen(page, "discover.offline");
 });
 
 test("end of the deck", async ({ page }) => {
-  await signInAs(page, "theo.m3");
+  await signInAs(page, "amelie.rally");
   await pressTab(page, "Découvrir");
   await selectCategory(page, "Moto");
-  await expect(async () => {
-    await page.getByRole("button", { name: "Passer", exact: true }).dispatchEvent("click");
-    await expect(page.getByText("Tu as fait le tour")).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [100] });
+  const endMessage = page.getByText("Tu as fait le tour");
+  const passButton = page.getByRole("button", { name: "Passer", exact: true, disabled: false });
+  await expect(passButton.or(endMessage)).toBeVisible();
+  while (await endMessage.isHidden()) {
+    await passButton.click();
+    await expect(passButton.or(endMessage)).toBeVisible();
+  }
   await captureScreen(page, "discover.end");
   await page.setViewportSize({ width: 320, height: 568 });
   await captureScreen(page, "discover.end-small");
@@ -108,6 +112,17 @@ test("listing form", async ({ page }) => {
   await captureScreen(page, "listing.confirm-sale");
   await pressMenuItem(page, "Confirmer la vente");
   await expect(page.getByText("Vendu, bravo")).toBeVisible();
+});
+
+test("large phone", async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 430, height: 932 } });
+  await openAsCamille(page);
+  await pressTab(page, "Découvrir");
+  await selectCategory(page, "Auto");
+  await waitForCard(page);
+  await captureScreen(page, "discover.large");
+  await page.mouse.click(215, 350);
+  await expect(page.getByText("À propos")).toBeVisible();
 });
 
 test("small phone", async ({ openPhone }) => {

@@ -3,7 +3,7 @@ import { useBottomInset } from "@core/components/layout/useBottomInset";
 import { useIsOnline } from "@core/lib/network";
 import { spacing } from "@themes";
 import { useReducer } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDeck } from "../hooks";
 import { DeckButtons } from "./DeckButtons";
 import { DeckFallback } from "./DeckFallback";
@@ -11,6 +11,8 @@ import { SwipeCard } from "./SwipeCard";
 
 // Swiped cards stay mounted beside the screen, to slide out and to slide back on undo.
 const MOUNTED_SWIPE_COUNT = 2;
+// A taller card would crop both ends of a vehicle in a landscape photo.
+const MAX_HEIGHT_TO_WINDOW_WIDTH_RATIO = 1.28;
 
 /** Returns the `{ vehicle, state }` of the mounted cards, from the bottom one up. */
 function listCards([topVehicle, nextVehicle], swipes) {
@@ -27,11 +29,14 @@ function listCards([topVehicle, nextVehicle], swipes) {
 function CardStack({ category, onReload }) {
   const { query, vehicles, swipes, swipeVehicle, undoSwipe } = useDeck(category);
   const isOnline = useIsOnline();
-  const paddingBottom = useBottomInset() + (!isOnline && query.data ? OFFLINE_BANNER_HEIGHT : 0);
+  const undoProps = { canUndo: swipes.length > 0, onUndo: undoSwipe };
+  const hasCard = vehicles.length > 0;
+  const maxHeight = useWindowDimensions().width * MAX_HEIGHT_TO_WINDOW_WIDTH_RATIO;
+  const paddingBottom = useBottomInset() + (hasCard && !isOnline ? OFFLINE_BANNER_HEIGHT : 0);
   return (
     <View style={[styles.container, { paddingBottom }]}>
-      <View style={styles.cards}>
-        {vehicles.length === 0 && <DeckFallback query={query} onReload={onReload} />}
+      <View style={[styles.cards, { maxHeight }]}>
+        {!hasCard && <DeckFallback query={query} onReload={onReload} {...undoProps} />}
         {listCards(vehicles, swipes).map(({ vehicle, state }) => (
           <SwipeCard
             key={vehicle.id}
@@ -41,8 +46,8 @@ function CardStack({ category, onReload }) {
           />
         ))}
       </View>
-      <DeckButtons vehicle={vehicles[0]} canUndo={swipes.length > 0} onSwipe={swipeVehicle} onUndo={undoSwipe} />
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      {(hasCard || query.isFetching) && <DeckButtons vehicle={vehicles[0]} onSwipe={swipeVehicle} {...undoProps} />}
+      {hasCard && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
     </View>
   );
 }
@@ -54,6 +59,6 @@ export function Deck({ category }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.md, paddingTop: spacing.md },
+  container: { flex: 1, justifyContent: "space-around", gap: spacing.md, paddingTop: spacing.md },
   cards: { flex: 1, marginHorizontal: spacing.lg, zIndex: 1 },
 });

@@ -24,7 +24,7 @@ function CardSkeleton() {
 }
 
 /** Looks for new vehicles when the user comes back to the tab or to the app. */
-function DeckEnd({ onReload }) {
+function DeckEnd({ canUndo, onUndo, onReload }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactDeck();
@@ -37,12 +37,13 @@ function DeckEnd({ onReload }) {
       title={t("discover.end.title")}
       message={!isCompact && t("discover.end.message")}
       action={{ label: t("discover.end.reload"), icon: "refresh", isCompact, onPress: onReload }}
+      secondaryAction={canUndo && { label: t("discover.undo"), icon: "arrow-undo", isCompact, onPress: onUndo }}
     />
   );
 }
 
 /** What a deck without a card shows: its end, or the state of the page that it is waiting for. */
-export function DeckFallback({ query, onReload }) {
+export function DeckFallback({ query, ...endProps }) {
   const isCompact = useIsCompactDeck();
   const { data, hasNextPage, isPaused, isError, error, fetchNextPage } = query;
   const nextPageQuery = { isPaused, isError, error, refetch: fetchNextPage };
@@ -52,7 +53,7 @@ export function DeckFallback({ query, onReload }) {
         isCompact={isCompact}
         query={data && hasNextPage ? nextPageQuery : query}
         skeleton={<CardSkeleton />}
-        empty={<DeckEnd onReload={onReload} />}
+        empty={<DeckEnd {...endProps} />}
       />
     </ScrollView>
   );

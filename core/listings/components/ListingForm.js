@@ -70,6 +70,9 @@ export function ListingForm({ title, submitLabel, savedMessage, vehicle, default
         </Text>
       </Card>
       <PhotoListField uploads={uploads} maxCount={MAX_EXTRA_PHOTO_COUNT} />
+      <Text variant="caption" color={colors.textSecondary} align="center">
+        {t("listings.form.photoHint")}
+      </Text>
     </FormScreen>
   );
 }
