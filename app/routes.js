@@ -1,11 +1,14 @@
+import { accountRoutes } from "@core/screens/account/routes";
 import CreateProfileScreen from "@core/screens/auth/CreateProfileScreen";
 import { authRoutes } from "@core/screens/auth/routes";
+import { crossingRoutes } from "@core/screens/crossings/routes";
 import { favouriteRoutes } from "@core/screens/favourites/routes";
 import { friendRoutes } from "@core/screens/friends/routes";
 import { gatheringRoutes } from "@core/screens/gatherings/routes";
 import { legalRoutes } from "@core/screens/legal/routes";
 import { listingRoutes } from "@core/screens/listings/routes";
 import { messageRoutes } from "@core/screens/messages/routes";
+import { moderationRoutes } from "@core/screens/moderation/routes";
 import { notificationRoutes } from "@core/screens/notifications/routes";
 import { profileRoutes } from "@core/screens/profiles/routes";
 import { settingsRoutes } from "@core/screens/settings/routes";
@@ -22,6 +25,9 @@ export const signedInRoutes = [
   ...signedOutRoutes,
   ...favouriteRoutes,
   ...gatheringRoutes,
+  ...accountRoutes,
+  ...moderationRoutes,
+  ...crossingRoutes,
   ...notificationRoutes,
   ...storyRoutes,
   ...messageRoutes,

@@ -2,6 +2,7 @@ import { config } from "@config";
 import { createBackend } from "@core/lib/backend";
 import { getReactNativePersistence } from "firebase/auth";
 import * as audio from "./audio";
+import * as calendar from "./calendar";
 import { DatePicker } from "./DatePicker";
 import * as files from "./files";
 import * as location from "./location";
@@ -11,6 +12,7 @@ import * as push from "./push";
 import * as secureStorage from "./secureStorage";
 import * as sharing from "./sharing";
 import * as video from "./video";
+import * as widgets from "./widgets";
 
 export function createDeviceAdapters() {
   return {
@@ -23,6 +25,8 @@ export function createDeviceAdapters() {
     audio,
     push,
     video,
+    calendar,
+    widgets,
     sharing,
   };
 }

@@ -5,6 +5,7 @@ import { browserLocalPersistence } from "firebase/auth";
 import { connectToEmulators } from "../emulators/connectToEmulators";
 import { LOOPBACK_HOST } from "../settings";
 import * as audio from "./audio";
+import * as calendar from "./calendar";
 import { DatePicker } from "./DatePicker";
 import * as files from "./files";
 import * as location from "./location";
@@ -14,6 +15,7 @@ import * as push from "./push";
 import { addReadFaults } from "./readFaults";
 import * as sharing from "./sharing";
 import * as video from "./video";
+import * as widgets from "./widgets";
 
 export const EMULATOR_HOST = window.location.hostname === "localhost" ? LOOPBACK_HOST : window.location.hostname;
 
@@ -31,6 +33,8 @@ export function createBrowserServices() {
     audio,
     push,
     video,
+    calendar,
+    widgets,
     sharing,
   };
 }

@@ -1,8 +1,10 @@
 import { createSeeder } from "./createSeeder.js";
+import { seedCrossings } from "./seedCrossings.js";
 import { seedFriendships } from "./seedFriendships.js";
 import { seedGatherings } from "./seedGatherings.js";
 import { seedListings } from "./seedListings.js";
 import { seedMessages } from "./seedMessages.js";
+import { seedModeration } from "./seedModeration.js";
 import { seedStories } from "./seedStories.js";
 import { seedUsers } from "./seedUsers.js";
 import { seedVehicles } from "./seedVehicles.js";
@@ -14,5 +16,6 @@ export async function seedDatabase(context) {
   await Promise.all([seedFriendships(seeder), seedGatherings(seeder)]);
   await seedVehicles(seeder);
   await seedListings(seeder);
-  await Promise.all([seedStories(seeder), seedMessages(seeder)]);
+  await Promise.all([seedStories(seeder), seedMessages(seeder), seedCrossings(seeder)]);
+  await seedModeration(seeder);
 }

@@ -8,8 +8,8 @@ export function Switch({ label, value, onChange, ...props }) {
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.border, true: colors.accent }}
-      thumbColor={value ? colors.textOnAccent : colors.textSecondary}
-      activeThumbColor={colors.textOnAccent}
+      thumbColor={value ? colors.textPrimary : colors.textSecondary}
+      activeThumbColor={colors.textPrimary}
       ios_backgroundColor={colors.border}
       {...props}
     />

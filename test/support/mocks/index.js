@@ -7,3 +7,5 @@ import "./platform";
 import "./audio";
 import "./push";
 import "./video";
+import "./calendar";
+import "./widgets";
