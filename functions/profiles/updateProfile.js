@@ -7,7 +7,7 @@ export async function updateProfile(context, changes) {
   const { db, userId } = context;
   const reference = db.doc(`users/${userId}`);
 
-  const user = await db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const previousUser = await findDocument(reference, transaction);
     const [avatar] = await getOwnMedia(context, transaction, { kind: "avatar", urls: [changes.avatar_url] });
     await getOwnMedia(context, transaction, { kind: "banner", urls: [changes.banner_url] });
@@ -20,8 +20,7 @@ export async function updateProfile(context, changes) {
       previousUrls: [previousUser.avatar_url, previousUser.banner_url],
       nextUrls: [nextUser.avatar_url, nextUser.banner_url],
     });
-    return nextUser;
   });
 
-  await syncStoryAuthor({ ...context, user });
+  await syncStoryAuthor(context);
 }

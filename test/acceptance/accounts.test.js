@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getInitialURL } from "expo-linking";
 import { getItemAsync } from "expo-secure-store";
 import { callAuthEmulator, requestJson } from "../../dev/emulators/restClient";
@@ -14,6 +14,8 @@ import {
   saveAccountOnPhone,
 } from "../support/acceptance";
 import { pressButton, pressControl, typeText } from "../support/interactions";
+import { interceptRequests } from "../support/interceptRequests";
+import { pickLanguage } from "../support/settings";
 
 let lea;
 
@@ -24,6 +26,18 @@ async function submitSignIn(email, password) {
   await pressButton("Sign in");
 }
 
+async function openSettings() {
+  await pressButton("My profile");
+  await pressButton("Settings");
+}
+
+async function submitPasswordChange(currentPassword) {
+  await pressButton("Change password");
+  await typeText("Current password", currentPassword);
+  await typeText("New password", "feux-de-route");
+  await pressButton("Save password");
+}
+
 function waitForStoredCache(userId, text) {
   return waitFor(async () => expect(await AsyncStorage.getItem(`account:${userId}:queries`)).toContain(text));
 }
@@ -31,6 +45,8 @@ function waitForStoredCache(userId, text) {
 beforeEach(async () => {
   lea = await createAccount("lea");
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe("sign-in", () => {
   test("accepts an e-mail with spaces and capitals", async () => {
@@ -47,6 +63,23 @@ describe("sign-in", () => {
     await submitSignIn(lea.email, "incorrect");
 
     expect(await screen.findByText("Wrong e-mail or password.")).toBeOnTheScreen();
+  });
+
+  test("shows a spinner for 15 s, then times out", async () => {
+    await launchApp();
+    await pressButton("Sign in");
+    await typeText("E-mail", lea.email);
+    await typeText("Password", lea.password);
+    interceptRequests(lea.email);
+    jest.useFakeTimers();
+
+    fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+    await act(() => jest.advanceTimersByTimeAsync(14_999));
+    expect(screen.getByRole("button", { name: "Sign in" })).toBeBusy();
+
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    expect(screen.getByText("The server is taking too long. Try again.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Sign in" })).not.toBeBusy();
   });
 
   test("sends a password reset link", async () => {
@@ -102,7 +135,7 @@ describe("saved accounts", () => {
     await launchApp(lea);
     await waitForStoredCache(lea.userId, "users");
 
-    await pressButton("Switch account");
+    await openSettings();
     await pressButton("Sign out");
     await screen.findByText("Sign out?");
     await pressButton("Sign out");
@@ -110,6 +143,37 @@ describe("saved accounts", () => {
 
     expect(await getItemAsync(`refresh_token.${lea.userId}`)).toBeNull();
     expect(await AsyncStorage.getAllKeys()).toEqual(["savedAccounts"]);
+  });
+});
+
+describe("settings", () => {
+  beforeEach(async () => {
+    await launchApp(lea);
+    await openSettings();
+  });
+
+  test("a password change needs the current password", async () => {
+    await submitPasswordChange("incorrect");
+
+    expect(await screen.findByText("Wrong password.")).toBeOnTheScreen();
+  });
+
+  test("a changed password signs in", async () => {
+    await submitPasswordChange(lea.password);
+    await screen.findByText("Password changed");
+
+    const credentials = { email: lea.email, password: "feux-de-route" };
+    expect(await callAuthEmulator(LOOPBACK_HOST, "signInWithPassword", credentials)).toMatchObject({
+      localId: lea.userId,
+    });
+  });
+
+  test("the chosen language is stored for push notifications", async () => {
+    await pickLanguage("fr");
+
+    await waitFor(async () =>
+      expect(await readDocument(`users/${lea.userId}/private/settings`)).toMatchObject({ language: "fr" }),
+    );
   });
 });
 
