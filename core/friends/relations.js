@@ -1,4 +1,5 @@
 import { useSession } from "@core/lib/session";
+import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
 import { EMPTY_RELATIONS } from "@pleins-phares/functions/domain/friends";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
@@ -26,8 +27,10 @@ export function subscribeToRelations({ database, queryClient, userId }, onChange
       onChange();
     }
   }
-  return database.subscribeToDocument(getRelationsPath(userId), storeRelations, () =>
-    queryClient.invalidateQueries({ queryKey: RELATIONS_KEY }),
+  return subscribeWithRetry(
+    (onData, onError) => database.subscribeToDocument(getRelationsPath(userId), onData, onError),
+    storeRelations,
+    () => queryClient.invalidateQueries({ queryKey: RELATIONS_KEY }),
   );
 }
 

@@ -30,4 +30,6 @@ test("sign-up", async ({ page }) => {
   await pressButton(page, "Créer mon compte");
   await expect(page.getByText("Ce pseudo est déjà pris.")).toBeVisible();
   await captureScreen(page, "create-profile.invalid");
+  await pressButton(page, "Conditions d’utilisation");
+  await captureScreen(page, "terms.default");
 });
