@@ -23,6 +23,15 @@ export const REACTIONS = {
     indexField: "saved_gathering_ids",
     isLike: false,
   },
+  gathering_attendance: {
+    collection: "gatherings",
+    subcollection: "attendees",
+    ownerField: "organiser_id",
+    countField: "attendee_count",
+    indexField: "attended_gathering_ids",
+    isLike: false,
+    impliedType: "gathering_save",
+  },
   vehicle_like: {
     collection: "vehicles",
     subcollection: "likes",

@@ -19,6 +19,7 @@ export async function createGathering(context, { gatheringId, gathering: input }
       status: "published",
       like_count: 0,
       save_count: 0,
+      attendee_count: 0,
       is_hidden: false,
       created_at: now,
     };
