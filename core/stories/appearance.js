@@ -18,4 +18,4 @@ export const OVERLAY_APPEARANCES = {
 };
 
 /** The positions that buttons offer instead of dragging. */
-export const OVERLAY_POSITIONS = { top: { x: 0.5, y: 0.26 }, middle: { x: 0.5, y: 0.46 }, bottom: { x: 0.5, y: 0.66 } };
+export const OVERLAY_POSITIONS = { top: { x: 0.5, y: 0.3 }, middle: { x: 0.5, y: 0.46 }, bottom: { x: 0.5, y: 0.66 } };

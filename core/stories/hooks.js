@@ -20,7 +20,7 @@ import {
 import { createViewerStore } from "./store";
 import { fetchStorySummaries } from "./stripService";
 
-const INVALIDATED_KEYS = [["stories"], ["story_summaries"]];
+const INVALIDATED_KEYS = [["stories"]];
 
 export function useViewerStore() {
   return useStore(useSession().getStore(createViewerStore));
@@ -36,7 +36,7 @@ export function useStoryStrip() {
   const now = useNow();
   const query = useInfiniteQuery(
     buildPagedQuery({
-      queryKey: ["story_summaries"],
+      queryKey: ["stories", "summaries"],
       fetchPage: (cursor) => fetchStorySummaries(session, { now, cursor }),
     }),
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-const FADE_HEIGHT = 56;
+const BOTTOM_FADE_HEIGHT = 56;
 
 export function CanvasTopBar({ children }) {
   const insets = useSafeAreaInsets();
@@ -13,7 +13,7 @@ export function CanvasTopBar({ children }) {
     <View style={[styles.bar, styles.top, { paddingTop: insets.top + spacing.sm }]}>
       <LinearGradient
         colors={[colors.backdrop, colors.shadow, colors.backgroundTransparent]}
-        locations={[0.2, 0.62, 1]}
+        locations={[0.4, 0.72, 1]}
         style={styles.topFade}
       />
       {children}
@@ -39,13 +39,13 @@ const styles = StyleSheet.create({
   bar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
   top: { top: 0, gap: spacing.sm, paddingHorizontal: spacing.md },
   bottom: { bottom: 0, gap: spacing.md, paddingHorizontal: spacing.lg, backgroundColor: colors.backdrop },
-  topFade: { position: "absolute", top: 0, left: 0, right: 0, bottom: -FADE_HEIGHT, pointerEvents: "none" },
+  topFade: { position: "absolute", top: 0, left: 0, right: 0, bottom: -spacing.xxl, pointerEvents: "none" },
   bottomFade: {
     position: "absolute",
-    top: -FADE_HEIGHT,
+    top: -BOTTOM_FADE_HEIGHT,
     left: 0,
     right: 0,
-    height: FADE_HEIGHT,
+    height: BOTTOM_FADE_HEIGHT,
     pointerEvents: "none",
   },
 });

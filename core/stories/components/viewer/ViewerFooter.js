@@ -7,7 +7,7 @@ import { formatCount } from "@core/i18n/format";
 import { useSession } from "@core/lib/session";
 import { ReactionButton } from "@core/reactions/components/ReactionButton";
 import { useNavigation } from "@react-navigation/native";
-import { colors, radius, sizes } from "@themes";
+import { colors, radius, sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AUDIENCE_ICONS } from "../../appearance";
@@ -74,5 +74,5 @@ export function ViewerFooter({ story, onReplyingChange }) {
 
 const styles = StyleSheet.create({
   button: { flex: 1, minHeight: sizes.field, borderRadius: radius.full },
-  like: { transform: [{ scale: 1.3 }] },
+  like: { marginLeft: spacing.xs, transform: [{ scale: 1.3 }] },
 });
