@@ -9,11 +9,15 @@ export function convertToLevel(decibels = SILENCE_DECIBELS) {
   return Math.round(fraction * MAX_WAVEFORM_LEVEL);
 }
 
-/** Resamples the `levels` of a recording to WAVEFORM_BAR_COUNT bars, keeping the peaks. */
+function computeMeanLevel(levels) {
+  return Math.round(levels.reduce((sum, level) => sum + level, 0) / levels.length);
+}
+
+/** Resamples the one or more `levels` of a recording to WAVEFORM_BAR_COUNT bars. */
 export function computeWaveform(levels) {
   const levelsPerBar = levels.length / WAVEFORM_BAR_COUNT;
   return Array.from({ length: WAVEFORM_BAR_COUNT }, (value, index) =>
-    Math.max(0, ...levels.slice(Math.floor(index * levelsPerBar), Math.ceil((index + 1) * levelsPerBar))),
+    computeMeanLevel(levels.slice(Math.floor(index * levelsPerBar), Math.ceil((index + 1) * levelsPerBar))),
   );
 }
 

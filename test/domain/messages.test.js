@@ -114,8 +114,8 @@ test.each([
   expect(convertToLevel(decibels)).toBe(expectedLevel);
 });
 
-test("the waveform of a long recording keeps a single peak", () => {
-  expect(computeWaveform([...new Array(599).fill(10), 90])).toEqual([...new Array(27).fill(10), 90]);
+test("each bar of a waveform is the mean of its levels", () => {
+  expect(computeWaveform([...new Array(55).fill(10), 90])).toEqual([...new Array(27).fill(10), 50]);
 });
 
 test("the waveform of a short recording has every bar", () => {

@@ -1,11 +1,11 @@
 import { Icon } from "@core/components/ui/Icon";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
-import { colors, radius, spacing } from "@themes";
+import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-/** Floats over the messages while their live `query` is offline or restarting. */
+/** Shown while the live `query` is offline or restarting. */
 export function ConnectionStatus({ query }) {
   const { t } = useTranslation();
   if (!query.isPaused && !query.isError) {
@@ -24,15 +24,5 @@ export function ConnectionStatus({ query }) {
 }
 
 const styles = StyleSheet.create({
-  status: {
-    position: "absolute",
-    top: spacing.sm,
-    alignSelf: "center",
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-    boxShadow: `0 4px 14px ${colors.shadow}`,
-    pointerEvents: "none",
-  },
+  status: { justifyContent: "center", paddingVertical: 6, backgroundColor: colors.surfaceRaised },
 });

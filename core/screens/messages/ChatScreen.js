@@ -41,25 +41,23 @@ export default function ChatScreen({ route }) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
         <ChatHeader participant={participant} isBlocked={isBlocked} />
         <View style={styles.fill}>
+          <ConnectionStatus query={query} />
           {listing && !isBlocked && <PinnedListing listing={listing} />}
-          <View style={styles.fill}>
-            {rows.length > 0 ? (
-              <MessageList
-                ref={listRef}
-                rows={rows}
-                getMedia={getMedia}
-                pagination={pagination}
-                isRecording={isRecording}
-              />
-            ) : (
-              <ChatFallback
-                query={query}
-                canWrite={!refusal}
-                onAskAvailability={listing && ((text) => sendContent({ kind: "text", text }))}
-              />
-            )}
-            <ConnectionStatus query={query} />
-          </View>
+          {rows.length > 0 ? (
+            <MessageList
+              ref={listRef}
+              rows={rows}
+              getMedia={getMedia}
+              pagination={pagination}
+              isRecording={isRecording}
+            />
+          ) : (
+            <ChatFallback
+              query={query}
+              canWrite={!refusal}
+              onAskAvailability={listing && ((text) => sendContent({ kind: "text", text }))}
+            />
+          )}
         </View>
         {refusal ? (
           <RefusalBar refusal={refusal} participant={participant} />
