@@ -17,6 +17,7 @@ export function useUploads(kind, initialUrls = []) {
   const [initialItems] = useState(() => initialUrls.filter(Boolean).map((url) => ({ id: url, url, previewUrl: url })));
   const [items, setItems] = useState(initialItems);
   const requestsById = useRef(new Map());
+  const undeletedUrls = useRef([]);
 
   function updateItem(id, fields) {
     setItems((currentItems) => currentItems.map((item) => (item.id === id ? { ...item, ...fields } : item)));
@@ -39,10 +40,15 @@ export function useUploads(kind, initialUrls = []) {
     startUpload(item);
   }
 
+  // A failure is retried on save, because the upload may be an unmasked original, and then left to maintenance.
+  function deleteUpload(url) {
+    return mediaStore.remove(url).catch(() => undeletedUrls.current.push(url));
+  }
+
   function removeItem({ id }) {
     setItems((currentItems) => currentItems.filter((item) => item.id !== id));
-    // If this fails, maintenance deletes the unreferenced upload a day later.
-    Promise.allSettled([requestsById.current.get(id)?.then(mediaStore.remove)]);
+    // A failed upload stored nothing to delete.
+    Promise.allSettled([requestsById.current.get(id)?.then(deleteUpload)]);
   }
 
   /** Makes `file` the only item. */
@@ -65,6 +71,7 @@ export function useUploads(kind, initialUrls = []) {
 
   /** Retries the failed uploads, waits for all of them and resolves to the URLs in order. */
   function resolveUrls() {
+    undeletedUrls.current.splice(0).forEach(deleteUpload);
     items.filter(({ error }) => error).forEach(startUpload);
     return Promise.all(items.map(({ id, url }) => url ?? requestsById.current.get(id)));
   }

@@ -170,9 +170,25 @@ describe("photos", () => {
     expect(File.downloadFileAsync.mock.lastCall[0]).toBe(FIRST_URL);
   });
 
+  test("the unmasked upload of a photo masked offline is deleted on save", async () => {
+    const { runCommand } = await renderEditForm();
+    await pressButton("Add a photo");
+    await pressButton("Take a photo");
+    await pressButton("Mask the plate");
+    await waitFor(() => expect(runCommand).toHaveBeenCalledWith("finalizeUpload", { mediaId: "photo1", masks: [] }));
+    setOnline(false);
+    await pressButton("Apply");
+    setOnline(true);
+
+    await submitForm();
+
+    expect(runCommand).toHaveBeenCalledWith("removeUpload", { url: PHOTO_URL });
+  });
+
   test("buttons move and resize the mask", async () => {
     const { runCommand } = await renderEditForm({ photo_urls: [FIRST_URL] });
     await pressButton("Mask the plate");
+    await pressButton("Adjust with buttons");
 
     await pressButton("Move up");
     await pressButton("Wider");

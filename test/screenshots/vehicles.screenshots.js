@@ -5,6 +5,7 @@ import {
   pickFromLibrary,
   pressButton,
   pressMenuItem,
+  setOffline,
   signInAs,
   test,
 } from "../support/browser.js";
@@ -37,7 +38,7 @@ test("garage", async ({ page }) => {
   await captureScreen(page, "vehicle-detail.delete");
   await pressMenuItem(page, "Annuler");
   await pressButton(page, "Retour");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await pressButton(page, "Ajouter");
   await captureScreen(page, "garage.offline");
 });
@@ -45,9 +46,13 @@ test("garage", async ({ page }) => {
 test("empty garage", async ({ page }) => {
   await signInAs(page, "samuel.2cv");
   await expect(page.getByRole("tab", { name: "Garage" })).toBeVisible();
-  await setReadFault(page, "failing");
+  await setReadFault(page, "pending");
   await openTab(page, "Garage");
   await captureScreen(page, "garage.loading");
+  await page.reload();
+  await expect(page.getByRole("tab", { name: "Garage" })).toBeVisible();
+  await setReadFault(page, "failing");
+  await openTab(page, "Garage");
   await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
   await captureScreen(page, "garage.error");
   await setReadFault(page, null);
@@ -99,7 +104,7 @@ test("vehicle editor", async ({ page }) => {
   await captureScreen(page, "vehicle-editor.uploading");
   await waitForUploads(page);
   await captureScreen(page, "vehicle-editor.filled");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await pressButton(page, "Ajouter une photo");
   await pickFromLibrary(page, ["dev/seed/media/story-1.jpg"]);
   await captureScreen(page, "vehicle-editor.upload-failed");
@@ -109,6 +114,7 @@ test("plate mask", async ({ page }) => {
   await openAsCamille(page, "/vehicles/seed-vehicle-camille-flat");
   await pressButton(page, "Plus d’options");
   await pressMenuItem(page, "Modifier le véhicule");
+  await expect(page.getByLabel("Marque")).toHaveValue("Porsche");
   await pressButton(page, "Photo 1 sur 3");
   await captureScreen(page, "vehicle-editor.photo-menu");
   await pressMenuItem(page, "Masquer la plaque");
@@ -116,7 +122,8 @@ test("plate mask", async ({ page }) => {
   const { x, y, width, height } = await page.getByRole("dialog").locator("img").last().boundingBox();
   await dragPointer(page, { x: x + width * 0.65, y: y + height * 0.72 }, { x: -40, y: 20 });
   await dragPointer(page, { x: x + width * 0.4, y: y + height * 0.65 }, { x: 95, y: -20 });
-  await captureScreen(page, "plate-mask.dragged");
+  await pressButton(page, "Ajuster avec les boutons");
+  await captureScreen(page, "plate-mask.controls");
   await pressButton(page, "Appliquer");
   await waitForUploads(page);
   await captureScreen(page, "vehicle-editor.masked");

@@ -19,6 +19,7 @@ export function MaskEditor({ item, onApply, onClose }) {
   const { t } = useTranslation();
   const [masks, setMasks] = useState(item.masks ?? [createMask(0)]);
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const [areControlsVisible, setAreControlsVisible] = useState(false);
 
   function changeMask(changedIndex, transformMask, delta) {
     setMasks((currentMasks) =>
@@ -50,6 +51,15 @@ export function MaskEditor({ item, onApply, onClose }) {
           <ScreenHeader
             title={t("photos.mask.title")}
             leading={<IconButton icon="close" label={t("common.cancel")} onPress={onClose} />}
+            trailing={
+              <IconButton
+                icon="move"
+                label={t("photos.mask.controls")}
+                color={areControlsVisible ? colors.accent : colors.textPrimary}
+                aria-expanded={areControlsVisible}
+                onPress={() => setAreControlsVisible(!areControlsVisible)}
+              />
+            }
           />
           <View style={styles.content}>
             <MaskCanvas
@@ -59,10 +69,13 @@ export function MaskEditor({ item, onApply, onClose }) {
               onSelect={setSelectedIndex}
               onChange={changeMask}
             />
-            <Text variant="caption" color={colors.textSecondary} align="center">
-              {t("photos.mask.hint")}
-            </Text>
-            <MaskControls onChange={(transformMask, delta) => changeMask(selectedIndex, transformMask, delta)} />
+            {areControlsVisible ? (
+              <MaskControls onChange={(transformMask, delta) => changeMask(selectedIndex, transformMask, delta)} />
+            ) : (
+              <Text variant="caption" color={colors.textSecondary} align="center">
+                {t("photos.mask.hint")}
+              </Text>
+            )}
           </View>
           <BottomBar>
             <IconButton
