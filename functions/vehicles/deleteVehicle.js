@@ -8,6 +8,11 @@ import { updateMediaReferences } from "../media/references.js";
 import { findNextMainVehicle } from "./mainVehicle.js";
 import { getPlateHashReference } from "./plateHashes.js";
 
+async function getListingPhotoUrls(db, transaction, { active_listing_id: listingId }) {
+  const listing = listingId && (await findDocument(db.doc(`listings/${listingId}`), transaction));
+  return listing?.extra_photo_urls ?? [];
+}
+
 async function deleteLikes(db, vehicleReference) {
   const { subcollection, indexField } = REACTIONS.vehicle_like;
   const indexChange = { [indexField]: FieldValue.arrayRemove(vehicleReference.id) };
@@ -33,6 +38,7 @@ export async function deleteVehicle(context, { vehicleId }) {
     }
     assertOwner(vehicle, "owner_id", userId);
     const mainVehicle = await findNextMainVehicle(db, transaction, vehicle);
+    const listingPhotoUrls = await getListingPhotoUrls(db, transaction, vehicle);
 
     await withdrawListingOfVehicle(context, transaction, vehicle);
     transaction.delete(reference);
@@ -42,7 +48,7 @@ export async function deleteVehicle(context, { vehicleId }) {
       main_vehicle: mainVehicle,
     });
     updateMediaReferences(db, transaction, { reference, previousUrls: vehicle.photo_urls });
-    return vehicle.photo_urls;
+    return [...vehicle.photo_urls, ...listingPhotoUrls];
   });
 
   await Promise.all([deleteRemovedMedia(context, { previousUrls }), deleteLikes(db, reference)]);

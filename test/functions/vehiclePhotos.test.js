@@ -112,3 +112,14 @@ describe("a stored photo", () => {
     await expect(addVehicle("max", "audi", { photo_urls: [url] })).rejects.toMatchObject({ reason: "media_not_found" });
   });
 });
+
+test("deleting a vehicle deletes the extra photos of its listing", async () => {
+  const { url } = await uploadMedia("lea", "vehicle_photo");
+  await addVehicle("lea", "ducati");
+  const listing = buildListingInput({ extra_photo_urls: [url] });
+  await runCommand("lea", "createListing", { listingId: "sale", vehicleId: "ducati", listing });
+
+  await runCommand("lea", "deleteVehicle", { vehicleId: "ducati" });
+
+  expect(await fetchRenditionStatuses(url)).toEqual([404, 404, 404]);
+});
