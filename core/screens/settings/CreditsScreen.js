@@ -15,7 +15,7 @@ const CREDITS_BY_GROUP = {
   fonts: [
     {
       name: "Barlow, Barlow Condensed",
-      licence: "The Barlow Project Authors · SIL Open Font License 1.1",
+      licence: "The Barlow Project Authors · SIL OFL 1.1",
       url: "https://github.com/jpt/barlow",
     },
   ],
