@@ -1,4 +1,13 @@
-import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signUp, test } from "../support/browser.js";
+import {
+  expect,
+  fillField,
+  openAsCamille,
+  pressButton,
+  pressMenuItem,
+  setOffline,
+  signUp,
+  test,
+} from "../support/browser.js";
 import { captureScreen, setReadFault } from "../support/screenshots.js";
 
 function selectTab(page, name) {
@@ -42,7 +51,7 @@ test("a new account", async ({ page }) => {
   await setReadFault(page, "pending");
   await fillField(page, "Rechercher un pseudo", "lea");
   await captureScreen(page, "friends.loading");
-  await page.context().setOffline(true);
+  await setOffline(page);
   await fillField(page, "Rechercher un pseudo", "");
   await captureScreen(page, "friends.offline");
 });
