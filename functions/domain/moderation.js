@@ -1,0 +1,98 @@
+import * as z from "zod";
+import { DAY_MS } from "./durations.js";
+import { mediaUrlSchema } from "./media.js";
+import { buildTextSchema, idSchema } from "./schemas.js";
+
+export const ROLES = ["user", "moderator"];
+export const REPORT_REASONS = [
+  "scam",
+  "illegal_racing",
+  "harassment",
+  "inappropriate",
+  "privacy",
+  "impersonation",
+  "spam",
+  "other",
+];
+export const MAX_REPORT_DETAILS_LENGTH = 500;
+export const MAX_CERTIFICATION_REASON_LENGTH = 500;
+export const MAX_DECISION_REASON_LENGTH = 300;
+export const CLOSED_CASE_RETENTION_MS = 90 * DAY_MS;
+const CERTIFICATION_COOLDOWN_MS = 30 * DAY_MS;
+
+/** For each action of a moderator: the statuses of a case that allow it, and the case's resulting status. */
+export const CASE_TRANSITIONS = {
+  hide: { fromStatuses: ["open", "dismissed", "restored"], toStatus: "hidden" },
+  dismiss: { fromStatuses: ["open"], toStatus: "dismissed" },
+  restore: { fromStatuses: ["hidden"], toStatus: "restored" },
+};
+
+/** `holder` is a profile or the claims of an ID token. */
+export function hasModeratorRole(holder) {
+  return holder.role === "moderator";
+}
+
+/** Tells whether `url` is a storage key that the server must sign. */
+export function isPrivateMediaUrl(url) {
+  return url.startsWith("private/");
+}
+
+/** Returns the epoch milliseconds from which a refused `request` can be followed by another. */
+export function getCooldownEnd(request) {
+  return Number(request.decided_at) + CERTIFICATION_COOLDOWN_MS;
+}
+
+/** Returns "certified", "pending", "cooldown" or "eligible". `request` is the user's latest, or null. */
+export function getCertificationState(user, request, now) {
+  if (user.certified || request?.status === "approved") {
+    return "certified";
+  }
+  if (request?.status === "pending") {
+    return "pending";
+  }
+  return request && now < getCooldownEnd(request) ? "cooldown" : "eligible";
+}
+
+export const createReportSchema = z
+  .strictObject({
+    targetType: z.enum(["user", "gathering", "story", "vehicle", "listing", "message"]),
+    targetId: idSchema,
+    ownerId: idSchema,
+    reason: z.enum(REPORT_REASONS, "report_reason_required"),
+    details: buildTextSchema({ maxLength: MAX_REPORT_DETAILS_LENGTH }),
+  })
+  .refine(({ reason, details }) => reason !== "other" || details !== "", {
+    path: ["details"],
+    message: "report_details_required",
+  });
+
+export const decisionReasonSchema = z.strictObject({
+  reason: buildTextSchema({ minLength: 1, maxLength: MAX_DECISION_REASON_LENGTH }),
+});
+
+export const caseIdSchema = z.strictObject({ caseId: idSchema });
+
+export const decideCaseSchema = z.discriminatedUnion("action", [
+  decisionReasonSchema.extend({ caseId: idSchema, action: z.literal("hide") }),
+  caseIdSchema.extend({ action: z.enum(["dismiss", "restore"]) }),
+]);
+
+export const suspendUserSchema = decisionReasonSchema.extend({ otherUserId: idSchema });
+
+export const setRoleSchema = z.strictObject({ otherUserId: idSchema, role: z.enum(ROLES) });
+
+export const certificationReasonSchema = z.strictObject({
+  reason: buildTextSchema({ minLength: 1, maxLength: MAX_CERTIFICATION_REASON_LENGTH }),
+});
+
+export const requestCertificationSchema = certificationReasonSchema.extend({
+  requestId: idSchema,
+  proofUrl: mediaUrlSchema.nullable(),
+});
+
+export const applicantIdSchema = z.strictObject({ applicantId: idSchema });
+
+export const decideCertificationSchema = z.discriminatedUnion("status", [
+  applicantIdSchema.extend({ status: z.literal("approved") }),
+  decisionReasonSchema.extend({ applicantId: idSchema, status: z.literal("refused") }),
+]);

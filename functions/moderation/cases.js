@@ -1,0 +1,60 @@
+// `moderation_cases/{id}` groups the reports about one target. Each decision increments its `review_index`, which
+// separates the reports that the decision resolves from those that reopen the case later.
+import { createHash } from "node:crypto";
+import { findDocument, iteratePages } from "../lib/documents.js";
+import { updateContentReferences } from "./contentCopy.js";
+
+export function getCaseReference(db, caseId) {
+  return db.doc(`moderation_cases/${caseId}`);
+}
+
+export function buildReportsQuery(db, caseId, reviewIndex) {
+  return db.collection("reports").where("case_id", "==", caseId).where("review_index", "==", reviewIndex);
+}
+
+/** Returns the stored case of a target or, if there is none, an initial one with neither `status` nor `content`. */
+export async function readOrInitializeCase(db, transaction, { targetType, reference, ownerId }) {
+  // A message id is unique only within its conversation, so the id derives from the whole path.
+  const id = createHash("sha256").update(reference.path).digest("hex");
+  const initialCase = {
+    id,
+    target_type: targetType,
+    target_id: reference.id,
+    target_path: reference.path,
+    review_index: 0,
+    reason_counts: {},
+    decision_reason: "",
+  };
+  return { ...initialCase, ...(await findDocument(getCaseReference(db, id), transaction)), owner_id: ownerId };
+}
+
+export function writeCase({ db, now }, transaction, previousCase, changes) {
+  const { id, ...fields } = { ...previousCase, ...changes, updated_at: now };
+  const reference = getCaseReference(db, id);
+  transaction.set(reference, fields);
+  updateContentReferences(db, transaction, {
+    reference,
+    previousContent: previousCase.content,
+    nextContent: fields.content,
+  });
+}
+
+async function deleteWithContent(db, snapshot) {
+  const batch = db.batch().delete(snapshot.ref);
+  updateContentReferences(db, batch, { reference: snapshot.ref, previousContent: snapshot.get("content") });
+  await batch.commit();
+}
+
+async function deleteCase(db, caseSnapshot) {
+  for await (const snapshots of iteratePages(db.collection("reports").where("case_id", "==", caseSnapshot.id))) {
+    await Promise.all(snapshots.map((snapshot) => deleteWithContent(db, snapshot)));
+  }
+  await deleteWithContent(db, caseSnapshot);
+}
+
+/** Deletes the cases of `query` with their reports, and releases their media. */
+export async function deleteCases(db, query) {
+  for await (const snapshots of iteratePages(query)) {
+    await Promise.all(snapshots.map((snapshot) => deleteCase(db, snapshot)));
+  }
+}

@@ -1,0 +1,35 @@
+import { findDocument, iteratePages } from "../lib/documents.js";
+import { sendNotification } from "../notifications/sendNotification.js";
+import { buildReportsQuery, getCaseReference } from "./cases.js";
+import { updateDependents } from "./visibility.js";
+
+const NOTIFICATION_TYPES_BY_ACTION = { hide: "content_hidden", restore: "content_restored" };
+
+async function notifyAuthor(context, { id, action, subject_id: authorId, target_type, label, reason }) {
+  const type = NOTIFICATION_TYPES_BY_ACTION[action];
+  if (type) {
+    await sendNotification(context, authorId, { id, type, params: { target_type, label, reason } });
+  }
+}
+
+async function resolveReport(context, decision, reportSnapshot) {
+  const isActioned = decision.action === "hide";
+  // Null once the reporter has deleted their account.
+  const reporterId = reportSnapshot.get("reporter_id");
+  if (reporterId) {
+    const notification = { id: decision.id, type: "report_resolved", params: { is_actioned: isActioned } };
+    await sendNotification(context, reporterId, notification);
+  }
+  await reportSnapshot.ref.update({ status: isActioned ? "actioned" : "dismissed" });
+}
+
+/** Does the unbounded part of a committed `decision`. It is idempotent, so maintenance resumes an interrupted call. */
+export async function propagateDecision(context, decision) {
+  const { db } = context;
+  await notifyAuthor(context, decision);
+  await updateDependents(context, await findDocument(getCaseReference(db, decision.case_id)));
+  for await (const snapshots of iteratePages(buildReportsQuery(db, decision.case_id, decision.review_index))) {
+    await Promise.all(snapshots.map((snapshot) => resolveReport(context, decision, snapshot)));
+  }
+  await db.doc(`moderation_decisions/${decision.id}`).update({ is_pending: false });
+}
