@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useStoryProgress } from "@core/stories/useStoryProgress";
+import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildGathering, buildUser, PHOTO_URL } from "../support/builders";
 import { pressButton, typeText } from "../support/interactions";
@@ -207,5 +208,35 @@ describe("a video", () => {
     await act(async () => player.emit("playToEnd"));
 
     expect(screen.getByText("Second")).toBeOnTheScreen();
+  });
+});
+
+describe("the timer of a 6 s photo, paused after 4 s", () => {
+  const onEnd = jest.fn();
+  let setIsRunning;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    setIsRunning = renderHook((isRunning) => useStoryProgress({ durationMs: 6000, isRunning, onEnd }), {
+      initialProps: true,
+    }).rerender;
+    jest.advanceTimersByTime(4000);
+    setIsRunning(false);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test("does not end during the pause", () => {
+    jest.advanceTimersByTime(6000);
+
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  test("ends 2 s after it resumes", () => {
+    setIsRunning(true);
+
+    jest.advanceTimersByTime(2000);
+
+    expect(onEnd).toHaveBeenCalledTimes(1);
   });
 });
