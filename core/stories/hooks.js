@@ -38,6 +38,8 @@ export function useStoryStrip() {
     buildPagedQuery({
       queryKey: ["stories", "summaries"],
       fetchPage: (cursor) => fetchStorySummaries(session, { now, cursor }),
+      // The stored cache shows at once, but may predate a story published just before the app closed.
+      refetchOnMount: "always",
     }),
   );
   const entries = buildStripEntries(useUnblockedItems(query.data, "author_id"), {
