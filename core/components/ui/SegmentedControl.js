@@ -37,7 +37,8 @@ export function SegmentedControl({ options, value, onChange, style }) {
 const styles = StyleSheet.create({
   control: { flexDirection: "row", padding: spacing.xs, borderRadius: 14, backgroundColor: colors.surface },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
