@@ -1,0 +1,80 @@
+import { Card } from "@core/components/ui/Card";
+import { Icon } from "@core/components/ui/Icon";
+import { Photo } from "@core/components/ui/Photo";
+import { Row } from "@core/components/ui/Row";
+import { Text } from "@core/components/ui/Text";
+import { Touchable } from "@core/components/ui/Touchable";
+import { formatCount, formatElapsedTime } from "@core/i18n/format";
+import { isPrivateMediaUrl } from "@pleins-phares/functions/domain/moderation";
+import { useNavigation } from "@react-navigation/native";
+import { colors, radius, spacing } from "@themes";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ICONS_BY_TARGET_TYPE } from "../appearance";
+import { summarizeReports } from "../format";
+import { useHandle } from "../useHandle";
+
+// Private media is signed only once the case is opened.
+function CaseThumbnail({ url, targetType }) {
+  return url && !isPrivateMediaUrl(url) ? (
+    <Photo url={url} style={styles.thumbnail} />
+  ) : (
+    <View style={[styles.thumbnail, styles.placeholder]}>
+      <Icon name={ICONS_BY_TARGET_TYPE[targetType]} size={32} color={colors.textSecondary} />
+    </View>
+  );
+}
+
+export function CaseRow({ moderationCase, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: caseId, target_type: targetType, content } = moderationCase;
+  const handle = useHandle(moderationCase.owner_id);
+  const { reportCount, reasons } = summarizeReports(moderationCase);
+  const typeName = t(`moderation.targetTypes.${targetType}`);
+  const title = content.title || content.text || t(`messages.kinds.${content.voice_note ? "voice" : "photo"}`);
+  const summary = moderationCase.status === "hidden" ? moderationCase.decision_reason : reasons;
+
+  return (
+    <Touchable
+      label={[typeName, title, handle, t("moderation.case.reportCount", { count: reportCount }), summary].join(", ")}
+      onPress={() => navigation.push("ModerationCase", { caseId })}
+    >
+      <Card style={styles.card}>
+        <CaseThumbnail url={content.image_urls[0]} targetType={targetType} />
+        <View style={styles.texts}>
+          <Row gap={spacing.xs}>
+            <Text variant="overline" color={colors.accent} style={styles.typeName}>
+              {typeName}
+            </Text>
+            {reportCount > 0 && (
+              <>
+                <Icon name="flag" size={14} color={colors.danger} />
+                <Text variant="label" color={colors.danger}>
+                  {formatCount(reportCount)}
+                </Text>
+              </>
+            )}
+          </Row>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {summary}
+          </Text>
+          <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
+            {`${handle} · ${formatElapsedTime(moderationCase.updated_at, now)}`}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingRight: spacing.md },
+  thumbnail: { width: 92, height: 92, borderRadius: radius.field },
+  placeholder: { alignItems: "center", justifyContent: "center", backgroundColor: colors.surfaceRaised },
+  texts: { flex: 1, gap: 2 },
+  typeName: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import { buildPagedQuery } from "@core/lib/queryClient";
+import { useServices } from "@core/lib/services";
+import { useSession } from "@core/lib/session";
+import { useWrite } from "@core/lib/useWrite";
+import { useOwnProfile } from "@core/profiles/hooks";
+import { SIGNED_URL_LIFETIME_MS } from "@pleins-phares/functions/domain/media";
+import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import * as service from "./service";
+
+const OWN_REQUEST_KEY = ["certification_requests", "own"];
+// What a moderator reads is never stored on the phone, and another moderator can change it at any time.
+const MODERATOR_QUERY_OPTIONS = { staleTime: 0, meta: { isEphemeral: true } };
+const SIGNATURE_RENEWAL_INTERVAL_MS = SIGNED_URL_LIFETIME_MS / 2;
+const KEYS_CHANGED_BY_DECISION = [
+  ["moderation_cases"],
+  ["moderation_decisions"],
+  ["certification_requests"],
+  ["users"],
+  ["gatherings"],
+  ["map_regions"],
+  ["stories"],
+  ["story_summaries"],
+  ["vehicles"],
+  ["listings"],
+];
+
+export function useIsModerator() {
+  const profile = useOwnProfile();
+  return Boolean(profile) && hasModeratorRole(profile);
+}
+
+/** Applies a suspension, a certification or a change of role as it happens. */
+export function useAccountStatusSync() {
+  const session = useSession();
+  const { backend } = useServices();
+  useEffect(() => service.subscribeToAccountStatus(session), [session]);
+  useQuery({
+    queryKey: ["claims"],
+    queryFn: () => service.refreshRoleClaim(backend),
+    enabled: useIsModerator(),
+    ...MODERATOR_QUERY_OPTIONS,
+  });
+}
+
+function useModeratorList(collection, fetchPage, filters = {}) {
+  const session = useSession();
+  return useInfiniteQuery(
+    buildPagedQuery({
+      queryKey: [collection, "list", filters],
+      fetchPage: (cursor) => fetchPage(session, { ...filters, cursor }),
+      ...MODERATOR_QUERY_OPTIONS,
+    }),
+  );
+}
+
+export function useCases(status) {
+  return useModeratorList("moderation_cases", service.fetchCases, { status });
+}
+
+export function usePendingRequests() {
+  return useModeratorList("certification_requests", service.fetchPendingRequests);
+}
+
+export function useDecisions() {
+  return useModeratorList("moderation_decisions", service.fetchDecisions);
+}
+
+export function useCaseDetail(caseId) {
+  const session = useSession();
+  return useQuery({
+    queryKey: ["moderation_cases", "detail", caseId],
+    queryFn: () => service.fetchCaseDetail(session, caseId),
+    refetchInterval: SIGNATURE_RENEWAL_INTERVAL_MS,
+    ...MODERATOR_QUERY_OPTIONS,
+  });
+}
+
+export function useProofUrl({ user_id: applicantId, proof_url: proofUrl }) {
+  const session = useSession();
+  return useQuery({
+    queryKey: ["media", "proof", applicantId, proofUrl],
+    queryFn: () => service.fetchProofUrl(session, applicantId),
+    staleTime: SIGNATURE_RENEWAL_INTERVAL_MS,
+    refetchInterval: SIGNATURE_RENEWAL_INTERVAL_MS,
+    meta: { isEphemeral: true },
+  });
+}
+
+/** Returns the function that runs a moderator's command, given as `{ commandName, ...input }`. */
+export function useSendDecision() {
+  return useWrite(service.sendDecision, KEYS_CHANGED_BY_DECISION);
+}
+
+export function useOwnRequest() {
+  const session = useSession();
+  return useQuery({ queryKey: OWN_REQUEST_KEY, queryFn: () => service.fetchOwnRequest(session), staleTime: 0 });
+}
+
+export function useRequestCertification() {
+  return useWrite(service.requestCertification, [OWN_REQUEST_KEY]);
+}
+
+export function useCreateReport() {
+  return useWrite(service.createReport);
+}
+
+export function useSuspension() {
+  const session = useSession();
+  return useQuery({
+    queryKey: ["private", "suspension"],
+    queryFn: () => service.fetchSuspension(session),
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,88 @@
+import { updateCachedDocument } from "@core/lib/queryClient";
+import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
+import { buildProfileQuery, fetchProfiles } from "@core/profiles/service";
+import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
+
+const PAGE_SIZE = 20;
+
+async function fetchPageWithProfiles(session, query, listUserIds) {
+  const page = await session.database.getPage({ ...query, limit: PAGE_SIZE });
+  await fetchProfiles(session, page.items.flatMap(listUserIds).filter(Boolean));
+  return page;
+}
+
+export function fetchCases(session, { status, cursor }) {
+  return fetchPageWithProfiles(
+    session,
+    { path: "moderation_cases", filters: [["status", "==", status]], order: [["updated_at", "desc"]], cursor },
+    (moderationCase) => [moderationCase.owner_id],
+  );
+}
+
+export function fetchPendingRequests(session, { cursor }) {
+  return fetchPageWithProfiles(
+    session,
+    { path: "certification_requests", filters: [["status", "==", "pending"]], order: [["created_at", "asc"]], cursor },
+    (request) => [request.user_id],
+  );
+}
+
+export function fetchDecisions(session, { cursor }) {
+  return fetchPageWithProfiles(
+    session,
+    { path: "moderation_decisions", order: [["created_at", "desc"]], cursor },
+    (decision) => [decision.subject_id, decision.moderator_id],
+  );
+}
+
+export function fetchCaseDetail(session, caseId) {
+  return session.runCommand("getCaseDetail", { caseId });
+}
+
+export async function fetchProofUrl(session, applicantId) {
+  const { url } = await session.runCommand("signCertificationProof", { applicantId });
+  return url;
+}
+
+export function fetchOwnRequest({ database, userId }) {
+  return database.getDocument(`certification_requests/${userId}`);
+}
+
+export function fetchSuspension({ database, userId }) {
+  return database.getDocument(`users/${userId}/private/suspension`);
+}
+
+/** Keeps the fields that moderators set current in the user's cached profile. Returns the function that unsubscribes. */
+export function subscribeToAccountStatus(session) {
+  const { database, queryClient, userId } = session;
+  function storeStatus(profile) {
+    if (profile && !profile.deleted_at) {
+      const { certified, role, is_suspended, is_hidden } = profile;
+      updateCachedDocument(queryClient, "users", userId, { certified, role, is_suspended, is_hidden });
+    }
+  }
+  return subscribeWithRetry(
+    (onData, onError) => database.subscribeToDocument(`users/${userId}`, onData, onError),
+    storeStatus,
+    () => queryClient.invalidateQueries({ queryKey: buildProfileQuery(session, userId).queryKey }),
+  );
+}
+
+/** Replaces an ID token issued before the moderator role was granted. Resolves to the token's claims. */
+export async function refreshRoleClaim({ auth }) {
+  await auth.authStateReady();
+  const { claims } = await auth.currentUser.getIdTokenResult();
+  return hasModeratorRole(claims) ? claims : (await auth.currentUser.getIdTokenResult(true)).claims;
+}
+
+export function createReport(session, report) {
+  return session.runCommand("createReport", report);
+}
+
+export function requestCertification(session, request) {
+  return session.runCommand("requestCertification", request);
+}
+
+export function sendDecision(session, { commandName, ...input }) {
+  return session.runCommand(commandName, input);
+}
