@@ -16,6 +16,8 @@ export const signUpSchema = z.object({ email: emailSchema, password: newPassword
 
 export const resetPasswordSchema = z.object({ email: emailSchema });
 
+export const confirmPasswordSchema = z.object({ password: currentPasswordSchema });
+
 export const changePasswordSchema = z
   .object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
   .refine(({ currentPassword, newPassword }) => newPassword !== currentPassword, {

@@ -29,10 +29,14 @@ export async function sendPasswordReset({ backend }, { email, language }) {
   }
 }
 
-async function confirmPassword(user, password) {
+/** Signs the active account in again with `password`, which renews its ID token. Resolves to the Auth user. */
+export async function confirmPassword({ backend }, password) {
+  await sendRequest(() => backend.auth.authStateReady());
+  const user = backend.auth.currentUser;
   const credential = sdk.EmailAuthProvider.credential(user.email, password);
   try {
     await sendRequest(() => sdk.reauthenticateWithCredential(user, credential));
+    return user;
   } catch (error) {
     throw getErrorReason(error) === "credentials_invalid"
       ? new AppError("password_incorrect", `password of userId ${user.uid} was rejected`, { cause: error })
@@ -42,10 +46,7 @@ async function confirmPassword(user, password) {
 
 /** A password change revokes every refresh token of the account, so the saved one is replaced. */
 export async function changePassword(services, { currentPassword, newPassword }) {
-  const { auth } = services.backend;
-  await sendRequest(() => auth.authStateReady());
-  const user = auth.currentUser;
-  await confirmPassword(user, currentPassword);
+  const user = await confirmPassword(services, currentPassword);
   await sendRequest(() => sdk.updatePassword(user, newPassword));
   await saveRefreshToken(services, user.uid, user.refreshToken);
 }
@@ -86,8 +87,14 @@ export async function switchAccount(services, userId) {
   }
 }
 
+/** Removes the active account from the phone without a request to the server. */
+export async function signOutLocally(services, userId) {
+  await sdk.signOut(services.backend.auth);
+  await removeSavedAccount(services, userId);
+  services.sharing.removeSharedFiles();
+}
+
 export async function signOut(services, session) {
   await unregisterPushToken(services, session);
-  await sdk.signOut(services.backend.auth);
-  await removeSavedAccount(services, session.userId);
+  await signOutLocally(services, session.userId);
 }

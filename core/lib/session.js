@@ -16,8 +16,8 @@ export function createSession(backend, userId) {
     /** Aborted when the session closes. */
     signal: abortController.signal,
 
-    runCommand(name, input = {}) {
-      return backend.callFunction("runCommand", { name, userId, input });
+    runCommand(name, input = {}, timeoutMs) {
+      return backend.callFunction("runCommand", { name, userId, input }, timeoutMs);
     },
 
     runMediaCommand(name, input) {

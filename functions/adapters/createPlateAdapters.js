@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from "firebase-functions/params";
+import { getRequiredValue } from "../lib/settings.js";
 import { createHttpPlateLookup } from "./httpPlateLookup.js";
 
 const plateLookupUrl = defineString("PLATE_LOOKUP_URL", { default: "" });
@@ -10,6 +11,6 @@ export const plateSecrets = [plateLookupApiKey, plateHashSecret];
 export function createPlateAdapters() {
   return {
     plateLookup: createHttpPlateLookup({ url: plateLookupUrl.value(), apiKey: plateLookupApiKey.value() }),
-    plateHashSecret: plateHashSecret.value(),
+    plateHashSecret: getRequiredValue(plateHashSecret),
   };
 }

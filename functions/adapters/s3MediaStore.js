@@ -19,17 +19,23 @@ export function createS3MediaStore({ bucketUrl, publicUrl, region, accessKeyId, 
     return request.url;
   }
 
+  // Resolves to the response's body, or to null when the object does not exist.
   async function requestObject(method, key, options) {
     const response = await client.fetch(joinUrl(bucketUrl, key), {
       method,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       ...options,
     });
-    const isMissingObject = response.status === 404 && method !== "PUT";
-    if (!response.ok && !isMissingObject) {
-      throw new Error(`S3 ${method} of key ${key} returned status ${response.status}`);
+    const body = Buffer.from(await response.arrayBuffer());
+    if (response.ok) {
+      return body;
     }
-    return response;
+    // A missing bucket has status 404 too.
+    const [, errorCode] = body.toString().match(/<Code>(\w+)<\/Code>/) ?? [];
+    if (errorCode === "NoSuchKey") {
+      return null;
+    }
+    throw new Error(`S3 ${method} of key ${key} returned status ${response.status} and code ${errorCode}`);
   }
 
   return {
@@ -37,10 +43,7 @@ export function createS3MediaStore({ bucketUrl, publicUrl, region, accessKeyId, 
     createDownloadUrl: (key) => signUrl("GET", key),
     createUploadUrl: (key, { contentType, byteCount }) =>
       signUrl("PUT", key, { "Content-Type": contentType, "Content-Length": String(byteCount) }),
-    async read(key) {
-      const response = await requestObject("GET", key);
-      return response.ok ? Buffer.from(await response.arrayBuffer()) : null;
-    },
+    read: (key) => requestObject("GET", key),
     async write(key, buffer, contentType) {
       // A key is never reused. The one-day lifetime bounds how long a shared cache serves deleted media.
       const cacheControl = `${key.startsWith("public/") ? "public" : "private"}, max-age=86400, immutable`;

@@ -1,29 +1,16 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { REACTIONS } from "../domain/reactions.js";
 import { assertOwner } from "../lib/assertOwner.js";
-import { findDocument, iteratePages } from "../lib/documents.js";
+import { findDocument } from "../lib/documents.js";
 import { withdrawListingOfVehicle } from "../listings/withdrawListingOfVehicle.js";
 import { deleteRemovedMedia } from "../media/deleteMedia.js";
 import { updateMediaReferences } from "../media/references.js";
+import { deleteTargetReactions } from "../reactions/deleteTargetReactions.js";
 import { findNextMainVehicle } from "./mainVehicle.js";
 import { getPlateHashReference } from "./plateHashes.js";
 
 async function getListingPhotoUrls(db, transaction, { active_listing_id: listingId }) {
   const listing = listingId && (await findDocument(db.doc(`listings/${listingId}`), transaction));
   return listing?.extra_photo_urls ?? [];
-}
-
-async function deleteLikes(db, vehicleReference) {
-  const { subcollection, indexField } = REACTIONS.vehicle_like;
-  const indexChange = { [indexField]: FieldValue.arrayRemove(vehicleReference.id) };
-  for await (const snapshots of iteratePages(vehicleReference.collection(subcollection))) {
-    const batch = db.batch();
-    for (const snapshot of snapshots) {
-      batch.delete(snapshot.ref);
-      batch.set(db.doc(`users/${snapshot.id}/indexes/reactions`), indexChange, { merge: true });
-    }
-    await batch.commit();
-  }
 }
 
 export async function deleteVehicle(context, { vehicleId }) {
@@ -51,5 +38,5 @@ export async function deleteVehicle(context, { vehicleId }) {
     return [...vehicle.photo_urls, ...listingPhotoUrls];
   });
 
-  await Promise.all([deleteRemovedMedia(context, { previousUrls }), deleteLikes(db, reference)]);
+  await Promise.all([deleteRemovedMedia(context, { previousUrls }), deleteTargetReactions(db, reference)]);
 }

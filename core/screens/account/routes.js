@@ -1,1 +1,3 @@
-export const accountRoutes = [];
+import DeleteAccountScreen from "./DeleteAccountScreen";
+
+export const accountRoutes = [{ name: "DeleteAccount", component: DeleteAccountScreen }];

@@ -1,4 +1,5 @@
 import { config } from "@config";
+import { ExportDataRow } from "@core/account/components/ExportDataRow";
 import { useSignOut } from "@core/auth/hooks";
 import { ScrollScreen } from "@core/components/layout/ScrollScreen";
 import { Card } from "@core/components/ui/Card";
@@ -52,6 +53,15 @@ export default function SettingsScreen({ navigation }) {
         <RouteRow icon="swap-horizontal" title={t("auth.accounts.open")} routeName="Accounts" />
         <RouteRow icon="key-outline" title={t("settings.password.title")} routeName="ChangePassword" />
         <RouteRow icon="ban-outline" title={t("friends.blocked.title")} routeName="BlockedAccounts" />
+      </SettingsGroup>
+      <SettingsGroup title={t("account.title")}>
+        <ExportDataRow />
+        <RouteRow
+          icon="trash-outline"
+          title={t("account.deletion.title")}
+          titleColor={colors.danger}
+          routeName="DeleteAccount"
+        />
       </SettingsGroup>
       <SettingsGroup title={t("settings.about")}>
         <RouteRow icon="document-text-outline" title={t("settings.terms")} routeName="Terms" />

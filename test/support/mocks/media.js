@@ -19,14 +19,14 @@ jest.mock("expo-image-manipulator", () => ({
   },
 }));
 
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: class File {
+jest.mock("expo-file-system", () => {
+  class Entry {
     constructor(...segments) {
-      this.uri = segments.join("/");
+      this.uri = segments.map((segment) => segment.uri ?? segment).join("/");
     }
-  },
-}));
+  }
+  return { Paths: { cache: "file:///cache" }, File: class extends Entry {}, Directory: class extends Entry {} };
+});
 
 beforeEach(() => {
   const ImagePicker = jest.requireMock("expo-image-picker");
@@ -36,7 +36,13 @@ beforeEach(() => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
 
-  const { File } = jest.requireMock("expo-file-system");
+  const { Directory, File } = jest.requireMock("expo-file-system");
+  Object.assign(Directory.prototype, { exists: true, delete: jest.fn() });
   File.downloadFileAsync = jest.fn(async (url, destination) => destination);
-  Object.assign(File.prototype, { size: 400_000, upload: jest.fn().mockResolvedValue({ status: 200 }) });
+  Object.assign(File.prototype, {
+    size: 400_000,
+    create: jest.fn(),
+    write: jest.fn(),
+    upload: jest.fn().mockResolvedValue({ status: 200 }),
+  });
 });

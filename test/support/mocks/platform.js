@@ -39,6 +39,8 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: async (key, value) => mockSecureItems.set(key, value),
 }));
 
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
 beforeEach(() => {
   mockSecureItems.clear();
   jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });

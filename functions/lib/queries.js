@@ -1,0 +1,23 @@
+// Operations on every match of an unbounded query, one page at a time.
+import { iteratePages, parseSnapshot } from "./documents.js";
+
+/** Resolves to the results of `mapSnapshot(snapshot)`, which runs concurrently within a page. */
+export async function mapMatches(query, mapSnapshot) {
+  const results = [];
+  for await (const snapshots of iteratePages(query)) {
+    results.push(...(await Promise.all(snapshots.map((snapshot) => mapSnapshot(snapshot)))));
+  }
+  return results;
+}
+
+export function listMatches(query) {
+  return mapMatches(query, parseSnapshot);
+}
+
+export async function deleteMatches(query) {
+  for await (const snapshots of iteratePages(query)) {
+    const batch = query.firestore.batch();
+    snapshots.forEach((snapshot) => batch.delete(snapshot.ref));
+    await batch.commit();
+  }
+}

@@ -1,0 +1,4 @@
+import { describeMediaStoreContract } from "../support/mediaStoreContract";
+import { context } from "../support/server";
+
+describeMediaStoreContract(context.mediaStore);
