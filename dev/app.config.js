@@ -1,13 +1,15 @@
 import { buildAppConfig } from "../config/buildAppConfig.js";
-import { FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from "./settings.js";
+import { FIREBASE_OPTIONS } from "./settings.js";
+import { getShareSettings } from "./shareSettings.js";
 
+const { baseUrl, contactEmail } = getShareSettings();
 const appConfig = buildAppConfig({
   assetDirectory: "../assets",
   googleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
   settings: {
     firebase: FIREBASE_OPTIONS,
-    shareBaseUrl: `http://${LOOPBACK_HOST}:${PORTS.expo}/`,
-    contactEmail: "contact@pleinsphares.example",
+    shareBaseUrl: baseUrl,
+    contactEmail,
   },
 });
 

@@ -2,7 +2,7 @@ import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { onDocumentCreated } from "firebase-functions/firestore";
-import { onCall } from "firebase-functions/https";
+import { onCall, onRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
 import { createSessionToken } from "./auth/createSessionToken.js";
 import { commands } from "./commands.js";
@@ -12,13 +12,14 @@ import { parseSnapshot } from "./lib/documents.js";
 import { executeCommand } from "./lib/executeCommand.js";
 import { mediaProcessingCommands } from "./media/commands.js";
 import { runMaintenance } from "./runMaintenance.js";
+import { serveShareRequest } from "./share/serveShareRequest.js";
 
 /**
  * Builds the deployable functions. `createAdapters({ db })` returns
  * `{ mediaStore, push, plateLookup, plateHashSecret }`. It runs on the first request, because the values of `secrets`
- * are not readable during deployment.
+ * are not readable during deployment. `getShareSettings()` returns the settings listed in share/settings.js.
  */
-export function createFunctions({ createAdapters, secrets = [] }) {
+export function createFunctions({ createAdapters, getShareSettings, secrets = [] }) {
   const app = initializeApp();
   const db = getFirestore(app);
   const options = { region: FUNCTIONS_REGION, secrets };
@@ -37,6 +38,10 @@ export function createFunctions({ createAdapters, secrets = [] }) {
       executeCommand(mediaProcessingCommands, createContext(), request),
     ),
     createSessionToken: onCall(options, (request) => createSessionToken(createContext(), request.data)),
+    // Anyone can call this function, so it gets no secret and its instance count is capped.
+    share: onRequest({ region: FUNCTIONS_REGION, invoker: "public", maxInstances: 10 }, (request, response) =>
+      serveShareRequest({ db, now: new Date(), settings: getShareSettings() }, request, response),
+    ),
     notifySavers: onDocumentCreated(
       { ...options, document: "gatherings/{gatheringId}/events/{eventId}", retry: true, timeoutSeconds: 540 },
       (event) => notifySavers(createContext(), parseSnapshot(event.data)),

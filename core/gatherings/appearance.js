@@ -4,6 +4,7 @@ import mixedCover1 from "@assets/covers/mixed-1.webp";
 import mixedCover2 from "@assets/covers/mixed-2.webp";
 import motoCover1 from "@assets/covers/moto-1.webp";
 import motoCover2 from "@assets/covers/moto-2.webp";
+import { getDefaultCoverIndex } from "@pleins-phares/functions/domain/gatherings";
 import { colors } from "@themes";
 
 export const TYPE_APPEARANCES = {
@@ -20,6 +21,5 @@ export const PHASE_APPEARANCES = {
 
 /** Returns the bundled cover of a gathering without a photo; its id picks among the covers of its type. */
 export function getDefaultCover({ id, type }) {
-  const { covers } = TYPE_APPEARANCES[type];
-  return covers[id.charCodeAt(id.length - 1) % covers.length];
+  return TYPE_APPEARANCES[type].covers[getDefaultCoverIndex(id)];
 }

@@ -8,6 +8,7 @@ import {
 } from "@pleins-phares/functions/domain/dates";
 import { gatheringSchema, isStartAllowed } from "@pleins-phares/functions/domain/gatherings";
 import { getBoundsCenter } from "@pleins-phares/functions/domain/geometry";
+import { shiftEnd } from "@pleins-phares/functions/domain/recurrence";
 import * as z from "zod";
 
 /** A new gathering is proposed for next Sunday morning, when most are held. */
@@ -38,6 +39,16 @@ export function convertToFormValues(gathering) {
   };
 }
 
+/** A copy is proposed at the same time, on the first such weekday after both the original and today. */
+export function buildDuplicateValues(gathering, now) {
+  const values = convertToFormValues(gathering);
+  const [originalDay, startTime] = values.starts_at.split("T");
+  const latestDay = toLocalDate(Math.max(gathering.starts_at, now), gathering.time_zone);
+  const daysSinceWeekday = (new Date(latestDay).getUTCDay() - new Date(originalDay).getUTCDay() + 7) % 7;
+  const startsAt = `${addDaysToLocalDate(latestDay, 7 - daysSinceWeekday)}T${startTime}`;
+  return { ...values, starts_at: startsAt, ends_at: shiftEnd(values, startsAt) };
+}
+
 function convertToCommandInput(values) {
   const timeZone = getTimeZone(values.dept);
   return {
@@ -60,10 +71,4 @@ export function buildFormSchema(previousStartsAt) {
       },
     ),
   );
-}
-
-/** Returns the `ends_at` that keeps the gathering's duration when its start moves to `nextStartsAt`. */
-export function shiftEnd({ starts_at, ends_at }, nextStartsAt) {
-  const offsetMs = Date.parse(`${nextStartsAt}Z`) - Date.parse(`${starts_at}Z`);
-  return toLocalDateTime(Date.parse(`${ends_at}Z`) + offsetMs, "UTC");
 }

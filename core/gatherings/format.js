@@ -1,8 +1,17 @@
 // A gathering's times are shown in the time zone of its département, named when the phone's clock differs.
 import { i18n } from "@core/i18n";
-import { capitalizeText, countCalendarDays, formatDate, formatDateTime, formatTime } from "@core/i18n/format";
+import {
+  capitalizeText,
+  countCalendarDays,
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  formatTime,
+} from "@core/i18n/format";
 import { getTimeZone } from "@pleins-phares/functions/domain/areas";
 import { toLocalDateTime } from "@pleins-phares/functions/domain/dates";
+import { computeDistanceKm } from "@pleins-phares/functions/domain/geometry";
+import { getWeekdayOrdinal } from "@pleins-phares/functions/domain/recurrence";
 import { getTimeZoneName } from "@pleins-phares/functions/domain/timeZoneNames";
 
 /** Returns "heure de La Réunion", or null when the phone shows the same time at `instant`. */
@@ -20,6 +29,36 @@ function appendTimeZoneLabel(text, instant, timeZone) {
 export function formatStart({ starts_at, dept }) {
   const timeZone = getTimeZone(dept);
   return appendTimeZoneLabel(formatDateTime(starts_at, { timeZone, separator: " · " }), starts_at, timeZone);
+}
+
+/** "11 avr." */
+export function formatStartDay({ starts_at, dept }) {
+  return formatDate(starts_at, { timeZone: getTimeZone(dept), style: "dayMonth" });
+}
+
+/** "Reporté au 24 avr.", or "Reporté : 24 avr., 14 h" when only the time of day changed. */
+export function formatPostponement(gathering) {
+  const { starts_at, original_starts_at, time_zone: timeZone } = gathering;
+  const day = formatStartDay(gathering);
+  return countCalendarDays(starts_at, original_starts_at, timeZone) === 0
+    ? i18n.t("gatherings.changes.postponedToTime", { day, time: formatTime(starts_at, { timeZone }) })
+    : i18n.t("gatherings.changes.postponedToDay", { day });
+}
+
+/** "Le premier dimanche du mois, à 9 h", for a series that starts at the local date-time `startsAt`. */
+export function formatRecurrenceRule(startsAt, frequency) {
+  const [day] = startsAt.split("T");
+  return i18n.t(`gatherings.recurrence.rules.${frequency}`, {
+    position: i18n.t(`gatherings.recurrence.ordinals.${getWeekdayOrdinal(day)}`),
+    weekday: formatDate(day, { timeZone: "UTC", style: "weekday" }),
+    time: formatTime(`${startsAt}Z`, { timeZone: "UTC" }),
+  });
+}
+
+/** The straight-line distance between two points: "< 1 km" or "27 km". */
+export function formatDistance(origin, destination) {
+  const distanceKm = computeDistanceKm(origin, destination);
+  return distanceKm < 1 ? "<\u00a01\u00a0km" : `${formatNumber(Math.round(distanceKm))}\u00a0km`;
 }
 
 function formatCountdown(dayCount) {

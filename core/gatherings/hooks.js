@@ -8,12 +8,22 @@ import { showErrorToast } from "@core/lib/toast";
 import { useNow } from "@core/lib/useNow";
 import { useWrite } from "@core/lib/useWrite";
 import { useOwnProfile } from "@core/profiles/hooks";
+import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { filterGatherings } from "./filters";
 import { formatShareMessage } from "./format";
-import { cancelGathering, createGathering, fetchUpcomingGatherings, updateGathering } from "./service";
+import {
+  cancelGathering,
+  createGathering,
+  createGatheringSeries,
+  fetchLinkedStories,
+  fetchOwnGatherings,
+  fetchUpcomingGatherings,
+  postAnnouncement,
+  updateGathering,
+} from "./service";
 import { createFilterStore } from "./store";
 
 const INVALIDATED_KEYS = [["gatherings"], ["map_regions"], ["users"]];
@@ -48,8 +58,49 @@ export function useGathering(gatheringId) {
   return useQuery({ ...buildDocumentQuery(useSession(), "gatherings", gatheringId), refetchOnMount: "always" });
 }
 
+export function useOwnGatherings(period) {
+  const session = useSession();
+  const now = useNow();
+  return useInfiniteQuery(
+    buildPagedQuery({
+      queryKey: ["gatherings", "own", period],
+      fetchPage: (cursor) => fetchOwnGatherings(session, { period, now, cursor }),
+      staleTime: 0,
+    }),
+  );
+}
+
+/** Returns the stories of a gathering, without those of excluded users or those that have expired since. */
+export function useLinkedStories(gatheringId) {
+  const session = useSession();
+  const now = useNow();
+  const { data: stories } = useQuery({
+    queryKey: ["stories", "linked", gatheringId],
+    queryFn: () => fetchLinkedStories(session, { gatheringId, now }),
+  });
+  return useUnblockedItems(stories, "author_id").filter((story) => isStoryActive(story, now));
+}
+
+/** Returns the function that fetches the attendees and the stories of a gathering again. */
+export function useRefreshGatheringActivity(gatheringId) {
+  const { queryClient } = useSession();
+  return () =>
+    Promise.all([
+      queryClient.invalidateQueries({ queryKey: ["attendees", gatheringId] }),
+      queryClient.invalidateQueries({ queryKey: ["stories", "linked", gatheringId] }),
+    ]);
+}
+
 export function useCreateGathering() {
   return useWrite(createGathering, INVALIDATED_KEYS);
+}
+
+export function useCreateGatheringSeries() {
+  return useWrite(createGatheringSeries, INVALIDATED_KEYS);
+}
+
+export function usePostAnnouncement() {
+  return useWrite(postAnnouncement, [["gatherings"]]);
 }
 
 export function useUpdateGathering() {

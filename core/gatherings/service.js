@@ -1,4 +1,5 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
+import { fetchProfiles } from "@core/profiles/service";
 import { MAX_GATHERING_DURATION_MS } from "@pleins-phares/functions/domain/gatherings";
 import { listMatchingTypes, resolveTimeRange } from "./filters";
 
@@ -27,8 +28,47 @@ export function fetchUpcomingGatherings({ database }, { filters, now, cursor }) 
   });
 }
 
+/** Fetches a page of the user's gatherings: soonest first when `period` is "upcoming", latest first when it is "past". */
+export function fetchOwnGatherings({ database, userId }, { period, now, cursor }) {
+  const isUpcoming = period === "upcoming";
+  return database.getPage({
+    path: "gatherings",
+    filters: [
+      ["is_hidden", "==", false],
+      ["organiser_id", "==", userId],
+      ["ends_at", isUpcoming ? ">" : "<=", new Date(now)],
+    ],
+    order: [["ends_at", isUpcoming ? "asc" : "desc"]],
+    limit: PAGE_SIZE,
+    cursor,
+  });
+}
+
+/** Resolves to the latest active public stories that link to a gathering. */
+export async function fetchLinkedStories(session, { gatheringId, now }) {
+  const { items } = await session.database.getPage({
+    path: "stories",
+    filters: [
+      ["linked_gathering_id", "==", gatheringId],
+      ["audience", "==", "public"],
+      ["is_hidden", "==", false],
+      ["is_expired", "==", false],
+      ["expires_at", ">", new Date(now)],
+    ],
+    order: [["expires_at", "desc"]],
+    limit: PAGE_SIZE,
+  });
+  const authorIds = items.map((story) => story.author_id);
+  const authors = await fetchProfiles(session, authorIds);
+  return items.filter((story, index) => authors[index]);
+}
+
 export function createGathering(session, { gatheringId, gathering }) {
   return session.runCommand("createGathering", { gatheringId, gathering });
+}
+
+export function createGatheringSeries(session, { gatheringId, gathering, recurrence }) {
+  return session.runCommand("createGatheringSeries", { gatheringId, gathering, recurrence });
 }
 
 export function updateGathering(session, { gatheringId, gathering }) {
@@ -37,4 +77,8 @@ export function updateGathering(session, { gatheringId, gathering }) {
 
 export function cancelGathering(session, { gatheringId, cancellationReason }) {
   return session.runCommand("cancelGathering", { gatheringId, cancellationReason });
+}
+
+export function postAnnouncement(session, { gatheringId, announcementId, text }) {
+  return session.runCommand("postAnnouncement", { gatheringId, announcementId, text });
 }

@@ -4,7 +4,7 @@ import { REACTIONS } from "@pleins-phares/functions/domain/reactions";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { buildFavouritesQuery, buildReactionIndexQuery, getTargetIds } from "./service";
-import { createReactionQueue, isSameReaction } from "./store";
+import { createReactionQueue, findPendingRequest } from "./store";
 
 /** Returns the account's reaction queue. Its first use replays the likes stored by an earlier run. */
 export function useReactionQueue() {
@@ -15,7 +15,7 @@ export function useReactionQueue() {
 export function useReaction(type, target) {
   const queue = useReactionQueue();
   const reaction = { type, targetId: target.id };
-  const request = useStore(queue, ({ requests }) => requests.find((queued) => isSameReaction(queued, reaction)));
+  const request = useStore(queue, ({ requests }) => findPendingRequest(requests, reaction));
   const { data: isConfirmedActive = false } = useQuery({
     ...buildReactionIndexQuery(useSession()),
     select: (reactionIndex) => getTargetIds(reactionIndex, type).includes(target.id),
@@ -38,7 +38,7 @@ export function useFavourites(type) {
   const unblockedItems = useUnblockedItems(query.data, REACTIONS[type].ownerField);
 
   function isFavourite({ id: targetId }) {
-    const request = requests.find((queued) => isSameReaction(queued, { type, targetId }));
+    const request = findPendingRequest(requests, { type, targetId });
     return request?.isActive ?? getTargetIds(reactionIndex, type).includes(targetId);
   }
 

@@ -1,5 +1,5 @@
 import { buildPagedQuery, updateCachedDocument } from "@core/lib/queryClient";
-import { REACTIONS } from "@pleins-phares/functions/domain/reactions";
+import { findLinkedType, REACTIONS } from "@pleins-phares/functions/domain/reactions";
 
 const FAVOURITES_PAGE_SIZE = 20;
 
@@ -36,17 +36,17 @@ export function buildFavouritesQuery(session, type) {
   });
 }
 
-/** Sends a requested state and resolves to the target's new count. */
+/** Sends a requested state and resolves to the target's new `{ count, linkedCount? }`. */
 export async function sendReaction(session, request) {
   const indexQuery = buildReactionIndexQuery(session);
   await session.queryClient.ensureQueryData({ ...indexQuery, networkMode: "always", retry: false });
-  const { count } = await session.runCommand("setReaction", request);
+  const counts = await session.runCommand("setReaction", request);
   // A read that started before the command would overwrite the update that follows.
   await session.queryClient.cancelQueries({ queryKey: indexQuery.queryKey });
-  return count;
+  return counts;
 }
 
-export function applyReactionToCache(session, { type, targetId, isActive }, count) {
+function cacheReaction(session, { type, targetId, isActive }, count) {
   const { queryClient } = session;
   const { collection, countField, indexField } = REACTIONS[type];
   queryClient.setQueryData(buildReactionIndexQuery(session).queryKey, (reactionIndex) => {
@@ -55,4 +55,12 @@ export function applyReactionToCache(session, { type, targetId, isActive }, coun
   });
   updateCachedDocument(queryClient, collection, targetId, { [countField]: count });
   queryClient.invalidateQueries({ queryKey: buildFavouritesQuery(session, type).queryKey });
+}
+
+/** Stores a confirmed `request`, and the reaction linked to it, in every cached query. */
+export function applyReactionToCache(session, request, { count, linkedCount }) {
+  cacheReaction(session, request, count);
+  if (linkedCount !== undefined) {
+    cacheReaction(session, { ...request, type: findLinkedType(request) }, linkedCount);
+  }
 }

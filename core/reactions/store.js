@@ -1,6 +1,6 @@
 import { isTransientError } from "@core/lib/errors";
 import { showErrorToast } from "@core/lib/toast";
-import { REACTIONS } from "@pleins-phares/functions/domain/reactions";
+import { findLinkedType, REACTIONS } from "@pleins-phares/functions/domain/reactions";
 import { onlineManager } from "@tanstack/react-query";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
@@ -12,8 +12,15 @@ function isLike(request) {
   return REACTIONS[request.type].isLike;
 }
 
-export function isSameReaction(first, second) {
+function isSameReaction(first, second) {
   return first.type === second.type && first.targetId === second.targetId;
+}
+
+/** Returns the latest of `requests` that sets a reaction, directly or through its linked type. */
+export function findPendingRequest(requests, { type, targetId }) {
+  return requests.findLast(
+    (request) => request.targetId === targetId && [request.type, findLinkedType(request)].includes(type),
+  );
 }
 
 /**

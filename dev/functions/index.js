@@ -1,6 +1,8 @@
 import { createFunctions } from "../../functions/createFunctions.js";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
+import { getShareSettings } from "../shareSettings.js";
 
-export const { createSessionToken, notifySavers, processMedia, runCommand } = createFunctions({
+export const { createSessionToken, notifySavers, processMedia, runCommand, share } = createFunctions({
   createAdapters: createFakeAdapters,
+  getShareSettings,
 });

@@ -5,6 +5,7 @@ import { findCommunes } from "../../functions/domain/postalCodes.js";
 import { endGatherings } from "../../functions/gatherings/endGatherings.js";
 import { readArtwork } from "./createSeeder.js";
 import { GATHERING_FORMATS } from "./gatheringFormats.js";
+import { seedGatheringUpdates } from "./seedGatheringUpdates.js";
 import { USERS } from "./users.js";
 import { VENUES } from "./venues.js";
 
@@ -93,6 +94,9 @@ async function seedReactions({ runCommand }, handle, plans, reactedAt) {
     if (fanIndex % 2 === 0) {
       await runCommand(handle, "setReaction", { type: "gathering_save", targetId, isActive: true }, reactedAt);
     }
+    if (fanIndex > 0 && fanIndex % 3 !== 0 && handle !== venue.organiser) {
+      await runCommand(handle, "setReaction", { type: "gathering_attendance", targetId, isActive: true }, reactedAt);
+    }
   }
 }
 
@@ -107,5 +111,6 @@ export async function seedGatherings(seeder) {
   for (const { id, venue, cancellationReason } of plans.filter((plan) => plan.cancellationReason)) {
     await runCommand(venue.organiser, "cancelGathering", { gatheringId: id, cancellationReason });
   }
+  await seedGatheringUpdates(seeder);
   await endGatherings(context);
 }

@@ -11,7 +11,10 @@ export const MAX_ADDRESS_LENGTH = 120;
 export const MAX_COMMUNE_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_CANCELLATION_REASON_LENGTH = 200;
+export const MAX_ANNOUNCEMENT_LENGTH = 280;
+export const MAX_DAILY_ANNOUNCEMENT_COUNT = 3;
 const MIN_TITLE_LENGTH = 3;
+const DEFAULT_COVERS_PER_TYPE = 2;
 
 const instantSchema = z.iso.datetime("date_required");
 
@@ -61,6 +64,12 @@ export const cancelGatheringSchema = z.strictObject({
   cancellationReason: buildTextSchema({ minLength: 1, maxLength: MAX_CANCELLATION_REASON_LENGTH }),
 });
 
+export const postAnnouncementSchema = z.strictObject({
+  gatheringId: idSchema,
+  announcementId: idSchema,
+  text: buildTextSchema({ minLength: 1, maxLength: MAX_ANNOUNCEMENT_LENGTH }),
+});
+
 /** A new or changed `startsAt` must be in the future; an ongoing gathering may keep its `previousStartsAt`. */
 export function isStartAllowed({ startsAt, previousStartsAt, now }) {
   const startMs = Date.parse(startsAt);
@@ -80,4 +89,9 @@ export function getGatheringPhase({ status, starts_at, ends_at }, now) {
 
 export function isGatheringActive(gathering, now) {
   return ["upcoming", "ongoing"].includes(getGatheringPhase(gathering, now));
+}
+
+/** Selects among the default covers of a type, so that the app and the share page show the same one. */
+export function getDefaultCoverIndex(gatheringId) {
+  return gatheringId.charCodeAt(gatheringId.length - 1) % DEFAULT_COVERS_PER_TYPE;
 }

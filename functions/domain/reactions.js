@@ -5,6 +5,7 @@ import { idSchema } from "./schemas.js";
  * A reaction is the document `{collection}/{targetId}/{subcollection}/{userId}`. It is counted in the target's
  * `countField` and listed in `indexField` of `users/{userId}/indexes/reactions`.
  * A like is refused on the user's own content, and is the only write that the app queues offline.
+ * A user who has a reaction also has its `impliedType`.
  */
 export const REACTIONS = {
   gathering_like: {
@@ -49,6 +50,13 @@ export const REACTIONS = {
     isLike: true,
   },
 };
+
+/** Returns the other type that a request sets, if any: attending also saves, and unsaving also ends the attendance. */
+export function findLinkedType({ type, isActive }) {
+  return isActive
+    ? REACTIONS[type].impliedType
+    : Object.keys(REACTIONS).find((otherType) => REACTIONS[otherType].impliedType === type);
+}
 
 export const setReactionSchema = z.strictObject({
   type: z.enum(Object.keys(REACTIONS)),

@@ -1,5 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { REACTIONS } from "../domain/reactions.js";
+import { findLinkedType, REACTIONS } from "../domain/reactions.js";
 import { assertNotBlocked } from "../friends/relations.js";
 import { assertGatheringActive } from "../gatherings/assertGatheringActive.js";
 import { CommandError } from "../lib/CommandError.js";
@@ -20,18 +20,10 @@ async function assertReactionAllowed(context, { collection, ownerField, isLike }
   await assertNotBlocked(context, target[ownerField]);
 }
 
-/** Sets the caller's reaction to `isActive` and returns the target's resulting `count`. Repeating it changes nothing. */
-export async function setReaction(context, { type, targetId, isActive }) {
-  const { db, userId, now } = context;
-  const { collection, subcollection, countField, indexField, isLike } = REACTIONS[type];
-  const targetReference = db.doc(`${collection}/${targetId}`);
+async function writeReaction({ db, userId, now }, target, { type, isActive }) {
+  const { collection, subcollection, countField, indexField } = REACTIONS[type];
+  const targetReference = db.doc(`${collection}/${target.id}`);
   const reactionReference = targetReference.collection(subcollection).doc(userId);
-
-  // Reading the target inside the transaction would make simultaneous reactions contend for it.
-  const target = await getVisibleDocument(targetReference);
-  if (isActive) {
-    await assertReactionAllowed(context, REACTIONS[type], target);
-  }
 
   const countDelta = await db.runTransaction(async (transaction) => {
     const { exists: wasActive } = await transaction.get(reactionReference);
@@ -44,13 +36,33 @@ export async function setReaction(context, { type, targetId, isActive }) {
       transaction.delete(reactionReference);
     }
     const delta = isActive ? 1 : -1;
-    const indexChange = isActive ? FieldValue.arrayUnion(targetId) : FieldValue.arrayRemove(targetId);
+    const indexChange = isActive ? FieldValue.arrayUnion(target.id) : FieldValue.arrayRemove(target.id);
     transaction.update(targetReference, { [countField]: FieldValue.increment(delta) });
     transaction.set(db.doc(`users/${userId}/indexes/reactions`), { [indexField]: indexChange }, { merge: true });
     return delta;
   });
-  if (isLike && countDelta > 0) {
+  return { count: Math.max(target[countField] + countDelta, 0), isAdded: countDelta > 0 };
+}
+
+/**
+ * Sets the caller's reaction to `isActive`; repeating it changes nothing. Returns the target's resulting `count`,
+ * and the `linkedCount` of the linked type when there is one.
+ */
+export async function setReaction(context, { type, targetId, isActive }) {
+  const { collection, isLike } = REACTIONS[type];
+
+  // Reading the target inside the transaction would make simultaneous reactions contend for it.
+  const target = await getVisibleDocument(context.db.doc(`${collection}/${targetId}`));
+  if (isActive) {
+    await assertReactionAllowed(context, REACTIONS[type], target);
+  }
+
+  // The linked reaction is written first, so that an interruption leaves no attendee without a save.
+  const linkedType = findLinkedType({ type, isActive });
+  const linkedResult = linkedType && (await writeReaction(context, target, { type: linkedType, isActive }));
+  const { count, isAdded } = await writeReaction(context, target, { type, isActive });
+  if (isLike && isAdded) {
     await notifyLike(context, type, target);
   }
-  return { count: Math.max(target[countField] + countDelta, 0) };
+  return linkedResult ? { count, linkedCount: linkedResult.count } : { count };
 }

@@ -1,14 +1,19 @@
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
+import { formatCount } from "@core/i18n/format";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GatheringCommune, GatheringCover, GatheringReactions, GatheringStatus, TypeBadge } from "./GatheringParts";
 
 export const FeaturedGatheringCard = memo(function FeaturedGatheringCard({ gathering }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const count = gathering.attendee_count;
+  const attendance = count > 0 && t("gatherings.attendance.count", { count, value: formatCount(count) });
   return (
     <View style={styles.card}>
       <Touchable onPress={() => navigation.navigate("GatheringDetail", { gatheringId: gathering.id })}>
@@ -23,7 +28,7 @@ export const FeaturedGatheringCard = memo(function FeaturedGatheringCard({ gathe
       </Touchable>
       <Row gap={spacing.xs} style={styles.footer}>
         <View style={styles.commune}>
-          <GatheringCommune gathering={gathering} />
+          <GatheringCommune gathering={gathering} detail={attendance} />
         </View>
         <GatheringReactions gathering={gathering} layout="inline" />
       </Row>

@@ -15,11 +15,15 @@ import { useNavigation } from "@react-navigation/native";
 import { colors, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useGatheringSharing } from "../hooks";
+import { useGatheringSharing, useRefreshGatheringActivity } from "../hooks";
+import { Announcements } from "./Announcements";
+import { AttendanceButton } from "./AttendanceButton";
+import { AttendanceSummary } from "./AttendanceSummary";
 import { GatheringFacts } from "./GatheringFacts";
 import { GatheringHero } from "./GatheringHero";
 import { GatheringMenuButton } from "./GatheringMenuButton";
 import { GatheringReactions } from "./GatheringParts";
+import { LinkedStories } from "./LinkedStories";
 import { PhaseNotice } from "./PhaseNotice";
 
 /** The page of the gathering that `query` has loaded. */
@@ -29,18 +33,12 @@ export function GatheringDetail({ query }) {
   const { userId } = useSession();
   const now = useNow();
   const gathering = query.data;
-  const { shareGathering, openDirections } = useGatheringSharing(gathering);
+  const { shareGathering } = useGatheringSharing(gathering);
   const { scrollOffset, scrollProps } = useOverlayScroll();
-  const refreshControl = useRefreshControl(query);
+  const refreshControl = useRefreshControl(query, useRefreshGatheringActivity(gathering.id));
   const isActive = isGatheringActive(gathering, now);
   const isEditable = isActive && gathering.organiser_id === userId;
-  const primaryAction = isEditable
-    ? {
-        label: t("common.edit"),
-        icon: "create-outline",
-        onPress: () => navigation.navigate("EditGathering", { gatheringId: gathering.id }),
-      }
-    : { label: t("gatherings.detail.go"), icon: "navigate", onPress: openDirections };
+  const routeParams = { gatheringId: gathering.id };
 
   return (
     <Screen isFullBleed>
@@ -51,6 +49,16 @@ export function GatheringDetail({ query }) {
             <PhaseNotice gathering={gathering} />
             {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <GatheringFacts gathering={gathering} />
+            <AttendanceSummary gathering={gathering} isActive={isActive} />
+            {isEditable && (
+              <Button
+                variant="secondary"
+                icon="megaphone-outline"
+                label={t("gatherings.announcements.post")}
+                onPress={() => navigation.navigate("PostAnnouncement", routeParams)}
+              />
+            )}
+            <Announcements announcements={gathering.announcements} />
             {gathering.description !== "" && (
               <Section title={t("gatherings.detail.programme")}>
                 <Text color={colors.textSecondary} selectable>
@@ -58,17 +66,26 @@ export function GatheringDetail({ query }) {
                 </Text>
               </Section>
             )}
+            <LinkedStories gatheringId={gathering.id} />
           </View>
         </ScrollView>
         <OfflineBanner updatedAt={query.dataUpdatedAt} style={styles.banner} />
       </View>
       <OverlayHeader title={gathering.title} scrollOffset={scrollOffset}>
         <IconButton isFilled icon="share-outline" label={t("common.share")} onPress={shareGathering} />
-        {isEditable && <GatheringMenuButton gathering={gathering} />}
+        <GatheringMenuButton gathering={gathering} />
       </OverlayHeader>
       <BottomBar>
         <GatheringReactions gathering={gathering} layout="tile" />
-        {isActive && <Button style={styles.flexible} {...primaryAction} />}
+        {isEditable && (
+          <Button
+            icon="create-outline"
+            label={t("common.edit")}
+            onPress={() => navigation.navigate("EditGathering", routeParams)}
+            style={styles.mainAction}
+          />
+        )}
+        {isActive && !isEditable && <AttendanceButton gathering={gathering} style={styles.mainAction} />}
       </BottomBar>
     </Screen>
   );
@@ -82,5 +99,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: OFFLINE_BANNER_HEIGHT + spacing.lg,
   },
+  mainAction: { flex: 1, paddingHorizontal: spacing.xs },
   banner: { bottom: spacing.md },
 });

@@ -15,13 +15,17 @@ import { CoverField } from "./CoverField";
 import { LocationFields } from "./LocationFields";
 import { ScheduleFields } from "./ScheduleFields";
 
-/** The create and edit screen. `saveGathering({ gatheringId, gathering })` sends the command, then `onSaved` navigates. */
+/**
+ * The create and edit screen. `saveGathering({ gatheringId, gathering })` sends the command, then `onSaved` navigates.
+ * `renderScheduleFooter(control)` returns what goes under the dates.
+ */
 export function GatheringForm({
   title,
   submitLabel,
   gatheringId,
   defaultValues,
   previousStartsAt,
+  renderScheduleFooter,
   saveGathering,
   onSaved,
 }) {
@@ -62,6 +66,7 @@ export function GatheringForm({
         )}
       />
       <ScheduleFields form={form} />
+      {renderScheduleFooter(control)}
       <LocationFields form={form} />
       <Card>
         <TextField

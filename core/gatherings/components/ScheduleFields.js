@@ -5,11 +5,11 @@ import { Text } from "@core/components/ui/Text";
 import { capitalizeText } from "@core/i18n/format";
 import { getTimeZone } from "@pleins-phares/functions/domain/areas";
 import { fromLocalDateTime } from "@pleins-phares/functions/domain/dates";
+import { shiftEnd } from "@pleins-phares/functions/domain/recurrence";
 import { colors } from "@themes";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatTimeZoneLabel } from "../format";
-import { shiftEnd } from "../formValues";
 
 export function ScheduleFields({ form }) {
   const { t } = useTranslation();

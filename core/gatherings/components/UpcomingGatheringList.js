@@ -1,8 +1,11 @@
 import { QueryList } from "@core/components/layout/QueryList";
 import { Button } from "@core/components/ui/Button";
 import { EmptyState } from "@core/components/ui/EmptyState";
+import { IconButton } from "@core/components/ui/IconButton";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
+import { useOwnProfile } from "@core/profiles/hooks";
+import { useNavigation } from "@react-navigation/native";
 import { spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -19,6 +22,8 @@ function renderGathering({ item, index }) {
 /** The upcoming gatherings under their title and filters. `header` scrolls with the list, from edge to edge. */
 export function UpcomingGatheringList({ header, onRefresh }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOrganiser = useOwnProfile().gathering_count > 0;
   const { filters } = useGatheringFilters();
   const { query, items } = useUpcomingGatherings(filters);
   const { createAction, widenAction } = useEmptyStateActions();
@@ -37,6 +42,14 @@ export function UpcomingGatheringList({ header, onRefresh }) {
             <Text variant="title" role="heading" style={styles.title}>
               {t("gatherings.upcoming")}
             </Text>
+            {isOrganiser && (
+              <IconButton
+                isFilled
+                icon="mdi:flag-checkered"
+                label={t("gatherings.mine.title")}
+                onPress={() => navigation.navigate("MyGatherings")}
+              />
+            )}
             <Button {...createAction} isCompact label={t("gatherings.createShort")} />
           </Row>
           <GatheringFilterBar />

@@ -1,4 +1,5 @@
 import { DocumentFallback } from "@core/components/layout/DocumentFallback";
+import { Notice } from "@core/components/ui/Notice";
 import { GatheringForm } from "@core/gatherings/components/GatheringForm";
 import { convertToFormValues } from "@core/gatherings/formValues";
 import { useGathering, useUpdateGathering } from "@core/gatherings/hooks";
@@ -26,6 +27,13 @@ export default function EditGatheringScreen({ navigation, route }) {
       gatheringId={gathering.id}
       defaultValues={convertToFormValues(gathering)}
       previousStartsAt={gathering.starts_at}
+      renderScheduleFooter={() => (
+        <Notice
+          icon="notifications-outline"
+          title={t("gatherings.changes.formTitle")}
+          message={t("gatherings.changes.formMessage")}
+        />
+      )}
       saveGathering={updateGathering}
       onSaved={closeForm}
     />

@@ -1,0 +1,46 @@
+import { EmptyState } from "@core/components/ui/EmptyState";
+import { Text } from "@core/components/ui/Text";
+import { UserList } from "@core/friends/components/UserList";
+import { useNow } from "@core/lib/useNow";
+import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
+import { colors, spacing } from "@themes";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useGathering, useGatheringSharing } from "../hooks";
+
+function NoAttendees({ gatheringId, title }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: gathering } = useGathering(gatheringId);
+  const { shareGathering } = useGatheringSharing(gathering);
+  if (!gathering || !isGatheringActive(gathering, now)) {
+    return <EmptyState icon="people" title={title} />;
+  }
+  return (
+    <EmptyState
+      icon="people"
+      title={title}
+      message={t("gatherings.attendance.emptyMessage")}
+      action={{ label: t("common.share"), icon: "share-outline", onPress: shareGathering }}
+    />
+  );
+}
+
+/** A UserList of attendees, under the `hint` that says who can see it. */
+export function AttendeeList({ gatheringId, hint, emptyTitle, ...listProps }) {
+  return (
+    <UserList
+      ListHeaderComponent={
+        <Text variant="caption" color={colors.textSecondary} align="center" style={styles.hint}>
+          {hint}
+        </Text>
+      }
+      empty={<NoAttendees gatheringId={gatheringId} title={emptyTitle} />}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: spacing.md },
+});

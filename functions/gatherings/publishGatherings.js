@@ -1,0 +1,53 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { assertOwner } from "../lib/assertOwner.js";
+import { parseSnapshot } from "../lib/documents.js";
+import { getOwnMedia, updateMediaReferences } from "../media/references.js";
+import { buildGatheringFields } from "./buildGatheringFields.js";
+import { writePin } from "./mapIndex.js";
+import { updateGathering } from "./updateGathering.js";
+
+function writeNewGathering({ db, userId, now }, transaction, { gatheringId, gathering: input }) {
+  const reference = db.doc(`gatherings/${gatheringId}`);
+  const gathering = {
+    ...buildGatheringFields(input, { now }),
+    organiser_id: userId,
+    status: "published",
+    like_count: 0,
+    save_count: 0,
+    attendee_count: 0,
+    original_starts_at: null,
+    is_moved: false,
+    announcements: [],
+    is_hidden: false,
+    created_at: now,
+  };
+  transaction.create(reference, gathering);
+  transaction.update(db.doc(`users/${userId}`), { gathering_count: FieldValue.increment(1) });
+  writePin(db, transaction, { id: gatheringId, ...gathering });
+  updateMediaReferences(db, transaction, { reference, nextUrls: [input.cover_url] });
+}
+
+/** Creates `drafts`, a list of `{ gatheringId, gathering }`, in one commit. A draft that already exists is updated. */
+export async function publishGatherings(context, drafts) {
+  const { db, userId } = context;
+  const references = drafts.map(({ gatheringId }) => db.doc(`gatherings/${gatheringId}`));
+  const coverUrls = [...new Set(drafts.map(({ gathering }) => gathering.cover_url))];
+
+  const existingDrafts = await db.runTransaction(async (transaction) => {
+    const storedGatherings = (await transaction.getAll(...references)).map(parseSnapshot);
+    await getOwnMedia(context, transaction, { kind: "cover", urls: coverUrls });
+    for (const [index, draft] of drafts.entries()) {
+      if (storedGatherings[index]) {
+        assertOwner(storedGatherings[index], "organiser_id", userId);
+      } else {
+        writeNewGathering(context, transaction, draft);
+      }
+    }
+    return drafts.filter((draft, index) => storedGatherings[index]);
+  });
+
+  // A double tap, or a retry after a lost response: the organiser may have edited the draft in between.
+  for (const draft of existingDrafts) {
+    await updateGathering(context, draft);
+  }
+}
