@@ -1,19 +1,13 @@
-// Tells the edits that savers must hear about from corrections. Both arguments are a gathering's stored fields.
+// Tells the edits that savers must hear about from corrections. `previous` and `next` are a gathering's stored fields.
 import { MINUTE_MS } from "./durations.js";
 import { computeDistanceKm } from "./geometry.js";
+import { normalizeSearchText } from "./search.js";
 
 const MAX_PIN_ADJUSTMENT_KM = 0.3;
 const MAX_TYPO_LENGTH = 2;
 
 export function hasStartChanged(previous, next) {
   return Math.abs(next.starts_at - previous.starts_at) >= MINUTE_MS;
-}
-
-function normalizeAddress(address) {
-  return address
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[^a-z0-9]/g, "");
 }
 
 // The length of the longer text, without the prefix and the suffix that the two have in common.
@@ -31,8 +25,8 @@ function measureEditLength(first, second) {
 }
 
 function isAddressCorrection(previousAddress, nextAddress) {
-  const previousText = normalizeAddress(previousAddress);
-  const nextText = normalizeAddress(nextAddress);
+  const previousText = normalizeSearchText(previousAddress);
+  const nextText = normalizeSearchText(nextAddress);
   return nextText.includes(previousText) || measureEditLength(previousText, nextText) <= MAX_TYPO_LENGTH;
 }
 

@@ -1,13 +1,11 @@
 import { decodePin } from "../../functions/domain/mapPins";
 import { notifySavers } from "../../functions/gatherings/notifySavers";
 import { runMaintenance } from "../../functions/runMaintenance";
-import { BORDEAUX, buildGatheringInput } from "../support/builders";
+import { BORDEAUX, buildGatheringInput, SAINT_PIERRE } from "../support/builders";
 import { publishGathering } from "../support/gatherings";
 import { context, createUsers, readCollection, readDocument, runCommand, uploadMedia } from "../support/server";
 
 jest.mock("firebase-functions/logger");
-
-const SAINT_PIERRE = { postal_code: "97410", commune: "Saint-Pierre", dept: "974", lat: -21.339, lng: 55.478 };
 
 function updateGathering(userId, overrides, contextOverrides) {
   return runCommand(

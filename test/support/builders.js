@@ -70,6 +70,7 @@ export function buildGathering(overrides) {
 }
 
 export const BORDEAUX = { postal_code: "33000", commune: "Bordeaux", dept: "33", lat: 44.84, lng: -0.58 };
+export const SAINT_PIERRE = { postal_code: "97410", commune: "Saint-Pierre", dept: "974", lat: -21.339, lng: 55.478 };
 export const MARSEILLE = { postal_code: "13008", commune: "Marseille 8e", dept: "13", lat: 43.27, lng: 5.38 };
 
 /** For tests on the real clock: a gathering that starts in 24 hours. */
