@@ -1,14 +1,18 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
+import { getForegroundPermissionsAsync } from "expo-location";
 import { Platform, Share } from "react-native";
 import { buildGathering, buildUser } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { buildCommandError, PREVIOUS_SCREEN_TEXT, renderScreen, setOnline } from "../support/renderScreen";
+import { buildStory } from "../support/stories";
 
 async function renderDetail(overrides, commands) {
   const documents = {
     "gatherings/ride": buildGathering({ like_count: 7, ...overrides }),
-    "users/lea": buildUser({ display_name: "Léa Desmo" }),
+    "users/lea": buildUser({ handle: "lea.desmo", display_name: "Léa Desmo" }),
+"users/max": buildUser({ display_name: "Max" }),
+"stories/linked": buildStory({ author_id: "max", linked_gathering_id: "ride" }),
   };
   const view = await renderScreen("GatheringDetail", { params: { gatheringId: "ride" }, documents, commands });
   await screen.findByText("Organises this meet");
@@ -66,6 +70,40 @@ test("shows the reason of a cancellation", async () => {
   await renderDetail({ status: "cancelled", cancellation_reason: "Orage." });
 
   expect(screen.getByText("Orage.")).toBeOnTheScreen();
+});
+
+test.each([
+  [{ original_starts_at: Date.parse("2027-04-04T07:00:00Z") }, "Originally planned for Sun 4 Apr, 09:00."],
+  [{ is_moved: true }, "New venue"],
+  [{ announcements: [{ id: "first", text: "Entrée nord.", created_at: Date.parse("2027-04-07") }] }, "Entrée nord."],
+])("with %j shows %j", async (overrides, expectedText) => {
+  await renderDetail(overrides);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("shows the distance when location is allowed", async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ status: "granted", granted: true });
+
+  await renderDetail();
+
+  expect(await screen.findByText("69003 Lyon 3e Rhône (69) · 2 km")).toBeOnTheScreen();
+});
+
+test("opens the organiser's profile", async () => {
+  await renderDetail();
+
+  await pressButton(/Organises this meet/);
+
+  expect(await screen.findByText(/@lea\.desmo/)).toBeOnTheScreen();
+});
+
+test("opens a linked story", async () => {
+  await renderDetail();
+
+  await pressButton("Story by Max");
+
+  expect(await screen.findByText("Les cols sont secs")).toBeOnTheScreen();
 });
 
 describe("reactions", () => {

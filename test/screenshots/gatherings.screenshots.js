@@ -61,6 +61,7 @@ test("map", async ({ page }) => {
 for (const [state, gatheringId] of [
   ["default", "1"],
   ["organiser", "4"],
+  ["postponed", "5"],
   ["cancelled", "cancelled"],
   ["overseas", "17"],
   ["removed", "missing"],
