@@ -4,6 +4,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { onDocumentCreated } from "firebase-functions/firestore";
 import { onCall, onRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
+import { purgeAccount } from "./account/purgeAccount.js";
 import { createSessionToken } from "./auth/createSessionToken.js";
 import { commands } from "./commands.js";
 import { FUNCTIONS_REGION } from "./domain/deployment.js";
@@ -45,6 +46,10 @@ export function createFunctions({ createAdapters, getShareSettings, secrets = []
     notifySavers: onDocumentCreated(
       { ...options, document: "gatherings/{gatheringId}/events/{eventId}", retry: true, timeoutSeconds: 540 },
       (event) => notifySavers(createContext(), parseSnapshot(event.data)),
+    ),
+    purgeAccount: onDocumentCreated(
+      { ...options, document: "account_deletions/{userId}", memory: "512MiB", timeoutSeconds: 540 },
+      (event) => purgeAccount(createContext(), event.params.userId),
     ),
     runMaintenance: onSchedule(
       { ...options, schedule: "every 10 minutes", memory: "512MiB", timeoutSeconds: 540 },

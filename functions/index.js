@@ -2,8 +2,9 @@ import { createProductionAdapters, secrets } from "./adapters/createProductionAd
 import { createFunctions } from "./createFunctions.js";
 import { getShareSettings } from "./share/settings.js";
 
-export const { createSessionToken, notifySavers, processMedia, runCommand, runMaintenance, share } = createFunctions({
-  createAdapters: createProductionAdapters,
-  getShareSettings,
-  secrets,
-});
+export const { createSessionToken, notifySavers, processMedia, purgeAccount, runCommand, runMaintenance, share } =
+  createFunctions({
+    createAdapters: createProductionAdapters,
+    getShareSettings,
+    secrets,
+  });

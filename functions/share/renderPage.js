@@ -28,6 +28,11 @@ function isPublicUser(user) {
   return user !== null && !user.is_hidden && !user.is_suspended && !user.deleted_at;
 }
 
+// The gatherings of a deleted account have a null `ownerId`.
+function findOwner(db, ownerId) {
+  return ownerId === null ? null : findDocument(db.doc(`users/${ownerId}`));
+}
+
 async function findDocumentPage(db, view) {
   const [collection, id, ...extraSegments] = view.path.split("/");
   if (!DOCUMENT_PAGES.has(collection) || !idSchema.safeParse(id).success || extraSegments.length > 0) {
@@ -38,7 +43,7 @@ async function findDocumentPage(db, view) {
   if (!document || document.is_hidden) {
     return null;
   }
-  const owner = ownerField ? await findDocument(db.doc(`users/${document[ownerField]}`)) : document;
+  const owner = ownerField ? await findOwner(db, document[ownerField]) : document;
   return isPublicUser(owner) ? buildPage(view, document, owner) : null;
 }
 

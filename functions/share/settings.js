@@ -1,20 +1,14 @@
 // The Firebase CLI asks for each parameter below that has neither a value nor a default before it deploys.
 import { defineString } from "firebase-functions/params";
 import { APP_SCHEME } from "../domain/appLinks.js";
+import { defineRequiredString, getRequiredValue } from "../lib/settings.js";
 
-const shareBaseUrl = defineString("SHARE_BASE_URL");
-const contactEmail = defineString("CONTACT_EMAIL");
-const appleTeamId = defineString("APPLE_TEAM_ID");
-const androidCertificateFingerprints = defineString("ANDROID_CERTIFICATE_FINGERPRINTS");
+const shareBaseUrl = defineRequiredString("SHARE_BASE_URL");
+const contactEmail = defineRequiredString("CONTACT_EMAIL");
+const appleTeamId = defineRequiredString("APPLE_TEAM_ID");
+const androidCertificateFingerprints = defineRequiredString("ANDROID_CERTIFICATE_FINGERPRINTS");
 const appStoreUrl = defineString("APP_STORE_URL", { default: "" });
 const playStoreUrl = defineString("PLAY_STORE_URL", { default: "" });
-
-function getRequiredValue(parameter) {
-  if (!parameter.value()) {
-    throw new Error(`parameter ${parameter.name} is not set`);
-  }
-  return parameter.value();
-}
 
 /** A link's path, such as "gatherings/abc", is appended to `baseUrl` for its page and to `appUrlPrefix` for the app. */
 export function getShareSettings() {

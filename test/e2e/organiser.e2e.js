@@ -10,7 +10,10 @@ async function readShareUrl(page) {
   return shareUrl;
 }
 
-test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and its share page follows", async ({ page: organiser, openPhone }) => {
+test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and its share page follows", async ({
+  page: organiser,
+  openPhone,
+}) => {
   test.slow();
   await signInAs(organiser, "gerard.ds");
   await pressButton(organiser, "Créer");
@@ -28,7 +31,9 @@ test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and 
   await selectArea(attendee, "Creuse");
   await expect(attendee.getByText("Cars & Coffee de Guéret")).toHaveCount(6);
   await pressButton(attendee, /dim\. 4 avr\. · 9\sh/);
-  const attendanceResponse = attendee.waitForResponse((response) => response.request().postData()?.includes("gathering_attendance"));
+  const attendanceResponse = attendee.waitForResponse((response) =>
+    response.request().postData()?.includes("gathering_attendance"),
+  );
   await attendee.getByRole("checkbox", { name: "J’y vais" }).click();
   await attendanceResponse;
 

@@ -98,6 +98,12 @@ test("no store is named while none is configured", async () => {
 });
 
 describe("answers 404", () => {
+  test("for the gathering of a deleted account", async () => {
+    await writeDocuments({ "gatherings/ride": { organiser_id: null } });
+
+    expect((await fetchPage("gatherings/ride")).status).toBe(404);
+  });
+
   test.each(["gatherings/ride", "users/lea", "vehicles/ducati"])("for %s once hidden", async (path) => {
     await writeDocuments({ [path]: { is_hidden: true } });
 

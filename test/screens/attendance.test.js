@@ -53,7 +53,13 @@ test("the count opens the friends who attend", async () => {
 
 describe("the calendar", () => {
   test("gets the title as typed and the time in the gathering's zone", async () => {
-    await renderDetail({ ...SAINT_PIERRE, title: '<b>Rasso</b> & "café" 🏁', time_zone: "Indian/Reunion", starts_at: Date.parse("2027-07-04T05:00:00Z"), ends_at: Date.parse("2027-07-04T08:00:00Z") });
+    await renderDetail({
+      ...SAINT_PIERRE,
+      title: '<b>Rasso</b> & "café" 🏁',
+      time_zone: "Indian/Reunion",
+      starts_at: Date.parse("2027-07-04T05:00:00Z"),
+      ends_at: Date.parse("2027-07-04T08:00:00Z"),
+    });
 
     await pressButton("Calendar");
 

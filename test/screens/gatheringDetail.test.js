@@ -11,8 +11,8 @@ async function renderDetail(overrides, commands) {
   const documents = {
     "gatherings/ride": buildGathering({ like_count: 7, ...overrides }),
     "users/lea": buildUser({ handle: "lea.desmo", display_name: "Léa Desmo" }),
-"users/max": buildUser({ display_name: "Max" }),
-"stories/linked": buildStory({ author_id: "max", linked_gathering_id: "ride" }),
+    "users/max": buildUser({ display_name: "Max" }),
+    "stories/linked": buildStory({ author_id: "max", linked_gathering_id: "ride" }),
   };
   const view = await renderScreen("GatheringDetail", { params: { gatheringId: "ride" }, documents, commands });
   await screen.findByText("Organises this meet");

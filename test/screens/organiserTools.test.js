@@ -4,8 +4,19 @@ import { pickDateTime, pressButton, pressControl, typeText } from "../support/in
 import { buildCommandError, renderScreen } from "../support/renderScreen";
 
 const DOCUMENTS = {
-  "gatherings/ride": buildGathering({ organiser_id: "camille", cover_url: PHOTO_URL, attendee_count: 38, save_count: 52, like_count: 86 }),
-  "gatherings/march": buildGathering({ organiser_id: "camille", title: "Rasso de mars", starts_at: Date.parse("2027-03-14T09:00Z"), ends_at: Date.parse("2027-03-14T12:00Z") }),
+  "gatherings/ride": buildGathering({
+    organiser_id: "camille",
+    cover_url: PHOTO_URL,
+    attendee_count: 38,
+    save_count: 52,
+    like_count: 86,
+  }),
+  "gatherings/march": buildGathering({
+    organiser_id: "camille",
+    title: "Rasso de mars",
+    starts_at: Date.parse("2027-03-14T09:00Z"),
+    ends_at: Date.parse("2027-03-14T12:00Z"),
+  }),
   "gatherings/ride/attendees/max": { user_id: "max", created_at: NOW.getTime() },
   "users/max": buildUser({ display_name: "Max" }),
 };
@@ -40,7 +51,11 @@ describe("My meets", () => {
 
     expect(runCommand).toHaveBeenCalledWith("createGathering", {
       gatheringId: "generated-1",
-      gathering: buildGatheringInput({ cover_url: PHOTO_URL, starts_at: "2027-04-18T07:00:00.000Z", ends_at: "2027-04-18T14:30:00.000Z" }),
+      gathering: buildGatheringInput({
+        cover_url: PHOTO_URL,
+        starts_at: "2027-04-18T07:00:00.000Z",
+        ends_at: "2027-04-18T14:30:00.000Z",
+      }),
     });
   });
 });
@@ -52,7 +67,14 @@ describe("a series", () => {
     await pressControl("tab", "Monthly");
     await pickDateTime("Start", "2027-04-25T09:00");
 
-    expect(screen.getAllByText(/^Sun \d+ \w+$/).map(({ props }) => props.children)).toEqual(["Sun 25 Apr", "Sun 23 May", "Sun 27 Jun", "Sun 25 Jul", "Sun 22 Aug", "Sun 26 Sep"]);
+    expect(screen.getAllByText(/^Sun \d+ \w+$/).map(({ props }) => props.children)).toEqual([
+      "Sun 25 Apr",
+      "Sun 23 May",
+      "Sun 27 Jun",
+      "Sun 25 Jul",
+      "Sun 22 Aug",
+      "Sun 26 Sep",
+    ]);
   });
 
   test("is published with the chosen number of dates", async () => {
@@ -62,7 +84,10 @@ describe("a series", () => {
     await pressButton("Remove a date");
     await pressButton("Publish 5 dates");
 
-    expect(runCommand).toHaveBeenCalledWith("createGatheringSeries", expect.objectContaining({ recurrence: { frequency: "weekly", dateCount: 5 } }));
+    expect(runCommand).toHaveBeenCalledWith(
+      "createGatheringSeries",
+      expect.objectContaining({ recurrence: { frequency: "weekly", dateCount: 5 } }),
+    );
   });
 });
 
@@ -74,11 +99,17 @@ describe("an announcement", () => {
     await typeText("Your message", "Entrée côté nord.");
     await pressButton("Publish");
 
-    expect(runCommand).toHaveBeenCalledWith("postAnnouncement", { gatheringId: "ride", announcementId: "generated-1", text: "Entrée côté nord." });
+    expect(runCommand).toHaveBeenCalledWith("postAnnouncement", {
+      gatheringId: "ride",
+      announcementId: "generated-1",
+      text: "Entrée côté nord.",
+    });
   });
 
   test("over the daily limit is explained", async () => {
-    await renderAsOrganiser("PostAnnouncement", { postAnnouncement: () => Promise.reject(buildCommandError("announcement_limit_reached", { maxCount: 3 })) });
+    await renderAsOrganiser("PostAnnouncement", {
+      postAnnouncement: () => Promise.reject(buildCommandError("announcement_limit_reached", { maxCount: 3 })),
+    });
 
     await typeText("Your message", "Entrée côté nord.");
     await pressButton("Publish");
