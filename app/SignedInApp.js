@@ -1,14 +1,16 @@
 import { useSavedAccountSync } from "@core/auth/hooks";
+import { usePingLoop } from "@core/crossings/pingHooks";
 import { useRelationsSync } from "@core/friends/hooks";
 import { useSession } from "@core/lib/session";
 import { useTappedPushLink } from "@core/notifications/pushTapHooks";
 import { useTokenRegistration } from "@core/notifications/pushTokenHooks";
+import { useOnboardingStatus } from "@core/onboarding/hooks";
 import { useProfile } from "@core/profiles/hooks";
 import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
 import { useLanguageSync } from "@core/settings/hooks";
 import { Navigator } from "./Navigator";
-import { profileCreationRoutes, signedInRoutes } from "./routes";
+import { newAccountRoutes, profileCreationRoutes, signedInRoutes } from "./routes";
 
 // The work that runs for as long as an account is active, whichever screen is open.
 function BackgroundTasks({ profile }) {
@@ -18,12 +20,17 @@ function BackgroundTasks({ profile }) {
   useLanguageSync();
   useTokenRegistration();
   useTappedPushLink();
+  usePingLoop();
   return null;
 }
 
 export function SignedInApp() {
   const query = useProfile(useSession().userId);
   const profile = query.data;
+  const onboardingStatus = useOnboardingStatus(profile === null);
+  if (onboardingStatus === "restoring") {
+    return null;
+  }
   if (profile === undefined) {
     return <ProfileLoadingScreen query={query} />;
   }
@@ -33,7 +40,11 @@ export function SignedInApp() {
   return (
     <>
       <BackgroundTasks profile={profile} />
-      <Navigator opensLinks routes={signedInRoutes} />
+      {onboardingStatus === "active" ? (
+        <Navigator key="onboarding" routes={newAccountRoutes} />
+      ) : (
+        <Navigator opensLinks routes={signedInRoutes} />
+      )}
     </>
   );
 }

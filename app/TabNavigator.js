@@ -1,4 +1,5 @@
 import { FloatingTabBar } from "@core/components/layout/FloatingTabBar";
+import CrossingsScreen from "@core/screens/crossings/CrossingsScreen";
 import DiscoverScreen from "@core/screens/discover/DiscoverScreen";
 import HomeScreen from "@core/screens/home/HomeScreen";
 import MapScreen from "@core/screens/map/MapScreen";
@@ -11,6 +12,7 @@ const TAB_ROUTES = [
   { name: "Home", component: HomeScreen, icon: "home-outline", selectedIcon: "home" },
   { name: "Map", component: MapScreen, icon: "map-outline", selectedIcon: "map" },
   { name: "Discover", component: DiscoverScreen, icon: "mdi:cards-outline", selectedIcon: "mdi:cards" },
+  { name: "Crossings", component: CrossingsScreen, icon: "mdi:radar", selectedIcon: "mdi:radar" },
   { name: "Garage", component: GarageScreen, icon: "mdi:garage-open-variant", selectedIcon: "mdi:garage-variant" },
 ];
 

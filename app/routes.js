@@ -10,6 +10,7 @@ import { listingRoutes } from "@core/screens/listings/routes";
 import { messageRoutes } from "@core/screens/messages/routes";
 import { moderationRoutes } from "@core/screens/moderation/routes";
 import { notificationRoutes } from "@core/screens/notifications/routes";
+import { onboardingRoutes } from "@core/screens/onboarding/routes";
 import { profileRoutes } from "@core/screens/profiles/routes";
 import { settingsRoutes } from "@core/screens/settings/routes";
 import { storyRoutes } from "@core/screens/stories/routes";
@@ -37,3 +38,6 @@ export const signedInRoutes = [
   ...friendRoutes,
   ...profileRoutes,
 ];
+
+// The steps open profiles and the vehicle editor.
+export const newAccountRoutes = [...onboardingRoutes, ...signedInRoutes];

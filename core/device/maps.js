@@ -3,6 +3,8 @@ import { useEffect, useState } from "react";
 import ClusteredMapView from "react-native-map-clustering";
 import { Marker as NativeMarker } from "react-native-maps";
 
+export { Circle } from "react-native-maps";
+
 const SNAPSHOT_DELAY_MS = 500;
 // Google Maps on Android. Apple Maps on iOS follows `userInterfaceStyle` instead.
 const DARK_MAP_STYLE = [

@@ -8,6 +8,7 @@ import { BaseMap } from "./BaseMap";
 import { convertFromPixel, convertToPixel, fitCamera, getCameraRegion, getZoomLevel } from "./mapProjection";
 
 const WHEEL_ZOOM_RATE = 0.003;
+const METERS_PER_LATITUDE_DEGREE = 111_195;
 const MapContext = createContext(null);
 
 function buildClusterIndex(markers, options) {
@@ -104,6 +105,18 @@ export function MapView({
         </div>
       )}
     </View>
+  );
+}
+
+export function Circle({ center, radius, strokeWidth, strokeColor, fillColor }) {
+  const { camera, size } = use(MapContext);
+  const { left, top } = convertToPixel(center, camera, size);
+  const northEdge = { ...center, latitude: center.latitude + radius / METERS_PER_LATITUDE_DEGREE };
+  const pixelRadius = top - convertToPixel(northEdge, camera, size).top;
+  return (
+    <svg className="map" width={size.width} height={size.height} aria-hidden>
+      <circle cx={left} cy={top} r={pixelRadius} stroke={strokeColor} strokeWidth={strokeWidth} fill={fillColor} />
+    </svg>
   );
 }
 

@@ -71,8 +71,8 @@ export async function signInAs(page, handle, path = "/") {
   await pressButton(page, "Se connecter");
 }
 
-/** Creates an account with a unique handle, which it returns. */
-export async function signUp(page, displayName) {
+/** Creates an account with a unique handle, which it returns, and stops at the first onboarding step. */
+export async function submitSignUp(page, displayName) {
   const handle = `pilote${Date.now()}`;
   await page.goto("/");
   await pressButton(page, "Créer un compte");
@@ -83,6 +83,24 @@ export async function signUp(page, displayName) {
   await fillField(page, "Pseudo", handle);
   await page.getByRole("checkbox").click();
   await pressButton(page, "Créer mon compte");
+  return handle;
+}
+
+export function waitForOnboardingStep(page, stepNumber) {
+  return expect(page.getByRole("progressbar", { name: `Étape ${stepNumber} sur 4` })).toBeVisible();
+}
+
+export async function skipOnboarding(page) {
+  for (const stepNumber of [1, 2, 3, 4]) {
+    await waitForOnboardingStep(page, stepNumber);
+    await pressButton(page, "Passer");
+  }
+}
+
+/** Like submitSignUp, but continues to Home. */
+export async function signUp(page, displayName) {
+  const handle = await submitSignUp(page, displayName);
+  await skipOnboarding(page);
   return handle;
 }
 

@@ -25,6 +25,7 @@ jest.mock("react-native-maps", () => {
   return {
     __esModule: true,
     default: MapView,
+    Circle: (props) => <View testID="circle" {...props} />,
     Marker: (props) => <Pressable role="button" testID="marker" {...props} />,
   };
 });
