@@ -1,5 +1,8 @@
+import { removeOrphanedGatherings } from "./account/removeContent.js";
+import { resumeAccountDeletions } from "./account/resumeAccountDeletions.js";
 import { endGatherings } from "./gatherings/endGatherings.js";
 import { removeUnreferencedMedia } from "./media/removeUnreferencedMedia.js";
+import { maintainCases } from "./moderation/maintainCases.js";
 import { createGatheringReminders } from "./notifications/createGatheringReminders.js";
 import { removeOldNotifications } from "./notifications/removeOldNotifications.js";
 import { maintainStories } from "./stories/maintainStories.js";
@@ -10,7 +13,10 @@ const TASKS = [
   endGatherings,
   maintainStories,
   removeOldNotifications,
+  maintainCases,
+  removeOrphanedGatherings,
   removeUnreferencedMedia,
+  resumeAccountDeletions,
 ];
 
 /** Runs every scheduled task for `context.now`. A failed task does not stop the others. */

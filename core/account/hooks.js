@@ -1,10 +1,8 @@
 import { i18n } from "@core/i18n";
-import { isTransientError } from "@core/lib/errors";
 import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { showErrorToast, showToast } from "@core/lib/toast";
 import { useAction } from "@core/lib/useWrite";
-import { buildProfileQuery } from "@core/profiles/service";
 import { useEffect } from "react";
 import { clearDeletedAccount, deleteAccount, exportAccountData } from "./service";
 
@@ -14,29 +12,31 @@ export function useDataExport() {
   return useAction(() => exportAccountData(services, session));
 }
 
+// The command's response and the profile listener both report the deletion, in either order.
+async function signOutDeletedAccount(services, session) {
+  if (!session.signal.aborted) {
+    await clearDeletedAccount(services, session.userId);
+    showToast(i18n.t("account.deletion.done"));
+  }
+}
+
 export function useDeleteAccount() {
   const services = useServices();
   const session = useSession();
   return async function deleteActiveAccount(password) {
-    try {
-      await deleteAccount(services, session, password);
-    } catch (error) {
-      // If only the response was lost, the profile now has `deleted_at`, and useDeletedAccountSignOut takes over.
-      if (isTransientError(error)) {
-        session.queryClient.invalidateQueries({ queryKey: buildProfileQuery(session, session.userId).queryKey });
-      }
-      throw error;
-    }
+    await deleteAccount(services, session, password);
+    await signOutDeletedAccount(services, session);
   };
 }
 
-/** Signs the active account out once its `profile` shows that it was deleted, from another phone for example. */
-export function useDeletedAccountSignOut({ id: userId, deleted_at: deletedAt }) {
+/** Signs out once `profile` has `deleted_at`: after a deletion from another phone, or one whose response was lost. */
+export function useDeletedAccountSignOut(profile) {
   const services = useServices();
+  const session = useSession();
+  const isDeleted = Boolean(profile.deleted_at);
   useEffect(() => {
-    if (deletedAt) {
-      showToast(i18n.t("errors.account_deleted"), "info");
-      clearDeletedAccount(services, userId).catch(showErrorToast);
+    if (isDeleted) {
+      signOutDeletedAccount(services, session).catch(showErrorToast);
     }
-  }, [services, userId, deletedAt]);
+  }, [services, session, isDeleted]);
 }

@@ -22,5 +22,4 @@ export async function clearDeletedAccount(services, userId) {
 export async function deleteAccount(services, session, password) {
   await confirmPassword(services, password);
   await session.runCommand("deleteAccount");
-  await clearDeletedAccount(services, session.userId);
 }

@@ -43,7 +43,7 @@ export function useSavedAccountSync(profile) {
   useEffect(
     () =>
       onIdTokenChanged(services.backend.auth, (user) => {
-        if (user?.uid === profile.id) {
+        if (user?.uid === profile.id && !profile.deleted_at) {
           saveAccount(services, profile, user.refreshToken).catch(showErrorToast);
         }
       }),

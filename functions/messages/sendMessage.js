@@ -9,7 +9,7 @@ import { getConversationReference, updateUnreadCount } from "./conversations.js"
 
 const MAX_PREVIEW_LENGTH = 140;
 
-function buildPreview({ kind, text = "" }) {
+export function buildPreview({ kind, text = "" }) {
   const characters = Array.from(text);
   const isTruncated = characters.length > MAX_PREVIEW_LENGTH;
   return { kind, text: isTruncated ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…` : text };

@@ -1,21 +1,8 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { listStoryMediaUrls } from "../domain/stories.js";
-import { iteratePages } from "../lib/documents.js";
 import { updateMediaReferences } from "../media/references.js";
 import { removeUpload } from "../media/removeUpload.js";
+import { deleteTargetReactions } from "../reactions/deleteTargetReactions.js";
 import { rebuildStorySummaries } from "./rebuildStorySummaries.js";
-
-async function deleteLikes(db, reference) {
-  for await (const snapshots of iteratePages(reference.collection("likes"))) {
-    const batch = db.batch();
-    for (const snapshot of snapshots) {
-      const indexChange = { liked_story_ids: FieldValue.arrayRemove(reference.id) };
-      batch.set(db.doc(`users/${snapshot.id}/indexes/reactions`), indexChange, { merge: true });
-      batch.delete(snapshot.ref);
-    }
-    await batch.commit();
-  }
-}
 
 /** Deletes `story` with its summary entries, likes, views and media. It checks no permission. */
 export async function purgeStory(context, story) {
@@ -28,7 +15,7 @@ export async function purgeStory(context, story) {
     await rebuildStorySummaries(context, transaction, story.author_id, [{ ...story, is_hidden: true }]);
     transaction.update(reference, { is_hidden: true });
   });
-  await Promise.all([deleteLikes(db, reference), db.recursiveDelete(reference.collection("views"))]);
+  await Promise.all([deleteTargetReactions(db, reference), db.recursiveDelete(reference.collection("views"))]);
 
   const batch = db.batch().delete(reference);
   updateMediaReferences(db, batch, { reference, previousUrls: mediaUrls });

@@ -31,7 +31,8 @@ export async function deleteVehicle(context, { vehicleId }) {
     transaction.delete(reference);
     transaction.delete(getPlateHashReference(context, vehicleId));
     transaction.update(db.doc(`users/${userId}`), {
-      vehicle_count: FieldValue.increment(-1),
+      // Hiding a vehicle has already taken it out of the count.
+      vehicle_count: FieldValue.increment(vehicle.is_hidden ? 0 : -1),
       main_vehicle: mainVehicle,
     });
     updateMediaReferences(db, transaction, { reference, previousUrls: vehicle.photo_urls });

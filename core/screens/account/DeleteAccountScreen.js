@@ -8,7 +8,6 @@ import { useSubmit } from "@core/components/form/useSubmit";
 import { Card } from "@core/components/ui/Card";
 import { Notice } from "@core/components/ui/Notice";
 import { useActionMenu } from "@core/components/ui/useActionMenu";
-import { showToast } from "@core/lib/toast";
 import { useOwnProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { colors } from "@themes";
@@ -33,7 +32,6 @@ export default function DeleteAccountScreen() {
     });
     if (isConfirmed) {
       await deleteAccount(password);
-      showToast(t("account.deletion.done"));
     }
   }
 

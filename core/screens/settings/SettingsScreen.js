@@ -4,16 +4,15 @@ import { useSignOut } from "@core/auth/hooks";
 import { ScrollScreen } from "@core/components/layout/ScrollScreen";
 import { Card } from "@core/components/ui/Card";
 import { Text } from "@core/components/ui/Text";
-import { showToast } from "@core/lib/toast";
 import { UserRow } from "@core/profiles/components/UserRow";
 import { useOwnProfile } from "@core/profiles/hooks";
+import { ContactRow } from "@core/settings/components/ContactRow";
 import { HomeDepartmentRow } from "@core/settings/components/HomeDepartmentRow";
 import { LanguageRow } from "@core/settings/components/LanguageRow";
 import { SettingsGroup } from "@core/settings/components/SettingsGroup";
 import { SettingsRow } from "@core/settings/components/SettingsRow";
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@themes";
-import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
 const AVATAR_SIZE = 56;
@@ -27,12 +26,6 @@ export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useOwnProfile();
   const confirmSignOut = useSignOut();
-
-  function openMailApp() {
-    openURL(`mailto:${config.contactEmail}`).catch(() =>
-      showToast(t("settings.noMailApp", { email: config.contactEmail }), "info"),
-    );
-  }
 
   return (
     <ScrollScreen title={t("settings.title")}>
@@ -66,12 +59,7 @@ export default function SettingsScreen({ navigation }) {
       <SettingsGroup title={t("settings.about")}>
         <RouteRow icon="document-text-outline" title={t("settings.terms")} routeName="Terms" />
         <RouteRow icon="shield-checkmark-outline" title={t("settings.privacy")} routeName="PrivacyPolicy" />
-        <SettingsRow
-          icon="mail-outline"
-          title={t("settings.contact")}
-          subtitle={config.contactEmail}
-          onPress={openMailApp}
-        />
+        <ContactRow title={t("settings.contact")} />
         <RouteRow icon="ribbon-outline" title={t("settings.credits.title")} routeName="Credits" />
       </SettingsGroup>
       <Card>

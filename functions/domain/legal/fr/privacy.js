@@ -12,7 +12,7 @@ export function buildFrenchPrivacyPolicy(contactEmail) {
       {
         heading: "Les données traitées",
         paragraphs: [
-          "Pour fournir le service (exécution du contrat) : votre e-mail, votre mot de passe sous forme hachée, votre profil, vos rassemblements, véhicules, annonces, stories et messages, vos mentions J’aime, vos favoris, les stories et véhicules que vous avez vus, vos amis, vos blocages, vos réglages et, si vous autorisez les notifications, le jeton de notification du téléphone.",
+          "Pour fournir le service (exécution du contrat) : votre e-mail, votre mot de passe sous forme hachée, votre profil, vos rassemblements, véhicules, annonces, stories et messages, vos mentions J’aime, vos favoris, vos participations, vos notifications, les stories et véhicules que vous avez vus, vos amis, vos blocages, vos réglages et, si vous autorisez les notifications, les jetons de notification et d’activité en direct du téléphone.",
           "Pour protéger la communauté (intérêt légitime) : les signalements avec une copie du contenu signalé, les demandes de certification et leur justificatif, les décisions de modération et des compteurs qui limitent les abus.",
           "Une plaque saisie pour remplir une fiche est transmise au service de recherche de véhicules ; nous n’en gardons qu’une empreinte, jamais le numéro. Les coordonnées GPS des photos, vidéos et vocaux sont effacées à leur réception.",
         ],
@@ -20,7 +20,7 @@ export function buildFrenchPrivacyPolicy(contactEmail) {
       {
         heading: "Qui voit quoi",
         paragraphs: [
-          "Votre profil (nom, pseudo, photos, bio, département et nombre d’amis), votre garage, vos rassemblements et vos annonces sont visibles des autres membres. Toute personne qui a un lien de partage peut en voir un aperçu.",
+          "Votre profil (nom, pseudo, photos, bio, département et nombre d’amis), votre garage, vos rassemblements et vos annonces sont visibles des autres membres. Toute personne qui a le lien d’un profil, d’un rassemblement ou d’un véhicule peut en voir un aperçu, même sans compte. Vos amis et l’organisateur peuvent voir que vous participez à un rassemblement.",
           "Une story est visible du public que vous choisissez, et son auteur sait qui l’a vue. L’auteur d’un contenu peut savoir que vous l’avez aimé. Vos messages sont visibles de leur destinataire et, s’il les signale, des modérateurs ; ils ne sont pas chiffrés de bout en bout. Votre e-mail et vos réglages ne sont montrés à aucun membre.",
         ],
       },
@@ -35,8 +35,10 @@ export function buildFrenchPrivacyPolicy(contactEmail) {
       {
         heading: "Durées de conservation",
         paragraphs: [
-          "Les zones et les croisements sont effacés après 7 jours. Une story est visible 24 heures ; son auteur la conserve 30 jours avec ses statistiques. Un véhicule passé dans Découvrir est mémorisé 30 jours. Un fichier envoyé mais jamais publié est effacé après un jour.",
-          "Les autres données sont conservées tant que votre compte existe. Sa suppression efface votre profil, vos véhicules, annonces, stories, fichiers, amitiés et croisements, annule vos rassemblements à venir et rend vos messages anonymes. Les décisions de modération restent consignées.",
+          "Les zones et les croisements sont effacés après 7 jours. Une story est visible 24 heures ; son auteur la conserve 30 jours avec ses statistiques. Un véhicule passé dans Découvrir en est écarté 30 jours ; cette trace est effacée à votre premier balayage après ce délai. Les notifications sont effacées après 60 jours. Un fichier envoyé mais jamais publié est effacé après un jour.",
+          "Un justificatif de certification est effacé dès la décision. Un signalement et sa copie du contenu sont conservés jusqu’à son examen et tant que le contenu est masqué, puis 90 jours.",
+          "Les autres données sont conservées tant que votre compte existe. Sa suppression efface votre profil, vos véhicules, annonces, stories, rassemblements passés, fichiers, mentions J’aime, amitiés et croisements, ainsi que les signalements vous concernant, normalement sous deux heures. Les copies en cache d’une image publique peuvent subsister un jour de plus.",
+          "Après la suppression, vos rassemblements à venir restent affichés comme annulés, sans votre nom, jusqu’à leur date de fin. Les destinataires de vos messages en gardent le texte, sans votre nom ni votre photo ; vos photos et vocaux sont effacés. Vos signalements et les décisions de modération restent consignés sous forme anonyme.",
           "Le téléphone garde une copie des derniers contenus chargés pour la lecture hors connexion. Elle est effacée quand vous vous déconnectez.",
         ],
       },
