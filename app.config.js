@@ -9,6 +9,7 @@ function getSetting(name) {
 
 export default buildAppConfig({
   assetDirectory: "./assets",
+  appleTeamId: getSetting("APPLE_TEAM_ID"),
   googleMapsApiKey: getSetting("GOOGLE_MAPS_ANDROID_API_KEY"),
   googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
   settings: {

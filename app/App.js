@@ -2,6 +2,7 @@ import { useActiveSession } from "@core/auth/hooks";
 import { usePushTapListener } from "@core/notifications/pushTapHooks";
 import { useTokenRevocation } from "@core/notifications/pushTokenHooks";
 import { usePushPresentation } from "@core/notifications/usePushPresentation";
+import { useWidgetReset } from "@core/widgets/hooks";
 import { AppProviders } from "./AppProviders";
 import { Navigator } from "./Navigator";
 import { signedOutRoutes } from "./routes";
@@ -14,6 +15,7 @@ function AccountRoot() {
   usePushPresentation();
   usePushTapListener();
   useTokenRevocation(session === null);
+  useWidgetReset();
 
   if (session === undefined) {
     return null;

@@ -1,4 +1,6 @@
+import { APP_SCHEME } from "../functions/domain/widgets.js";
 import { accent, background } from "../themes/colors.js";
+import { buildWidgetPlugins } from "./buildWidgetPlugins.js";
 
 const APP_ID = "fr.pleinsphares.app";
 const LINK_PATH_PREFIXES = ["/gatherings/", "/users/", "/vehicles/"];
@@ -11,12 +13,12 @@ const PERMISSION_TEXTS = {
 };
 
 /** Builds the Expo config. `settings` reaches the app as `config`, in config/index.js. */
-export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, googleServicesFile }) {
+export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMapsApiKey, googleServicesFile }) {
   const linkHost = new URL(settings.shareBaseUrl).hostname;
   return {
     name: "Pleins Phares",
     slug: "pleins-phares",
-    scheme: "pleinsphares",
+    scheme: APP_SCHEME,
     version: "1.0.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
@@ -27,6 +29,7 @@ export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, goo
     extra: settings,
     ios: {
       bundleIdentifier: APP_ID,
+      appleTeamId,
       associatedDomains: [`applinks:${linkHost}`],
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: "fr" },
@@ -70,6 +73,9 @@ export function buildAppConfig({ settings, assetDirectory, googleMapsApiKey, goo
       ["expo-splash-screen", { image: `${assetDirectory}/splash.png`, imageWidth: 180, backgroundColor: background }],
       "expo-video",
       ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
+      ...buildWidgetPlugins(APP_ID),
+      // Adds targets/watch. The development server has no appleTeamId, for which this plugin would print a warning.
+      ...(appleTeamId ? ["@bacons/apple-targets"] : []),
     ],
   };
 }

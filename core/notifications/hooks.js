@@ -4,16 +4,19 @@ import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
 import { useWrite } from "@core/lib/useWrite";
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { buildInboxItems, selectVisibleNotifications } from "./inbox";
 import {
   buildInboxQuery,
   buildPushPreferencesQuery,
+  invalidateChangedGatherings,
   markNotificationsRead,
   savePushPreference,
   subscribeToUnreadNotifications,
 } from "./service";
+
+const UNREAD_KEY = ["notifications", "unread"];
 
 function useVisibleNotifications(notifications) {
   const { excluded_user_ids: excludedUserIds } = useRelations();
@@ -26,7 +29,7 @@ function useVisibleNotifications(notifications) {
 function useUnreadNotifications() {
   const session = useSession();
   const { data } = useLiveQuery({
-    queryKey: ["notifications", "unread"],
+    queryKey: UNREAD_KEY,
     subscribe: (onData, onError) => subscribeToUnreadNotifications(session, onData, onError),
   });
   return useVisibleNotifications(data);
@@ -34,6 +37,13 @@ function useUnreadNotifications() {
 
 export function useUnreadNotificationCount() {
   return useUnreadNotifications().length;
+}
+
+/** Fetches a gathering again when the listener of useUnreadNotificationCount reports a change to it. */
+export function useChangedGatheringRefresh() {
+  const session = useSession();
+  const { data: notifications } = useQuery({ queryKey: UNREAD_KEY, queryFn: skipToken });
+  useEffect(() => invalidateChangedGatherings(session, notifications ?? []), [session, notifications]);
 }
 
 /** Returns every id that `notifications` has held since the component mounted. */

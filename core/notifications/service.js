@@ -47,6 +47,15 @@ export function invalidateNotifiedData({ queryClient }, type) {
   queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
 }
 
+export function invalidateChangedGatherings({ queryClient }, notifications) {
+  for (const { type, path } of notifications) {
+    if (CATEGORIES_BY_TYPE[type] === "gathering_changes" && path) {
+      const [collection, id] = path.split("/");
+      queryClient.invalidateQueries({ queryKey: [collection, "document", id] });
+    }
+  }
+}
+
 export function buildPushPreferencesQuery({ database, userId }) {
   return {
     queryKey: ["private", "push_preferences"],

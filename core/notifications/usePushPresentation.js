@@ -2,10 +2,15 @@ import { useSavedAccountsStore } from "@core/auth/savedAccounts";
 import { useCurrentLinkStore } from "@core/lib/currentLink";
 import { useServices } from "@core/lib/services";
 import { NOTIFICATION_CATEGORIES } from "@pleins-phares/functions/domain/notifications";
+import { LIVE_ACTIVITY_NAME } from "@pleins-phares/functions/domain/widgets";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 function shouldPresentPush({ type, path, recipientId }) {
+  // The open app updates Android's ongoing notification itself.
+  if (type === "live_activity") {
+    return false;
+  }
   const { accounts, activeUserId } = useSavedAccountsStore.getState();
   if (recipientId !== activeUserId) {
     return accounts.some((account) => account.user_id === recipientId);
@@ -27,6 +32,7 @@ export function usePushPresentation() {
       name: t(`notifications.categories.${category}.title`),
       isSilent: category === "likes",
     }));
-    push.setChannels(channels).catch(console.error);
+    const liveActivityChannel = { id: LIVE_ACTIVITY_NAME, name: t("widgets.channelName"), isSilent: true };
+    push.setChannels([...channels, liveActivityChannel]).catch(console.error);
   }, [push, t]);
 }

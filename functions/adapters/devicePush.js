@@ -2,17 +2,20 @@ import { createPushTokenStore } from "../notifications/pushTokenStore.js";
 
 /**
  * The production Push. `channels` maps a platform to its channel, or to null while it is not configured.
- * A channel's `send(token, payload)` resolves to `{ isTokenValid }`, and rejects on any other failure.
+ * A channel's `send` and `sendLiveActivityEvent` resolve to `{ isTokenValid }`, and reject on any other failure.
  */
 export function createDevicePush({ db, channels }) {
   const tokenStore = createPushTokenStore(db);
 
-  async function sendToDevice(pushToken, payload) {
-    const channel = channels[pushToken.platform];
-    if (!channel) {
-      throw new Error(`no push channel is configured for platform ${pushToken.platform}`);
+  function getChannel({ platform }) {
+    if (!channels[platform]) {
+      throw new Error(`no push channel is configured for platform ${platform}`);
     }
-    const { isTokenValid } = await channel.send(pushToken.token, payload);
+    return channels[platform];
+  }
+
+  async function sendToDevice(pushToken, payload) {
+    const { isTokenValid } = await getChannel(pushToken).send(pushToken.token, payload);
     if (!isTokenValid) {
       await tokenStore.removeToken(pushToken);
     }
@@ -29,6 +32,20 @@ export function createDevicePush({ db, channels }) {
       const errors = results.filter(({ status }) => status === "rejected").map(({ reason }) => reason);
       if (errors.length > 0) {
         throw new AggregateError(errors, `${errors.length} of ${pushTokens.length} pushes to userId ${userId} failed`);
+      }
+    },
+
+    /** Sends `{ event, props, now }` to `token`, which is one of those in the `push_tokens` document `device`. */
+    async sendLiveActivityEvent(device, token, message) {
+      const { isTokenValid } = await getChannel(device).sendLiveActivityEvent(token, {
+        ...message,
+        recipientId: device.user_id,
+      });
+      if (!isTokenValid && token === device.token) {
+        await tokenStore.removeToken(device);
+      }
+      if (!isTokenValid && token === device.activity_start_token) {
+        await tokenStore.updateToken(device, { activity_start_token: null });
       }
     },
   };

@@ -33,8 +33,8 @@ export function isPushEnabled(preferences, category) {
 }
 
 // An APNs token becomes a segment of a request path, so the pattern excludes URL delimiters.
-const tokenSchema = z.string().regex(/^[\w:-]{16,1024}$/, "invalid_value");
+export const pushTokenSchema = z.string().regex(/^[\w:-]{16,1024}$/, "invalid_value");
 
-export const registerPushTokenSchema = z.strictObject({ token: tokenSchema, platform: z.enum(["ios", "android"]) });
+export const registerPushTokenSchema = z.strictObject({ token: pushTokenSchema, platform: z.enum(["ios", "android"]) });
 
-export const unregisterPushTokenSchema = z.strictObject({ token: tokenSchema });
+export const unregisterPushTokenSchema = z.strictObject({ token: pushTokenSchema });

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from "../domain/durations.js";
+import { registerLiveActivitySchema } from "../domain/liveActivities.js";
 import { registerPushTokenSchema, unregisterPushTokenSchema } from "../domain/notifications.js";
 import { emptySchema } from "../domain/schemas.js";
+import { registerLiveActivity } from "../liveActivities/registerLiveActivity.js";
 import { markNotificationsRead } from "./markNotificationsRead.js";
 import { registerPushToken } from "./registerPushToken.js";
 import { unregisterPushToken } from "./unregisterPushToken.js";
@@ -13,6 +15,7 @@ const options = {
 
 export const notificationCommands = {
   markNotificationsRead: { handler: markNotificationsRead, schema: emptySchema, ...options },
+  registerLiveActivity: { handler: registerLiveActivity, schema: registerLiveActivitySchema, ...options },
   registerPushToken: { handler: registerPushToken, schema: registerPushTokenSchema, ...options },
   unregisterPushToken: { handler: unregisterPushToken, schema: unregisterPushTokenSchema, ...options },
 };

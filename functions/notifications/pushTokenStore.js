@@ -15,22 +15,37 @@ export function createPushTokenStore(db) {
     return snapshot.docs.map(parseSnapshot).sort((first, second) => second.updated_at - first.updated_at);
   }
 
-  /** Stores `{ user_id, token, platform, updated_at }`, replacing the token's previous owner. */
+  /** Resolves to null when `token` is not stored, or has moved to an account other than `user_id`. */
+  async function findOwnToken({ user_id, token }, transaction) {
+    const storedToken = await findDocument(getReference(token), transaction);
+    return storedToken?.user_id === user_id ? storedToken : null;
+  }
+
+  /** Stores `{ user_id, token, platform, updated_at }`. Other fields are kept only while the owner is the same. */
   async function saveToken(pushToken) {
-    await getReference(pushToken.token).set(pushToken);
+    await db.runTransaction(async (transaction) => {
+      const isSameOwner = (await findOwnToken(pushToken, transaction)) !== null;
+      transaction.set(getReference(pushToken.token), pushToken, { merge: isSameOwner });
+    });
     const excessTokens = (await listTokens(pushToken.user_id)).slice(MAX_TOKEN_COUNT_PER_USER);
     await Promise.all(excessTokens.map(removeToken));
   }
 
-  /** Does nothing when `token` has moved to an account other than `user_id`. */
-  function removeToken({ user_id, token }) {
+  function updateToken(pushToken, fields) {
     return db.runTransaction(async (transaction) => {
-      const storedToken = await findDocument(getReference(token), transaction);
-      if (storedToken?.user_id === user_id) {
-        transaction.delete(getReference(token));
+      if (await findOwnToken(pushToken, transaction)) {
+        transaction.update(getReference(pushToken.token), fields);
       }
     });
   }
 
-  return { listTokens, saveToken, removeToken };
+  function removeToken(pushToken) {
+    return db.runTransaction(async (transaction) => {
+      if (await findOwnToken(pushToken, transaction)) {
+        transaction.delete(getReference(pushToken.token));
+      }
+    });
+  }
+
+  return { findOwnToken, listTokens, saveToken, updateToken, removeToken };
 }

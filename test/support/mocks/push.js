@@ -4,6 +4,7 @@ jest.mock("expo-notifications", () => ({
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
+  dismissNotificationAsync: jest.fn(async () => {}),
   getDevicePushTokenAsync: jest.fn(async () => ({
     type: jest.requireActual("react-native").Platform.OS,
     data: "device-token-0001",
@@ -11,6 +12,7 @@ jest.mock("expo-notifications", () => ({
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
   setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(async () => {}),

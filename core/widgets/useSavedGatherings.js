@@ -1,0 +1,59 @@
+import { useUnblockedItems } from "@core/friends/relations";
+import { buildDocumentQuery } from "@core/lib/queryClient";
+import { useSession } from "@core/lib/session";
+import { buildReactionIndexQuery, getTargetIds } from "@core/reactions/service";
+import { useQueries, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { createStore, useStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+const FINAL_STATUSES = ["cancelled", "ended"];
+
+// The ids of the saved gatherings with a final status, which are never read again. Null until the stored list is read.
+function createFinishedIdStore(session) {
+  return createStore(
+    persist(() => ({ finishedIds: null }), {
+      name: "finishedGatherings",
+      storage: createJSONStorage(() => session.storage),
+      merge: (storedState) => ({ finishedIds: storedState?.finishedIds ?? [] }),
+    }),
+  );
+}
+
+function combineResults(results) {
+  return {
+    gatherings: results.map(({ data }) => data).filter(Boolean),
+    isLoading: results.some(({ isLoading }) => isLoading),
+    isFetching: results.some(({ isFetching }) => isFetching),
+  };
+}
+
+/**
+ * Returns the saved `gatherings` that are not known to be over. They may come from the cache once `isLoaded`, and no
+ * read is in flight once `isSettled`.
+ */
+export function useSavedGatherings() {
+  const session = useSession();
+  const store = session.getStore(createFinishedIdStore);
+  const { finishedIds } = useStore(store);
+  const { data: reactionIndex, isFetching: isIndexFetching } = useQuery(buildReactionIndexQuery(session));
+  const hasIds = reactionIndex !== undefined && finishedIds !== null;
+  const ids = hasIds ? getTargetIds(reactionIndex, "gathering_save").filter((id) => !finishedIds.includes(id)) : [];
+  const { gatherings, isLoading, isFetching } = useQueries({
+    queries: ids.map((id) => buildDocumentQuery(session, "gatherings", id)),
+    combine: combineResults,
+  });
+
+  useEffect(() => {
+    const addedIds = gatherings.filter(({ status }) => FINAL_STATUSES.includes(status)).map(({ id }) => id);
+    if (addedIds.length > 0) {
+      store.setState((state) => ({ finishedIds: [...state.finishedIds, ...addedIds] }));
+    }
+  }, [store, gatherings]);
+
+  return {
+    gatherings: useUnblockedItems(gatherings, "organiser_id"),
+    isLoaded: hasIds && !isLoading,
+    isSettled: hasIds && !isIndexFetching && !isFetching,
+  };
+}

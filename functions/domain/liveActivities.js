@@ -1,0 +1,83 @@
+// The app and the server can each start, update and end a phone's Live Activity, so they share these rules.
+import * as z from "zod";
+import { formatDateTime, formatTime, toLocalDate } from "./dates.js";
+import { HOUR_MS } from "./durations.js";
+import { isGatheringActive } from "./gatherings.js";
+import { PUSH_TIME_TO_LIVE_MS, pushTokenSchema } from "./notifications.js";
+import { idSchema } from "./schemas.js";
+import { buildAppUrl } from "./widgets.js";
+
+export const LIVE_ACTIVITY_LEAD_TIME_MS = 2 * HOUR_MS;
+// iOS ends an activity 8 hours after its start.
+export const LIVE_ACTIVITY_RENEWAL_AGE_MS = 7.5 * HOUR_MS;
+
+const TEXTS = {
+  fr: {
+    start: "Début\u00a0:",
+    end: "En cours · Fin\u00a0:",
+    startsIn: "Début dans",
+    endsIn: "Fin dans",
+    ended: "Terminé",
+    stopped: "Suivi du rasso terminé",
+  },
+  en: {
+    start: "Starts:",
+    end: "Happening now · Ends:",
+    startsIn: "Starts in",
+    endsIn: "Ends in",
+    ended: "Ended",
+    stopped: "Live updates have ended",
+  },
+};
+
+export const registerLiveActivitySchema = z.strictObject({
+  deviceToken: pushTokenSchema,
+  startToken: pushTokenSchema.nullable(),
+  activity: z
+    .strictObject({ id: z.string().min(1).max(64), gatheringId: idSchema, updateToken: pushTokenSchema.nullable() })
+    .nullable(),
+});
+
+/** A phone shows one activity: of the due `gatherings`, the next to start, or else the last that started, or null. */
+export function selectLiveGathering(gatherings, now) {
+  const dueGatherings = gatherings
+    .filter((gathering) => isGatheringActive(gathering, now) && gathering.starts_at - now <= LIVE_ACTIVITY_LEAD_TIME_MS)
+    .sort((first, second) => first.starts_at - second.starts_at || (first.id < second.id ? -1 : 1));
+  return dueGatherings.find((gathering) => gathering.starts_at > now) ?? dueGatherings.at(-1) ?? null;
+}
+
+function formatInstant(instant, { now, ...options }) {
+  const isToday = toLocalDate(instant, options.timeZone) === toLocalDate(now, options.timeZone);
+  return isToday ? formatTime(instant, options) : formatDateTime(instant, options);
+}
+
+/** Returns the content of the activity for `gathering`. `summary` replaces the countdown in a notification. */
+export function buildLiveActivityProps(gathering, { language, now }) {
+  const { id, title, starts_at, ends_at, time_zone: timeZone } = gathering;
+  const { start, end, ...texts } = TEXTS[language];
+  const isOngoing = starts_at <= now;
+  const address = `${gathering.address}, ${gathering.commune}`;
+  const time = formatInstant(isOngoing ? ends_at : starts_at, { language, timeZone, now });
+  return {
+    gatheringId: id,
+    url: buildAppUrl(`gatherings/${id}`),
+    title,
+    address,
+    summary: `${isOngoing ? end : start} ${time} · ${address}`,
+    dueAt: starts_at - LIVE_ACTIVITY_LEAD_TIME_MS,
+    startsAt: Number(starts_at),
+    endsAt: Number(ends_at),
+    isOngoing,
+    texts,
+  };
+}
+
+/** The instant at which iOS marks the activity stale, which moves its layout to the next phase without a push. */
+export function getStaleAt({ isOngoing, startsAt, endsAt }) {
+  return isOngoing ? endsAt : startsAt;
+}
+
+/** A phone that reconnects after the gathering has ended must receive only the "end" event. */
+export function getEventTimeToLiveMs({ event, props, now }) {
+  return event === "end" ? PUSH_TIME_TO_LIVE_MS : props.endsAt - now;
+}

@@ -1,0 +1,22 @@
+import * as logger from "firebase-functions/logger";
+import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { sendLiveActivityEvent } from "./sendLiveActivityEvent.js";
+
+const ENDING_EVENT_TYPES = ["gathering_cancelled", "gathering_hidden"];
+
+function endActivity(context, device) {
+  return sendLiveActivityEvent(context, device, "end", device.live_activity.props).catch((error) =>
+    logger.error(`ending the Live Activity of userId ${device.user_id} failed`, error),
+  );
+}
+
+/** Ends the activities of a gathering that `event` cancels or hides, without waiting for the next maintenance run. */
+export async function endLiveActivities(context, event) {
+  if (!ENDING_EVENT_TYPES.includes(event.type)) {
+    return;
+  }
+  const query = context.db.collection("push_tokens").where("live_activity.props.gatheringId", "==", event.gathering_id);
+  for await (const snapshots of iteratePages(query)) {
+    await Promise.all(snapshots.map((snapshot) => endActivity(context, parseSnapshot(snapshot))));
+  }
+}

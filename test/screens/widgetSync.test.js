@@ -1,0 +1,252 @@
+import { useSavedAccountsStore } from "@core/auth/savedAccounts";
+import * as push from "@core/device/push";
+import * as widgets from "@core/device/widgets";
+import { ServicesContext } from "@core/lib/services";
+import { createSession, SessionContext } from "@core/lib/session";
+import { applyReactionToCache } from "@core/reactions/service";
+import { useWidgetReset, useWidgetSync } from "@core/widgets/hooks";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { cleanup, render, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { AppState } from "react-native";
+import { updateApplicationContext, watchEvents } from "react-native-watch-connectivity";
+import { buildLiveActivityProps } from "../../functions/domain/liveActivities";
+import { startActivity, widgetKit } from "../fakes/fakeExpoWidgets";
+import { createMemoryDatabase } from "../fakes/memoryDatabase";
+import { buildGathering } from "../support/builders";
+import { setPushPermission } from "../support/notifications";
+import { describePlatform, getWidgetSummary } from "../support/widgets";
+
+const RIDE = buildGathering({ id: "ride" });
+const HOUR_BEFORE_START = Date.parse("2027-04-11T06:00Z");
+const PROPS = buildLiveActivityProps(RIDE, { language: "en", now: HOUR_BEFORE_START });
+
+let database;
+let session;
+const callFunction = jest.fn(async () => null);
+
+function WidgetTasks() {
+  useWidgetReset();
+  useWidgetSync();
+  return null;
+}
+
+function waitForWidgetText(text) {
+  return waitFor(() => expect(getWidgetSummary()).toContain(text));
+}
+
+/** Starts the hooks with an empty query cache, and waits until the widget shows the saved gathering. */
+async function launchApp() {
+  useSavedAccountsStore.setState({ activeUserId: "camille" });
+  session = createSession({ openDatabase: () => database, callFunction }, "camille");
+  render(
+    <ServicesContext value={{ push, widgets }}>
+      <SessionContext value={session}>
+        <QueryClientProvider client={session.queryClient}>
+          <WidgetTasks />
+        </QueryClientProvider>
+      </SessionContext>
+    </ServicesContext>,
+  );
+  await waitForWidgetText("Balade du Beaujolais");
+}
+
+function quitApp() {
+  cleanup();
+  session?.close();
+}
+
+function setSaved(targetId, isActive) {
+  applyReactionToCache(session, { type: "gathering_save", targetId, isActive }, Number(isActive));
+}
+
+function getLastRegistration() {
+  return callFunction.mock.calls.findLast(([, { name }]) => name === "registerLiveActivity")[1].input;
+}
+
+beforeEach(() => {
+  Date.now = () => HOUR_BEFORE_START;
+  AppState.currentState = "active";
+  setPushPermission("granted");
+  database = createMemoryDatabase({
+    "gatherings/ride": RIDE,
+    "gatherings/past": buildGathering({ status: "ended", ends_at: Date.parse("2027-04-04T12:00Z") }),
+    "gatherings/coffee": buildGathering({ title: "Cars & Coffee", starts_at: Date.parse("2027-04-11T06:30Z") }),
+    "users/camille/indexes/reactions": { saved_gathering_ids: ["past", "ride"] },
+  });
+});
+
+afterEach(() => {
+  quitApp();
+  return widgets.syncLiveActivity(null);
+});
+
+test.each([
+  ["a save", () => setSaved("coffee", true), "Cars & Coffee"],
+  ["an unsave", () => setSaved("ride", false), "No meets planned"],
+  [
+    "a new message",
+    () => database.setDocument("users/camille/indexes/messages", { unread_counts: { lea: 2 } }),
+    "2 unread messages",
+  ],
+  ["a sign-out", () => useSavedAccountsStore.setState({ activeUserId: null }), "Pleins Phares"],
+  ["an account switch", () => useSavedAccountsStore.setState({ activeUserId: "lea" }), "Pleins Phares"],
+])("the widget follows %s", async (description, applyChange, expectedText) => {
+  await launchApp();
+
+  applyChange();
+
+  await waitFor(() => expect(getWidgetSummary()).toContain(expectedText));
+});
+
+test("the notification of a cancellation removes the gathering from the widget", async () => {
+  await launchApp();
+
+  database.setDocument("gatherings/ride", { status: "cancelled" });
+  database.setDocument("users/camille/notifications/first", {
+    type: "gathering_cancelled",
+    path: "gatherings/ride",
+    actor_ids: [],
+    is_read: false,
+  });
+
+  await waitFor(() => expect(getWidgetSummary()).toContain("No meets planned"));
+});
+
+test("a later launch does not read a saved gathering that has ended", async () => {
+  await launchApp();
+  quitApp();
+  database.getDocument.mockClear();
+
+  await launchApp();
+
+  await waitFor(() => expect(database.getDocument).toHaveBeenCalledWith("gatherings/ride"));
+  expect(database.getDocument).not.toHaveBeenCalledWith("gatherings/past");
+});
+
+test("an unsave tells the server that the phone shows no activity", async () => {
+  await launchApp();
+  await waitFor(() => expect(getLastRegistration().activity).not.toBeNull());
+
+  setSaved("ride", false);
+
+  await waitFor(() => expect(getLastRegistration().activity).toBeNull());
+});
+
+describePlatform("ios", () => {
+  test("the app starts the activity and registers its tokens", async () => {
+    await launchApp();
+
+    await waitFor(() =>
+      expect(getLastRegistration()).toEqual({
+        deviceToken: "device-token-0001",
+        startToken: "activity-start-token",
+        activity: { id: "activity-1", gatheringId: "ride", updateToken: "activity-1-update-token" },
+      }),
+    );
+  });
+
+  test.each([
+    ["an unsave", () => setSaved("ride", false)],
+    ["a sign-out", () => useSavedAccountsStore.setState({ activeUserId: null })],
+  ])("%s ends the activity", async (description, applyChange) => {
+    await launchApp();
+    await waitFor(() => expect(widgetKit.activities).toHaveLength(1));
+
+    applyChange();
+
+    await waitFor(() => expect(widgetKit.activities).toEqual([]));
+  });
+
+  test("the activity becomes stale when the gathering starts", async () => {
+    await widgets.syncLiveActivity(PROPS);
+
+    expect(widgetKit.activities).toMatchObject([{ staleDate: new Date("2027-04-11T07:00Z") }]);
+  });
+
+  test.each([
+    ["2027-04-11T13:29Z", "activity-1"],
+    ["2027-04-11T13:30Z", "activity-2"],
+  ])("an activity is renewed after 7.5 hours: at %s it is %s", async (now, expectedId) => {
+    await widgets.syncLiveActivity(PROPS);
+    Date.now = () => Date.parse(now);
+
+    await widgets.syncLiveActivity(PROPS);
+
+    expect(widgetKit.activities).toMatchObject([{ id: expectedId }]);
+  });
+
+  test("an activity started by a push replaces the app's own", async () => {
+    await widgets.syncLiveActivity(PROPS);
+    startActivity(PROPS);
+
+    await widgets.syncLiveActivity(PROPS);
+
+    expect(widgetKit.activities).toMatchObject([{ id: "activity-2" }]);
+  });
+
+  test("an activity that the user dismissed is not started again", async () => {
+    await widgets.syncLiveActivity(PROPS);
+    await widgetKit.activities[0].end();
+
+    await widgets.syncLiveActivity(PROPS);
+
+    expect(widgetKit.activities).toEqual([]);
+  });
+
+  test("no activity starts in the background", async () => {
+    AppState.currentState = "background";
+
+    expect(await widgets.syncLiveActivity(PROPS)).toBeNull();
+  });
+
+  test("no activity starts when they are off in Settings", async () => {
+    widgetKit.areActivitiesEnabled = false;
+
+    expect(await widgets.syncLiveActivity(PROPS)).toBeNull();
+  });
+
+  test("a watch app installed later receives the snapshot", async () => {
+    await launchApp();
+    updateApplicationContext.mockClear();
+
+    watchEvents.emit("installed", true);
+
+    expect(JSON.parse(updateApplicationContext.mock.lastCall[0].snapshot).gatherings).toMatchObject([{ id: "ride" }]);
+  });
+});
+
+describePlatform("android", () => {
+  test("the ongoing notification shows the start and the address, and opens the gathering", async () => {
+    await widgets.syncLiveActivity(PROPS, "camille");
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content).toMatchObject({
+      title: "Balade du Beaujolais",
+      body: "Starts: 09:00 · Place Guichard, Lyon 3e",
+      sticky: true,
+      data: { path: "gatherings/ride", recipientId: "camille" },
+    });
+  });
+
+  test("an unchanged notification is not presented again", async () => {
+    await widgets.syncLiveActivity(PROPS, "camille");
+
+    await widgets.syncLiveActivity(PROPS, "camille");
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("no notification is presented without the permission", async () => {
+    setPushPermission("denied");
+
+    expect(await widgets.syncLiveActivity(PROPS, "camille")).toBeNull();
+  });
+
+  test("an unsave removes the notification", async () => {
+    await launchApp();
+
+    setSaved("ride", false);
+
+    await waitFor(() => expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith("GatheringCountdown"));
+  });
+});
