@@ -1,10 +1,9 @@
-import { APP_SCHEME } from "../functions/domain/widgets.js";
+import { APP_ID, APP_SCHEME, LINK_PATH_PREFIXES } from "../functions/domain/appLinks.js";
 import { accent, background } from "../themes/colors.js";
 import { buildWidgetPlugins } from "./buildWidgetPlugins.js";
 
-const APP_ID = "fr.pleinsphares.app";
-const LINK_PATH_PREFIXES = ["/gatherings/", "/users/", "/vehicles/"];
 const PERMISSION_TEXTS = {
+  calendar: "Pleins Phares accède à ton calendrier pour y ajouter les rassos que tu choisis.",
   camera: "Pleins Phares utilise l’appareil photo pour photographier tes véhicules, tes rassos et tes stories.",
   photos: "Pleins Phares accède aux photos et aux vidéos que tu choisis de publier.",
   microphone: "Pleins Phares utilise le micro pour tes vocaux et le son de tes vidéos.",
@@ -38,6 +37,8 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
       package: APP_ID,
       googleServicesFile,
       allowBackup: false,
+      // The system's event form needs no permission.
+      blockedPermissions: ["android.permission.READ_CALENDAR", "android.permission.WRITE_CALENDAR"],
       adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: background },
       intentFilters: [
         {
@@ -51,6 +52,7 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
     plugins: [
       "@react-native-community/datetimepicker",
       ["expo-audio", { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
+      ["expo-calendar", { calendarPermission: PERMISSION_TEXTS.calendar, remindersPermission: false }],
       [
         "expo-image-picker",
         {

@@ -1,5 +1,6 @@
 // Identifiers on which the build config, the app and the server must agree.
-export const APP_SCHEME = "pleinsphares";
+import { APP_SCHEME } from "./appLinks.js";
+
 export const IOS_WIDGET_NAME = "NextGathering";
 export const ANDROID_WIDGET_NAMES = { small: "NextGatheringSmall", medium: "NextGatheringMedium" };
 

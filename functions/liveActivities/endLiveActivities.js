@@ -1,5 +1,6 @@
 import * as logger from "firebase-functions/logger";
-import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { parseSnapshot } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
 import { sendLiveActivityEvent } from "./sendLiveActivityEvent.js";
 
 const ENDING_EVENT_TYPES = ["gathering_cancelled", "gathering_hidden"];
@@ -16,7 +17,5 @@ export async function endLiveActivities(context, event) {
     return;
   }
   const query = context.db.collection("push_tokens").where("live_activity.props.gatheringId", "==", event.gathering_id);
-  for await (const snapshots of iteratePages(query)) {
-    await Promise.all(snapshots.map((snapshot) => endActivity(context, parseSnapshot(snapshot))));
-  }
+  await mapMatches(query, (snapshot) => endActivity(context, parseSnapshot(snapshot)));
 }

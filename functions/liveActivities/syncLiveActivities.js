@@ -1,20 +1,12 @@
 import { LIVE_ACTIVITY_LEAD_TIME_MS } from "../domain/liveActivities.js";
-import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { listMatches } from "../lib/queries.js";
 import { syncUserLiveActivities } from "./syncUserLiveActivities.js";
 
 const USER_BATCH_SIZE = 100;
 
-async function listDocuments(query) {
-  const documents = [];
-  for await (const snapshots of iteratePages(query)) {
-    documents.push(...snapshots.map(parseSnapshot));
-  }
-  return documents;
-}
-
 // Ordering by ends_at lets the index of the gatherings list serve this query.
 function listDueGatherings({ db, now }) {
-  return listDocuments(
+  return listMatches(
     db
       .collection("gatherings")
       .where("is_hidden", "==", false)
@@ -29,10 +21,10 @@ function listDueGatherings({ db, now }) {
 export async function syncLiveActivities(context) {
   const { db } = context;
   // orderBy leaves out the documents that lack the field.
-  const activeDevices = await listDocuments(db.collection("push_tokens").orderBy("live_activity.started_at"));
+  const activeDevices = await listMatches(db.collection("push_tokens").orderBy("live_activity.started_at"));
   const gatheringsByUserId = new Map(activeDevices.map(({ user_id }) => [user_id, []]));
   for (const gathering of await listDueGatherings(context)) {
-    for (const { id: userId } of await listDocuments(db.collection(`gatherings/${gathering.id}/saves`))) {
+    for (const { id: userId } of await listMatches(db.collection(`gatherings/${gathering.id}/saves`))) {
       gatheringsByUserId.set(userId, [...(gatheringsByUserId.get(userId) ?? []), gathering]);
     }
   }

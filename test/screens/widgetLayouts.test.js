@@ -1,9 +1,8 @@
-import { publishSnapshot } from "@core/device/widgets";
 import { buildSnapshot } from "@core/widgets/snapshot";
 import { waitFor } from "@testing-library/react-native";
 import { colors } from "@themes";
-import { registerWidgetTaskHandler } from "react-native-android-widget";
-import { buildWidgetTree } from "react-native-android-widget/src/api/build-widget-tree";
+import { AppRegistry } from "react-native";
+import { publishSnapshot } from "../../core/device/widgets";
 import { widgetKit } from "../fakes/fakeExpoWidgets";
 import { buildGathering, NOW } from "../support/builders";
 import { buildIosRuntime, describePlatform, getAndroidTree, listPropValues, listWidgetUrls } from "../support/widgets";
@@ -95,7 +94,9 @@ describePlatform("ios", () => {
 });
 
 describePlatform("android", () => {
-  const [[runWidgetTask]] = registerWidgetTaskHandler.mock.calls;
+  const [, getWidgetTask] = AppRegistry.registerHeadlessTask.mock.calls.find(
+    ([name]) => name === "RNWidgetBackgroundTask",
+  );
 
   async function renderWidget(size, account) {
     await publishAccount(account);
@@ -103,9 +104,8 @@ describePlatform("android", () => {
   }
 
   async function renderInBackground() {
-    const onRender = jest.fn(buildWidgetTree);
-    await runWidgetTask({ widgetInfo: { width: 160, height: 160 }, renderWidget: onRender });
-    return onRender.mock.results[0].value;
+    await getWidgetTask()({ widgetAction: "WIDGET_UPDATE", widgetName: "NextGatheringSmall", width: 160, height: 160 });
+    return getAndroidTree("Small");
   }
 
   test.each(WIDGET_CASES)("the %s Android widget shows %s", async (size, description, account, expectedTexts) => {

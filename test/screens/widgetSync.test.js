@@ -1,15 +1,15 @@
 import { useSavedAccountsStore } from "@core/auth/savedAccounts";
 import * as push from "@core/device/push";
-import * as widgets from "@core/device/widgets";
 import { ServicesContext } from "@core/lib/services";
 import { createSession, SessionContext } from "@core/lib/session";
 import { applyReactionToCache } from "@core/reactions/service";
 import { useWidgetReset, useWidgetSync } from "@core/widgets/hooks";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { cleanup, render, waitFor } from "@testing-library/react-native";
+import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import { updateApplicationContext, watchEvents } from "react-native-watch-connectivity";
+import * as widgets from "../../core/device/widgets";
 import { buildLiveActivityProps } from "../../functions/domain/liveActivities";
 import { startActivity, widgetKit } from "../fakes/fakeExpoWidgets";
 import { createMemoryDatabase } from "../fakes/memoryDatabase";
@@ -31,10 +31,6 @@ function WidgetTasks() {
   return null;
 }
 
-function waitForWidgetText(text) {
-  return waitFor(() => expect(getWidgetSummary()).toContain(text));
-}
-
 /** Starts the hooks with an empty query cache, and waits until the widget shows the saved gathering. */
 async function launchApp() {
   useSavedAccountsStore.setState({ activeUserId: "camille" });
@@ -48,11 +44,11 @@ async function launchApp() {
       </SessionContext>
     </ServicesContext>,
   );
-  await waitForWidgetText("Balade du Beaujolais");
+  await waitFor(() => expect(getWidgetSummary()).toContain("Balade du Beaujolais"));
 }
 
-function quitApp() {
-  cleanup();
+async function quitApp() {
+  await cleanupAsync();
   session?.close();
 }
 
@@ -76,9 +72,9 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  quitApp();
-  return widgets.syncLiveActivity(null);
+afterEach(async () => {
+  await quitApp();
+  await widgets.syncLiveActivity(null);
 });
 
 test.each([
@@ -115,7 +111,7 @@ test("the notification of a cancellation removes the gathering from the widget",
 
 test("a later launch does not read a saved gathering that has ended", async () => {
   await launchApp();
-  quitApp();
+  await quitApp();
   database.getDocument.mockClear();
 
   await launchApp();

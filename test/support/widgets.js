@@ -4,8 +4,7 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import vm from "node:vm";
-import { Platform } from "react-native";
-import { AndroidWidget } from "react-native-android-widget/src/AndroidWidget";
+import { NativeModules, Platform } from "react-native";
 import { SAMPLE_BUILD_ENVIRONMENT } from "../../scripts/sampleBuildEnvironment";
 import { widgetKit } from "../fakes/fakeExpoWidgets";
 
@@ -49,7 +48,8 @@ export function listWidgetUrls(iosNode) {
 
 /** `size` is "Small" or "Medium". */
 export function getAndroidTree(size) {
-  const [{ light }] = AndroidWidget.drawWidgetById.mock.calls.findLast(([, name]) => name === `NextGathering${size}`);
+  const { calls } = NativeModules.AndroidWidget.drawWidgetById.mock;
+  const [{ light }] = calls.findLast(([, name]) => name === `NextGathering${size}`);
   return light;
 }
 

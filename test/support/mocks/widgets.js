@@ -1,3 +1,5 @@
+import { AppRegistry, NativeModules } from "react-native";
+
 // The layouts are strings in the app; only the widget extension's runtime evaluates @expo/ui.
 jest.mock("@expo/ui/swift-ui", () => ({}));
 jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
@@ -10,15 +12,12 @@ jest.mock("react-native-watch-connectivity", () => {
 });
 
 // Only the native module is replaced, so the library builds and validates the real widget tree.
-jest.mock("react-native-android-widget/src/AndroidWidget", () => ({
-  AndroidWidget: {
-    drawWidgetById: jest.fn(),
-    getWidgetInfo: async (widgetName) => [
-      { widgetName, widgetId: 1, width: widgetName.endsWith("Small") ? 160 : 340, height: 160 },
-    ],
-  },
-}));
-
-jest.mock("react-native-android-widget/src/api/register-widget-task-handler");
+NativeModules.AndroidWidget = {
+  drawWidgetById: jest.fn(),
+  getWidgetInfo: async (widgetName) => [
+    { widgetName, widgetId: 1, width: widgetName.endsWith("Small") ? 160 : 340, height: 160 },
+  ],
+};
+jest.spyOn(AppRegistry, "registerHeadlessTask");
 
 beforeEach(() => jest.requireActual("../../fakes/fakeExpoWidgets").resetWidgetKit());
