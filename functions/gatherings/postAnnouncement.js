@@ -28,10 +28,16 @@ export async function postAnnouncement(context, { gatheringId, announcementId, t
   await db.runTransaction(async (transaction) => {
     const gathering = await getVisibleDocument(reference, transaction);
     assertOwner(gathering, "organiser_id", userId);
+    assertGatheringActive(gathering, now);
     if (gathering.announcements.some(({ id }) => id === announcementId)) {
+      // A retry after a lost response: the organiser may have edited the text in between.
+      transaction.update(reference, {
+        announcements: gathering.announcements.map((stored) =>
+          stored.id === announcementId ? { ...stored, text } : stored,
+        ),
+      });
       return;
     }
-    assertGatheringActive(gathering, now);
     assertBelowDailyLimit(gathering, now);
 
     const announcements = [{ id: announcementId, text, created_at: now }, ...gathering.announcements];

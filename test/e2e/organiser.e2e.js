@@ -1,5 +1,8 @@
 import { expect, fillField, pickDateTime, pressButton, selectArea, signInAs, test } from "../support/browser.js";
 
+// Lists mount only the rows near the viewport.
+const TALL_VIEWPORT = { width: 390, height: 1400 };
+
 /** Presses "Partager" and resolves to the link that the preview's share dialog shows. */
 async function readShareUrl(page) {
   const shareUrl = page.waitForEvent("dialog").then(async (dialog) => {
@@ -11,11 +14,11 @@ async function readShareUrl(page) {
 }
 
 test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and its share page follows", async ({
-  page: organiser,
   openPhone,
 }) => {
   test.slow();
-  await signInAs(organiser, "gerard.ds");
+  const organiser = await openPhone({ viewport: TALL_VIEWPORT });
+  await signInAs(organiser, "bastien44");
   await pressButton(organiser, "Créer");
   await fillField(organiser, "Titre", "Cars & Coffee de Guéret");
   await pickDateTime(organiser, "Début", "2038-03-07T09:00");
@@ -26,7 +29,7 @@ test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and 
   await pressButton(organiser, "Publier les 6 dates");
   await expect(organiser.getByText("Tes 6 dates sont publiées")).toBeVisible();
 
-  const attendee = await openPhone({ viewport: { width: 390, height: 1400 } });
+  const attendee = await openPhone({ viewport: TALL_VIEWPORT });
   await signInAs(attendee, "nina.roadster");
   await selectArea(attendee, "Creuse");
   await expect(attendee.getByText("Cars & Coffee de Guéret")).toHaveCount(6);

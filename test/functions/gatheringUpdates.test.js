@@ -94,6 +94,14 @@ describe("an announcement", () => {
     expect(await deliverEvents()).toMatchObject([{ user_id: "max", payload: { body: "Entrée côté nord." } }]);
   });
 
+  test("keeps the edits made between a lost response and its retry", async () => {
+    await postAnnouncement("first");
+
+    await postAnnouncement("first", { text: "Entrée côté sud." });
+
+    expect(await readDocument("gatherings/ride")).toMatchObject({ announcements: [{ text: "Entrée côté sud." }] });
+  });
+
   test.each([
     ["from anyone but the organiser", { userId: "max" }, "not_owner"],
     ["when it is blank", { text: " " }, "invalid_input"],

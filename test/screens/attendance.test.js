@@ -1,4 +1,4 @@
-import { requestAccess } from "@core/device/calendar";
+import * as calendar from "@core/device/calendar";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
@@ -76,6 +76,15 @@ describe("the calendar", () => {
     );
   });
 
+  test("links to Settings when access is denied", async () => {
+    jest.spyOn(calendar, "requestAccess").mockResolvedValueOnce(false);
+    await renderDetail();
+
+    await pressButton("Calendar");
+
+    expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  });
+
   test("reports a phone without a calendar app", async () => {
     createEventInCalendarAsync.mockRejectedValue(new Error("No Activity found to handle Intent"));
     await renderDetail();
@@ -91,7 +100,7 @@ describe("the calendar", () => {
   ])("on system version %s asks for %d permission", async (version, expectedCallCount) => {
     const versionSpy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
 
-    await requestAccess();
+    await calendar.requestAccess();
 
     versionSpy.mockRestore();
     expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(expectedCallCount);

@@ -66,6 +66,15 @@ test("offers a way back from a removed gathering", async () => {
   expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
 });
 
+test("shows a cancelled gathering whose organiser deleted their account", async () => {
+  await renderScreen("GatheringDetail", {
+    params: { gatheringId: "ride" },
+    documents: { "gatherings/ride": buildGathering({ organiser_id: null, status: "cancelled" }) },
+  });
+
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
+});
+
 test("shows the reason of a cancellation", async () => {
   await renderDetail({ status: "cancelled", cancellation_reason: "Orage." });
 

@@ -34,6 +34,17 @@ describe("My meets", () => {
     expect(counts.map(({ props }) => props.children[0])).toEqual(["38", "52", "86"]);
   });
 
+  test.each([
+    ["2027-04-04T07:00Z", "Postponed to 11 Apr"],
+    ["2027-04-11T06:00Z", "Now 11 Apr, 09:00"],
+  ])("marks a gathering first planned for %s as %j", async (originalStart, expectedText) => {
+    const gathering = buildGathering({ organiser_id: "camille", original_starts_at: Date.parse(originalStart) });
+
+    await renderScreen("MyGatherings", { documents: { "gatherings/ride": gathering } });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("lists the ended gatherings under Past", async () => {
     await renderAsOrganiser("MyGatherings");
 

@@ -12,23 +12,31 @@ import { GatheringCommune, GatheringCover, GatheringReactions, GatheringStatus, 
 export const FeaturedGatheringCard = memo(function FeaturedGatheringCard({ gathering }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = gathering.attendee_count;
-  const attendance = count > 0 && t("gatherings.attendance.count", { count, value: formatCount(count) });
+  const attendeeCount = gathering.attendee_count;
   return (
     <View style={styles.card}>
       <Touchable onPress={() => navigation.navigate("GatheringDetail", { gatheringId: gathering.id })}>
         <GatheringCover gathering={gathering} rendition="medium" style={styles.cover} />
         <TypeBadge type={gathering.type} style={styles.type} />
         <View style={styles.texts}>
-          <GatheringStatus gathering={gathering} />
+          <Row>
+            <View style={styles.flexible}>
+              <GatheringStatus gathering={gathering} />
+            </View>
+            {attendeeCount > 0 && (
+              <Text variant="caption" color={colors.textSecondary}>
+                {t("gatherings.attendance.count", { count: attendeeCount, value: formatCount(attendeeCount) })}
+              </Text>
+            )}
+          </Row>
           <Text variant="title" numberOfLines={2}>
             {gathering.title}
           </Text>
         </View>
       </Touchable>
       <Row gap={spacing.xs} style={styles.footer}>
-        <View style={styles.commune}>
-          <GatheringCommune gathering={gathering} detail={attendance} />
+        <View style={styles.flexible}>
+          <GatheringCommune gathering={gathering} />
         </View>
         <GatheringReactions gathering={gathering} layout="inline" />
       </Row>
@@ -42,5 +50,5 @@ const styles = StyleSheet.create({
   type: { position: "absolute", top: spacing.md, left: spacing.md },
   texts: { gap: 2, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   footer: { marginTop: -spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
-  commune: { flex: 1 },
+  flexible: { flex: 1 },
 });

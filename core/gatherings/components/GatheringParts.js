@@ -58,19 +58,18 @@ export function GatheringStatus({ gathering }) {
   );
 }
 
-/** The commune, followed by its distance when location is allowed, and by `detail`. */
-export function GatheringCommune({ gathering, detail }) {
+/** The commune, followed by its distance when location is allowed. */
+export function GatheringCommune({ gathering }) {
   const position = usePosition();
-  const details = [position && formatDistance(position, gathering), detail].filter(Boolean);
   return (
     <Row gap={0} style={styles.shrinkable}>
       <DepartmentBadge dept={gathering.dept} />
       <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.commune}>
         {gathering.commune}
       </Text>
-      {details.map((text) => (
-        <Text key={text} variant="caption" color={colors.textSecondary}>{` · ${text}`}</Text>
-      ))}
+      {position && (
+        <Text variant="caption" color={colors.textSecondary}>{` · ${formatDistance(position, gathering)}`}</Text>
+      )}
     </Row>
   );
 }

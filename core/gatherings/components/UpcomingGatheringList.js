@@ -38,13 +38,12 @@ export function UpcomingGatheringList({ header, onRefresh }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <Row style={styles.titleRow}>
+          <Row gap={2} style={styles.titleRow}>
             <Text variant="title" role="heading" style={styles.title}>
               {t("gatherings.upcoming")}
             </Text>
             {isOrganiser && (
               <IconButton
-                isFilled
                 icon="mdi:flag-checkered"
                 label={t("gatherings.mine.title")}
                 onPress={() => navigation.navigate("MyGatherings")}

@@ -3,7 +3,7 @@ export const FRENCH_TEXTS = {
   certified: "Profil certifié",
   otherLanguage: { code: "en", name: "English" },
   footer: { terms: "Conditions", privacy: "Confidentialité", deletion: "Supprimer un compte" },
-  install: { title: "Pas encore l’appli\u00a0?", message: "Retrouve tous les rassos auto et moto de France." },
+  install: { title: "Pas encore l’appli\u00a0?", message: "Tous les rassos de France t’y attendent." },
   home: {
     title: "Tous les rassos auto et moto de France",
     message: "Trouve le prochain rasso près de chez toi, montre ton garage et retrouve les passionnés que tu croises.",
