@@ -107,6 +107,14 @@ test("opens the organiser's profile", async () => {
   expect(await screen.findByText(/@lea\.desmo/)).toBeOnTheScreen();
 });
 
+test("offers a member to report the gathering", async () => {
+  await renderDetail();
+
+  await pressButton("More options");
+
+  expect(await screen.findByRole("button", { name: /^Report/ })).toBeOnTheScreen();
+});
+
 test("opens a linked story", async () => {
   await renderDetail();
 
