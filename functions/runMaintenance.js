@@ -1,6 +1,8 @@
 import { removeOrphanedGatherings } from "./account/removeContent.js";
 import { resumeAccountDeletions } from "./account/resumeAccountDeletions.js";
+import { removeOldCrossingData } from "./crossings/removeCrossingData.js";
 import { endGatherings } from "./gatherings/endGatherings.js";
+import { syncLiveActivities } from "./liveActivities/syncLiveActivities.js";
 import { removeUnreferencedMedia } from "./media/removeUnreferencedMedia.js";
 import { maintainCases } from "./moderation/maintainCases.js";
 import { createGatheringReminders } from "./notifications/createGatheringReminders.js";
@@ -11,8 +13,10 @@ import { maintainStories } from "./stories/maintainStories.js";
 const TASKS = [
   createGatheringReminders,
   endGatherings,
+  syncLiveActivities,
   maintainStories,
   removeOldNotifications,
+  removeOldCrossingData,
   maintainCases,
   removeOrphanedGatherings,
   removeUnreferencedMedia,

@@ -1,3 +1,4 @@
+import { buildUserCrossingsQuery, buildUserPingsQuery } from "../crossings/queries.js";
 import { MEDIA_KINDS } from "../domain/media.js";
 import { findDocument } from "../lib/documents.js";
 import { listMatches, mapMatches } from "../lib/queries.js";
@@ -72,6 +73,8 @@ const READERS_BY_SECTION = {
   interactions: listInteractions,
   conversations: listConversations,
   notifications: ({ db, userId }) => listMatches(db.collection(`users/${userId}/notifications`)),
+  pings: ({ db, userId }) => listMatches(buildUserPingsQuery(db, userId)),
+  crossings: ({ db, userId }) => listMatches(buildUserCrossingsQuery(db, userId)),
   devices: listDevices,
   media: listMedia,
 };

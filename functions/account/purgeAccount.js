@@ -1,3 +1,4 @@
+import { removeUserCrossingData } from "../crossings/removeCrossingData.js";
 import { HOUR_MS } from "../domain/durations.js";
 import { EMPTY_RELATIONS } from "../domain/friends.js";
 import { findDocument } from "../lib/documents.js";
@@ -48,6 +49,7 @@ async function removeSubcollections({ db }, userId) {
 const STEPS = [
   removeAuthUser,
   removePushTokens,
+  removeUserCrossingData,
   removeModerationData,
   removeContent,
   removeInteractions,

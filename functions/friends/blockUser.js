@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { removePairCrossings } from "../crossings/removeCrossingData.js";
 import { getVisibleDocument } from "../lib/documents.js";
 import { changeFriendship } from "./changeFriendship.js";
 
@@ -18,4 +19,5 @@ export async function blockUser(context, { otherUserId }) {
     // Deleting a declined request would let its sender skip the cooldown by blocking and unblocking.
     return friendship?.status === "declined" ? friendship : null;
   });
+  await removePairCrossings(context, otherUserId);
 }

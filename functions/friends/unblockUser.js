@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { clearScanMarker } from "../crossings/pingState.js";
 import { findDocument } from "../lib/documents.js";
 
 /** Lifts the caller's block. The two users stay excluded for as long as `otherUserId` blocks the caller. */
@@ -12,6 +13,8 @@ export async function unblockUser({ db, userId }, { otherUserId }) {
     if (otherRelations && !otherRelations.blocked_user_ids.includes(userId)) {
       transaction.update(ownReference, { excluded_user_ids: FieldValue.arrayRemove(otherUserId) });
       transaction.update(otherReference, { excluded_user_ids: FieldValue.arrayRemove(userId) });
+      clearScanMarker(db, transaction, userId);
+      clearScanMarker(db, transaction, otherUserId);
     }
   });
 }

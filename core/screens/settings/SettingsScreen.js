@@ -40,6 +40,7 @@ export default function SettingsScreen({ navigation }) {
       <SettingsGroup title={t("settings.preferences")}>
         <HomeDepartmentRow />
         <RouteRow icon="notifications-outline" title={t("settings.notifications")} routeName="NotificationSettings" />
+        <RouteRow icon="mdi:radar" title={t("tabs.Crossings")} routeName="CrossingSettings" />
         <LanguageRow />
       </SettingsGroup>
       <SettingsGroup title={t("settings.account")}>
