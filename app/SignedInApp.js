@@ -1,7 +1,9 @@
+import { useDeletedAccountSignOut } from "@core/account/hooks";
 import { useSavedAccountSync } from "@core/auth/hooks";
 import { usePingLoop } from "@core/crossings/pingHooks";
 import { useRelationsSync } from "@core/friends/hooks";
 import { useSession } from "@core/lib/session";
+import { useAccountStatusSync } from "@core/moderation/hooks";
 import { useTappedPushLink } from "@core/notifications/pushTapHooks";
 import { useTokenRegistration } from "@core/notifications/pushTokenHooks";
 import { useOnboardingStatus } from "@core/onboarding/hooks";
@@ -10,11 +12,17 @@ import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
 import { useLanguageSync } from "@core/settings/hooks";
 import { Navigator } from "./Navigator";
-import { newAccountRoutes, profileCreationRoutes, signedInRoutes } from "./routes";
+import { newAccountRoutes, profileCreationRoutes, signedInRoutes, suspendedRoutes } from "./routes";
+
+// The work that runs for every account with a profile, a suspended one included.
+function AccountTasks({ profile }) {
+  useSavedAccountSync(profile);
+  useDeletedAccountSignOut(profile);
+  return null;
+}
 
 // The work that runs for as long as an account is active, whichever screen is open.
-function BackgroundTasks({ profile }) {
-  useSavedAccountSync(profile);
+function BackgroundTasks() {
   useReactionQueue();
   useRelationsSync();
   useLanguageSync();
@@ -28,6 +36,8 @@ export function SignedInApp() {
   const query = useProfile(useSession().userId);
   const profile = query.data;
   const onboardingStatus = useOnboardingStatus(profile === null);
+  useAccountStatusSync();
+
   if (onboardingStatus === "restoring") {
     return null;
   }
@@ -37,9 +47,18 @@ export function SignedInApp() {
   if (profile === null) {
     return <Navigator key="profileCreation" routes={profileCreationRoutes} />;
   }
+  if (profile.is_suspended) {
+    return (
+      <>
+        <AccountTasks profile={profile} />
+        <Navigator key="suspended" routes={suspendedRoutes} />
+      </>
+    );
+  }
   return (
     <>
-      <BackgroundTasks profile={profile} />
+      <AccountTasks profile={profile} />
+      <BackgroundTasks />
       {onboardingStatus === "active" ? (
         <Navigator key="onboarding" routes={newAccountRoutes} />
       ) : (

@@ -9,6 +9,7 @@ import { legalRoutes } from "@core/screens/legal/routes";
 import { listingRoutes } from "@core/screens/listings/routes";
 import { messageRoutes } from "@core/screens/messages/routes";
 import { moderationRoutes } from "@core/screens/moderation/routes";
+import SuspendedScreen from "@core/screens/moderation/SuspendedScreen";
 import { notificationRoutes } from "@core/screens/notifications/routes";
 import { onboardingRoutes } from "@core/screens/onboarding/routes";
 import { profileRoutes } from "@core/screens/profiles/routes";
@@ -20,6 +21,12 @@ import { TabNavigator } from "./TabNavigator";
 export const signedOutRoutes = [...authRoutes, ...legalRoutes];
 
 export const profileCreationRoutes = [{ name: "CreateProfile", component: CreateProfileScreen }, ...legalRoutes];
+
+export const suspendedRoutes = [
+  { name: "Suspended", component: SuspendedScreen },
+  ...accountRoutes,
+  ...signedOutRoutes,
+];
 
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },

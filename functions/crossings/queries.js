@@ -1,5 +1,3 @@
-import { iteratePages } from "../lib/documents.js";
-
 export function buildUserPingsQuery(db, userId) {
   return db.collection("pings").where("user_id", "==", userId);
 }
@@ -20,12 +18,4 @@ export function buildGroupQuery(db, userId, { crossed_at, commune }) {
 
 export function getOtherUserId(crossing, userId) {
   return crossing.user_ids.find((id) => id !== userId);
-}
-
-export async function deleteMatches(query) {
-  for await (const snapshots of iteratePages(query)) {
-    const batch = query.firestore.batch();
-    snapshots.forEach((snapshot) => batch.delete(snapshot.ref));
-    await batch.commit();
-  }
 }

@@ -1,6 +1,7 @@
 import { CROSSING_RETENTION_MS } from "../domain/crossings.js";
+import { deleteMatches } from "../lib/queries.js";
 import { getPingStateReference } from "./pingState.js";
-import { buildPairCrossingsQuery, buildUserCrossingsQuery, buildUserPingsQuery, deleteMatches } from "./queries.js";
+import { buildPairCrossingsQuery, buildUserCrossingsQuery, buildUserPingsQuery } from "./queries.js";
 
 /** Removes the crossings between the caller and `otherUserId`. Call it after the commit of their block. */
 export function removePairCrossings({ db, userId }, otherUserId) {

@@ -1,5 +1,6 @@
+import { deleteMatches } from "../lib/queries.js";
 import { clearScanMarker } from "./pingState.js";
-import { buildUserPingsQuery, deleteMatches } from "./queries.js";
+import { buildUserPingsQuery } from "./queries.js";
 
 /** Records or withdraws the caller's consent. `last_ping_at` is kept, so that switching does not reset the interval. */
 export async function setCrossingsEnabled({ db, userId, now }, { isEnabled }) {

@@ -26,7 +26,7 @@ function Providers({ children }) {
   );
 }
 
-beforeEach(async () => {
+async function renderRunningLoop() {
   startPingLoop.mockImplementation(() => {
     isLoopRunning = true;
     return () => {
@@ -39,8 +39,9 @@ beforeEach(async () => {
   session = createSession({ openDatabase: () => database }, "camille");
   renderHook(usePingLoop, { wrapper: Providers });
   await waitFor(() => expect(isLoopRunning).toBe(true));
-});
+}
 
+beforeEach(renderRunningLoop);
 afterEach(() => session.close());
 
 test("pings stop when the app leaves the foreground", () => {
