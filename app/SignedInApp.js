@@ -11,6 +11,7 @@ import { useProfile } from "@core/profiles/hooks";
 import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
 import { useLanguageSync } from "@core/settings/hooks";
+import { useWidgetSync } from "@core/widgets/hooks";
 import { Navigator } from "./Navigator";
 import { newAccountRoutes, profileCreationRoutes, signedInRoutes, suspendedRoutes } from "./routes";
 
@@ -29,6 +30,7 @@ function BackgroundTasks() {
   useTokenRegistration();
   useTappedPushLink();
   usePingLoop();
+  useWidgetSync();
   return null;
 }
 
