@@ -1,4 +1,5 @@
 import { iteratePages } from "../lib/documents.js";
+import { endLiveActivities } from "../liveActivities/endLiveActivities.js";
 import { sendNotification } from "../notifications/sendNotification.js";
 
 // The organiser is the source of every event but the reminder.
@@ -18,4 +19,5 @@ export async function notifySavers(context, event) {
     const recipientIds = saves.map(({ id }) => id).filter((saverId) => isRecipient(saverId, event));
     await Promise.all(recipientIds.map((recipientId) => sendNotification(context, recipientId, notification)));
   }
+  await endLiveActivities(context, event);
 }
