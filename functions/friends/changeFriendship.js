@@ -19,6 +19,10 @@ function findIndexField(friendship, userId) {
 function writeIndexAndCount(db, transaction, { previous, next }, userId, otherUserId) {
   const previousField = findIndexField(previous, userId);
   const nextField = findIndexField(next, userId);
+  // No index lists a declined request, so its deletion changes none.
+  if (previousField === nextField) {
+    return;
+  }
   transaction.update(db.doc(`users/${userId}/indexes/relations`), {
     ...(previousField && { [previousField]: FieldValue.arrayRemove(otherUserId) }),
     ...(nextField && { [nextField]: FieldValue.arrayUnion(otherUserId) }),
