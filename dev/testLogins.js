@@ -1,7 +1,9 @@
 export const TEST_PASSWORD = "pleins-phares";
 
+export const MODERATOR_HANDLE = "alex.modo";
+
 /** The seeded accounts that the development entry saves on the device. */
-export const SAVED_HANDLES = ["camille.flat", "cc.lyon"];
+export const SAVED_HANDLES = ["camille.flat", "cc.lyon", MODERATOR_HANDLE];
 
 export function getTestEmail(handle) {
   return `${handle}@pleinsphares.example`;

@@ -21,7 +21,7 @@ export function useConfirmedDecision(kind, command) {
       title: t(`moderation.decisions.${kind}.title`),
       message: t(`moderation.decisions.${kind}.consequence`),
       // The arguments are fixed now, because a list can recycle this row for another item while the menu is open.
-      actions: [{ ...appearance, onPress: () => runAction({ kind, command }) }],
+      actions: [{ ...appearance, label: t("common.confirm"), onPress: () => runAction({ kind, command }) }],
     });
   }
 

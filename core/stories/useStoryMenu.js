@@ -1,5 +1,6 @@
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useSession } from "@core/lib/session";
+import { useReportAction } from "@core/moderation/useReportAction";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ export function useStoryMenu(story) {
   const { userId } = useSession();
   const { showMenu } = useActionMenu();
   const { deleteAction, isDeleting } = useStoryDeletion(story.id);
+  const reportAction = useReportAction({ targetType: "story", targetId: story.id, ownerId: story.author_id });
   const [isOpen, setIsOpen] = useState(false);
 
   const authorActions = [
@@ -24,6 +26,7 @@ export function useStoryMenu(story) {
       icon: "person-circle-outline",
       onPress: () => navigation.push("Profile", { userId: story.author_id }),
     },
+    reportAction,
   ];
 
   function selectAction(action) {

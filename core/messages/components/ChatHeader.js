@@ -3,6 +3,7 @@ import { IconButton } from "@core/components/ui/IconButton";
 import { Row } from "@core/components/ui/Row";
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useBlockAction } from "@core/friends/useBlock";
+import { useReportAction } from "@core/moderation/useReportAction";
 import { useNavigation } from "@react-navigation/native";
 import { colors, sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -13,8 +14,13 @@ import { ParticipantRow } from "./ParticipantRow";
 function ChatMenuButton({ participant, onOpenProfile }) {
   const { t } = useTranslation();
   const { showMenu } = useActionMenu();
+  const reportAction = useReportAction({ targetType: "user", targetId: participant.id, ownerId: participant.id });
   const blockAction = useBlockAction(participant);
-  const actions = [{ label: t("messages.viewProfile"), icon: "person-outline", onPress: onOpenProfile }, blockAction];
+  const actions = [
+    { label: t("messages.viewProfile"), icon: "person-outline", onPress: onOpenProfile },
+    reportAction,
+    blockAction,
+  ];
   return <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={() => showMenu({ actions })} />;
 }
 

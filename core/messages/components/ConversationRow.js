@@ -12,7 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { useParticipant } from "../hooks";
 import { ParticipantRow } from "./ParticipantRow";
 
-const ICONS_BY_KIND = { photo: "image-outline", voice: "mic-outline" };
+const ICONS_BY_KIND = { photo: "image-outline", voice: "mic-outline", hidden: "eye-off-outline" };
 
 export function ConversationRow({ conversation, unreadCount = 0, now }) {
   const { t } = useTranslation();

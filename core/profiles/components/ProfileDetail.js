@@ -15,6 +15,7 @@ import { StyleSheet, View } from "react-native";
 import { useShareProfile } from "../hooks";
 import { OtherProfileActions } from "./OtherProfileActions";
 import { OwnProfileActions } from "./OwnProfileActions";
+import { OwnProfileLinks } from "./OwnProfileLinks";
 import { ProfileHeader } from "./ProfileHeader";
 import { ProfileMenuButton } from "./ProfileMenuButton";
 
@@ -44,6 +45,7 @@ export function ProfileDetail({ query }) {
           <View style={styles.header}>
             <ProfileHeader user={user} />
             {isOwn ? <OwnProfileActions /> : <OtherProfileActions user={user} />}
+            {isOwn && <OwnProfileLinks />}
             <SegmentedControl options={options} value={section} onChange={setSection} />
           </View>
         }

@@ -22,6 +22,7 @@ import { hasFigures, VehicleFigures } from "./VehicleFigures";
 import { VehicleGallery } from "./VehicleGallery";
 import { VehicleMenuButton } from "./VehicleMenuButton";
 import { VehicleOwner } from "./VehicleOwner";
+import { VehicleReportButton } from "./VehicleReportButton";
 
 /** The page of the vehicle that `query` has loaded. */
 export function VehicleDetail({ query }) {
@@ -68,7 +69,7 @@ export function VehicleDetail({ query }) {
       </View>
       <OverlayHeader title={name} scrollOffset={scrollOffset}>
         <IconButton isFilled icon="share-outline" label={t("common.share")} onPress={shareVehicle} />
-        {isOwn && <VehicleMenuButton vehicle={vehicle} />}
+        {isOwn ? <VehicleMenuButton vehicle={vehicle} /> : <VehicleReportButton vehicle={vehicle} />}
       </OverlayHeader>
       <BottomBar>
         <ReactionButton type="vehicle_like" target={vehicle} layout="tile" />

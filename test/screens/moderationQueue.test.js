@@ -1,0 +1,173 @@
+import { screen } from "@testing-library/react-native";
+import { buildUser, NOW, PHOTO_URL } from "../support/builders";
+import { pressButton, pressControl, typeText } from "../support/interactions";
+import { WAVEFORM } from "../support/messages";
+import { buildCommandError, renderScreen } from "../support/renderScreen";
+
+const CONTENT = {
+  title: "Audi R8",
+  text: "Acompte exigé",
+  price_eur: 18_500,
+  image_urls: [PHOTO_URL],
+  video_url: null,
+  voice_note: null,
+};
+const CASE = {
+  target_type: "listing",
+  owner_id: "lea",
+  status: "open",
+  content: CONTENT,
+  reason_counts: { spam: 1, scam: 2 },
+  decision_reason: "",
+  updated_at: NOW.getTime(),
+};
+const DOCUMENTS = {
+  "users/camille": buildUser({ role: "moderator" }),
+  "users/lea": buildUser({ handle: "lea.desmo", display_name: "Léa" }),
+  "moderation_cases/sale": CASE,
+  "certification_requests/lea": { user_id: "lea", status: "pending", reason: "Mon club", created_at: NOW.getTime() },
+  "moderation_decisions/first": {
+    action: "hide",
+    target_type: "user",
+    subject_id: "lea",
+    moderator_id: "camille",
+    label: "Léa",
+    reason: "Spam",
+    created_at: NOW.getTime(),
+  },
+};
+
+function renderCase(overrides, commands) {
+  return renderScreen("ModerationCase", {
+    params: { caseId: "sale" },
+    documents: DOCUMENTS,
+    commands: { getCaseDetail: () => ({ ...CASE, id: "sale", reports: [], ...overrides }), ...commands },
+  });
+}
+
+async function renderRequests() {
+  const result = await renderScreen("ModerationQueue", { documents: DOCUMENTS });
+  await pressControl("tab", "Certifications");
+  return result;
+}
+
+describe("a user without the role", () => {
+  test("has no queue on their profile", async () => {
+    await renderScreen("Profile", { params: { userId: "camille" } });
+
+    await screen.findByText("Request certification");
+
+    expect(screen.queryByText("Moderation")).not.toBeOnTheScreen();
+  });
+
+  test("is refused the queue", async () => {
+    await renderScreen("ModerationQueue");
+
+    expect(await screen.findByText("Moderators only")).toBeOnTheScreen();
+  });
+});
+
+test("a moderator opens the queue from their profile, with reports grouped by target", async () => {
+  await renderScreen("Profile", { params: { userId: "camille" }, documents: DOCUMENTS });
+
+  await pressButton("Moderation");
+
+  expect(
+    await screen.findByLabelText("Listing, Audi R8, @lea.desmo, 3 reports, Scam or fraud · Spam or advertising"),
+  ).toBeOnTheScreen();
+});
+
+describe("a case", () => {
+  test("is hidden with a reason", async () => {
+    const { runCommand } = await renderCase();
+
+    await pressButton("Hide");
+    await typeText("Reason", "Arnaque");
+    await pressButton("Hide content");
+
+    expect(runCommand).toHaveBeenCalledWith("decideCase", { caseId: "sale", action: "hide", reason: "Arnaque" });
+  });
+
+  test("leads to the suspension of its author", async () => {
+    const { runCommand } = await renderCase();
+
+    await pressButton("Suspend");
+    await typeText("Reason", "Arnaques répétées");
+    await pressButton("Suspend account");
+
+    expect(runCommand).toHaveBeenCalledWith("suspendUser", { otherUserId: "lea", reason: "Arnaques répétées" });
+  });
+
+  test.each([
+    ["Dismiss", { status: "open" }, "dismiss"],
+    ["Restore", { status: "hidden" }, "restore"],
+    ["Lift suspension", { status: "hidden", target_type: "user" }, "restore"],
+  ])("offers %s for %j", async (label, overrides, expectedAction) => {
+    const { runCommand } = await renderCase(overrides);
+
+    await pressButton(label);
+    await pressButton("Confirm");
+
+    expect(runCommand).toHaveBeenCalledWith("decideCase", { caseId: "sale", action: expectedAction });
+  });
+
+  test("says when another moderator decided first", async () => {
+    await renderCase({}, { decideCase: () => Promise.reject(buildCommandError("already_decided")) });
+
+    await pressButton("Dismiss");
+    await pressButton("Confirm");
+
+    expect(await screen.findByText(/^Another moderator has already decided/)).toBeOnTheScreen();
+  });
+
+  test("can play a reported voice note", async () => {
+    const voiceNote = { url: "https://media.example/voice.m4a", duration_ms: 18_000, waveform: WAVEFORM };
+    await renderCase({ target_type: "message", content: { ...CONTENT, image_urls: [], voice_note: voiceNote } });
+
+    await pressButton(/^Play/);
+
+    expect(await screen.findByRole("button", { name: /^Pause/ })).toBeOnTheScreen();
+  });
+});
+
+describe("a certification request", () => {
+  test("is approved after a confirmation", async () => {
+    const { runCommand } = await renderRequests();
+
+    await pressButton("Approve");
+    await pressButton("Confirm");
+
+    expect(runCommand).toHaveBeenCalledWith("decideCertification", { applicantId: "lea", status: "approved" });
+  });
+
+  test("is refused with a reason", async () => {
+    const { runCommand } = await renderRequests();
+
+    await pressButton("Refuse");
+    await typeText("Reason", "Sans preuve");
+    await pressButton("Refuse request");
+
+    expect(runCommand).toHaveBeenCalledWith("decideCertification", {
+      applicantId: "lea",
+      status: "refused",
+      reason: "Sans preuve",
+    });
+  });
+});
+
+test("the log names each decision and its moderator", async () => {
+  await renderScreen("DecisionLog", { documents: DOCUMENTS });
+
+  expect(await screen.findByText("Account suspended")).toBeOnTheScreen();
+  expect(screen.getByText("8 Apr, 10:00 · by @camille.flat")).toBeOnTheScreen();
+});
+
+test("a moderator grants the role from a profile", async () => {
+  const { runCommand } = await renderScreen("Profile", { params: { userId: "lea" }, documents: DOCUMENTS });
+
+  await pressButton("More options");
+  await pressButton("Make moderator");
+  await pressButton("Confirm");
+
+  expect(runCommand).toHaveBeenCalledWith("setRole", { otherUserId: "lea", role: "moderator" });
+});
