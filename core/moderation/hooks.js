@@ -31,14 +31,14 @@ export function useIsModerator() {
   return Boolean(profile) && hasModeratorRole(profile);
 }
 
-/** Applies a suspension, a certification or a change of role as it happens. */
+/** Applies a suspension, a deletion, a certification or a change of role as it happens. */
 export function useAccountStatusSync() {
   const session = useSession();
   const { backend } = useServices();
   useEffect(() => service.subscribeToAccountStatus(session), [session]);
   useQuery({
     queryKey: ["claims"],
-    queryFn: () => service.refreshRoleClaim(backend),
+    queryFn: () => service.refreshRoleClaim(session, backend.auth),
     enabled: useIsModerator(),
     ...MODERATOR_QUERY_OPTIONS,
   });

@@ -52,13 +52,13 @@ export function fetchSuspension({ database, userId }) {
   return database.getDocument(`users/${userId}/private/suspension`);
 }
 
-/** Keeps the fields that moderators set current in the user's cached profile. Returns the function that unsubscribes. */
+/** Keeps the status fields of the user's cached profile current. Returns the function that unsubscribes. */
 export function subscribeToAccountStatus(session) {
   const { database, queryClient, userId } = session;
   function storeStatus(profile) {
-    if (profile && !profile.deleted_at) {
-      const { certified, role, is_suspended, is_hidden } = profile;
-      updateCachedDocument(queryClient, "users", userId, { certified, role, is_suspended, is_hidden });
+    if (profile) {
+      const { certified, role, is_suspended, is_hidden, deleted_at } = profile;
+      updateCachedDocument(queryClient, "users", userId, { certified, role, is_suspended, is_hidden, deleted_at });
     }
   }
   return subscribeWithRetry(
@@ -69,10 +69,16 @@ export function subscribeToAccountStatus(session) {
 }
 
 /** Replaces an ID token issued before the moderator role was granted. Resolves to the token's claims. */
-export async function refreshRoleClaim({ auth }) {
+export async function refreshRoleClaim({ queryClient }, auth) {
   await auth.authStateReady();
   const { claims } = await auth.currentUser.getIdTokenResult();
-  return hasModeratorRole(claims) ? claims : (await auth.currentUser.getIdTokenResult(true)).claims;
+  if (hasModeratorRole(claims)) {
+    return claims;
+  }
+  const { claims: refreshedClaims } = await auth.currentUser.getIdTokenResult(true);
+  // The rules denied any read of the queue made with the previous token.
+  await queryClient.invalidateQueries({ queryKey: ["moderation_cases"] });
+  return refreshedClaims;
 }
 
 export function createReport(session, report) {
