@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildUser, NOW, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { WAVEFORM } from "../support/messages";
@@ -108,7 +108,9 @@ describe("a case", () => {
     await pressButton(label);
     await pressButton("Confirm");
 
-    expect(runCommand).toHaveBeenCalledWith("decideCase", { caseId: "sale", action: expectedAction });
+    await waitFor(() =>
+      expect(runCommand).toHaveBeenCalledWith("decideCase", { caseId: "sale", action: expectedAction }),
+    );
   });
 
   test("says when another moderator decided first", async () => {
@@ -137,7 +139,9 @@ describe("a certification request", () => {
     await pressButton("Approve");
     await pressButton("Confirm");
 
-    expect(runCommand).toHaveBeenCalledWith("decideCertification", { applicantId: "lea", status: "approved" });
+    await waitFor(() =>
+      expect(runCommand).toHaveBeenCalledWith("decideCertification", { applicantId: "lea", status: "approved" }),
+    );
   });
 
   test("is refused with a reason", async () => {
@@ -169,5 +173,5 @@ test("a moderator grants the role from a profile", async () => {
   await pressButton("Make moderator");
   await pressButton("Confirm");
 
-  expect(runCommand).toHaveBeenCalledWith("setRole", { otherUserId: "lea", role: "moderator" });
+  await waitFor(() => expect(runCommand).toHaveBeenCalledWith("setRole", { otherUserId: "lea", role: "moderator" }));
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildListing, buildUser, buildVehicle, NOW, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { buildConversation, buildMessage, CONVERSATION_PATH, FRIENDSHIP_DOCUMENTS } from "../support/messages";
@@ -99,13 +99,16 @@ describe("certification", () => {
     await typeText("Why certify your profile?", "Je dirige un club");
     await pressButton("Add a photo");
     await pressButton("Choose from library");
+    await screen.findByRole("button", { name: "Change" });
     await pressButton("Send request");
 
-    expect(runCommand).toHaveBeenCalledWith("requestCertification", {
-      requestId: expect.any(String),
-      reason: "Je dirige un club",
-      proofUrl: PHOTO_URL,
-    });
+    await waitFor(() =>
+      expect(runCommand).toHaveBeenCalledWith("requestCertification", {
+        requestId: expect.any(String),
+        reason: "Je dirige un club",
+        proofUrl: PHOTO_URL,
+      }),
+    );
   });
 
   test("shows the status of a sent request", async () => {

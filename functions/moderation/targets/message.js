@@ -1,6 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { findDocument } from "../../lib/documents.js";
 import { getConversationReference, updateUnreadCount } from "../../messages/conversations.js";
+import { buildPreview } from "../../messages/sendMessage.js";
 
 const HIDDEN_PREVIEW = { kind: "hidden", text: "" };
 
@@ -24,7 +25,7 @@ export const messageTarget = {
     const isUnread = message.created_at > (conversation.read_times[recipientId] ?? 0);
 
     if (conversation.last_message.id === message.id) {
-      const preview = message.is_hidden ? HIDDEN_PREVIEW : { kind: message.kind, text: message.text };
+      const preview = message.is_hidden ? HIDDEN_PREVIEW : buildPreview(message);
       transaction.update(conversationReference, { last_message: { ...conversation.last_message, ...preview } });
     }
     if (isUnread && recipient && !recipient.deleted_at) {
