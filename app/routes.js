@@ -11,6 +11,7 @@ import { messageRoutes } from "@core/screens/messages/routes";
 import { moderationRoutes } from "@core/screens/moderation/routes";
 import SuspendedScreen from "@core/screens/moderation/SuspendedScreen";
 import { notificationRoutes } from "@core/screens/notifications/routes";
+import ResumeOnboardingScreen from "@core/screens/onboarding/ResumeOnboardingScreen";
 import { onboardingRoutes } from "@core/screens/onboarding/routes";
 import { profileRoutes } from "@core/screens/profiles/routes";
 import { settingsRoutes } from "@core/screens/settings/routes";
@@ -36,6 +37,7 @@ export const signedInRoutes = [
   ...accountRoutes,
   ...moderationRoutes,
   ...crossingRoutes,
+  ...onboardingRoutes,
   ...notificationRoutes,
   ...storyRoutes,
   ...messageRoutes,
@@ -46,5 +48,4 @@ export const signedInRoutes = [
   ...profileRoutes,
 ];
 
-// The steps open profiles and the vehicle editor.
-export const newAccountRoutes = [...onboardingRoutes, ...signedInRoutes];
+export const newAccountRoutes = [{ name: "ResumeOnboarding", component: ResumeOnboardingScreen }, ...signedInRoutes];

@@ -106,6 +106,26 @@ describe("a crossing", () => {
     ]);
   });
 
+  test.each([
+    [15, ["lea_max_2027-04-08"]],
+    [15.01, []],
+  ])("of pings %d minutes apart gives %j", async (elapsedMinutes, expectedIds) => {
+    await sendPing("max");
+
+    await sendPing("lea", elapsedMinutes);
+
+    expect(await listCrossingIds()).toEqual(expectedIds);
+  });
+
+  test("is created for a user who reopens the app in a cell already scanned", async () => {
+    await sendPing("lea");
+    await sendPing("max", 20);
+
+    await sendPing("lea", 25);
+
+    expect(await listCrossingIds()).toEqual(["lea_max_2027-04-08"]);
+  });
+
   test("keeps the commune of the first meeting of the day", async () => {
     await Promise.all([sendPing("lea"), sendPing("max")]);
 
@@ -122,7 +142,9 @@ describe("a crossing", () => {
 
   test("is created by the ping that follows a failed scan", async () => {
     await sendPing("max");
-    interruptNextScan(() => Promise.reject(new Error("write failed")));
+    jest.spyOn(context.db, "bulkWriter").mockImplementationOnce(() => {
+      throw new Error("write failed");
+    });
     await expect(sendPing("lea")).rejects.toThrow("write failed");
 
     await sendPing("lea", 5);

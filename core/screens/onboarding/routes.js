@@ -1,7 +1,3 @@
 import OnboardingStepScreen from "./OnboardingStepScreen";
-import ResumeOnboardingScreen from "./ResumeOnboardingScreen";
 
-export const onboardingRoutes = [
-  { name: "ResumeOnboarding", component: ResumeOnboardingScreen },
-  { name: "OnboardingStep", component: OnboardingStepScreen },
-];
+export const onboardingRoutes = [{ name: "OnboardingStep", component: OnboardingStepScreen }];
