@@ -3,7 +3,7 @@ import { colors, fonts } from "@themes";
 import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
 
 const MIN_MEDIUM_WIDTH_DP = 250;
-const MIN_TWO_LINE_HEIGHT_DP = 150;
+const MIN_REGULAR_HEIGHT_DP = 150;
 const ICON_SHAPES = {
   logo: '<path d="M25 9c12 0 21 6 21 15s-9 15-21 15c-2 0-3-7-3-15s1-15 3-15z"/><path d="M7 13h9M3 20.3h12M3 27.7h12M7 35h9" stroke-width="3.6" stroke-linecap="round"/>',
   message: '<path d="M24 5a19 19 0 1 1-9.6 35.4L5 43l2.6-9.4A19 19 0 0 1 24 5z"/>',
@@ -41,24 +41,22 @@ function UnreadTile({ unread, iconName }) {
 /** Takes the result of buildWidgetProps, and the widget's `width` and `height` in dp. */
 export function AndroidWidget({ width, height, url, overline, title, message, department, commune, ...counts }) {
   const isSmall = width < MIN_MEDIUM_WIDTH_DP;
-  const maxLineCount = height < MIN_TWO_LINE_HEIGHT_DP ? 1 : 2;
+  const isCompact = height < MIN_REGULAR_HEIGHT_DP;
+  const titleStyle = { ...styles.title, ...(isSmall && styles.smallTitle), ...(isCompact && styles.compactTitle) };
   // The launcher receives the widget as a bitmap, so TalkBack reads only this label.
   const label = [title, overline, commune, message, counts.unreadTotal.label].filter(Boolean).join(", ");
 
   return (
-    <FlexWidget style={styles.container} {...buildLinkProps(url, label)}>
+    <FlexWidget style={{ ...styles.container, padding: isCompact ? 10 : 14 }} {...buildLinkProps(url, label)}>
       <FlexWidget style={styles.content}>
         {(isSmall || !overline) && <Header unreadTotal={isSmall ? counts.unreadTotal : null} />}
         {isSmall && <FlexWidget style={styles.spacer} />}
-        {overline && <TextWidget text={overline} maxLines={isSmall ? 2 : 1} truncate="END" style={styles.overline} />}
+        {overline && (
+          <TextWidget text={overline} maxLines={isSmall && !isCompact ? 2 : 1} truncate="END" style={styles.overline} />
+        )}
         {!isSmall && <FlexWidget style={styles.spacer} />}
-        <TextWidget
-          text={title}
-          maxLines={maxLineCount}
-          truncate="END"
-          style={isSmall ? styles.smallTitle : styles.title}
-        />
-        {message && <TextWidget text={message} maxLines={2} truncate="END" style={styles.caption} />}
+        <TextWidget text={title} maxLines={2} truncate="END" style={titleStyle} />
+        {message && !isCompact && <TextWidget text={message} maxLines={2} truncate="END" style={styles.caption} />}
         {!isSmall && commune && (
           <FlexWidget style={{ ...styles.row, marginTop: 6 }}>
             <TextWidget text={department} style={styles.departmentBadge} />
@@ -84,7 +82,6 @@ const styles = {
     width: "match_parent",
     height: "match_parent",
     flexDirection: "row",
-    padding: 14,
     borderRadius: 22,
     backgroundColor: colors.surface,
   },
@@ -92,8 +89,9 @@ const styles = {
   row: { width: "match_parent", flexDirection: "row", alignItems: "center" },
   spacer: { flex: 1 },
   overline: { fontFamily: fonts.semiBold, fontSize: 13, letterSpacing: 0.6, color: colors.accent },
-  title: { fontFamily: fonts.condensed, fontSize: 30, color: colors.textPrimary },
-  smallTitle: { fontFamily: fonts.condensed, fontSize: 23, color: colors.textPrimary },
+  title: { fontFamily: fonts.condensed, fontSize: 28, color: colors.textPrimary },
+  smallTitle: { fontSize: 23 },
+  compactTitle: { fontSize: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 13, color: colors.textSecondary },
   unreadBadge: { ...badgeStyle, borderRadius: 10, color: colors.textOnAccent, backgroundColor: colors.accent },
   departmentBadge: {

@@ -6,6 +6,7 @@ import {
   background,
   clipShape,
   containerBackground,
+  fixedSize,
   font,
   foregroundStyle,
   frame,
@@ -50,6 +51,7 @@ export function IosWidget(props, environment) {
     return (
       <HStack
         modifiers={[
+          fixedSize(),
           padding({ horizontal: 6, vertical: 2 }),
           background(isTinted ? colors.accentHalo : fillColor),
           clipShape("roundedRectangle", cornerRadius),
