@@ -1,4 +1,4 @@
-// The iOS widget and the watch. widgets.android.js has the same exports.
+// The iOS widget and the watch. widgets.js has the same exports for Android.
 import { IosWidget } from "@core/widgets/layouts/IosWidget";
 import { buildWidgetTimeline } from "@core/widgets/timeline";
 import { IOS_WIDGET_NAME } from "@pleins-phares/functions/domain/widgets";

@@ -1,8 +1,8 @@
+import { publishSnapshot } from "@core/device/widgets";
 import { buildSnapshot } from "@core/widgets/snapshot";
 import { waitFor } from "@testing-library/react-native";
 import { colors } from "@themes";
 import { AppRegistry } from "react-native";
-import { publishSnapshot } from "../../core/device/widgets";
 import { widgetKit } from "../fakes/fakeExpoWidgets";
 import { buildGathering, NOW } from "../support/builders";
 import { buildIosRuntime, describePlatform, getAndroidTree, listPropValues, listWidgetUrls } from "../support/widgets";

@@ -1,5 +1,6 @@
 import { useSavedAccountsStore } from "@core/auth/savedAccounts";
 import * as push from "@core/device/push";
+import * as widgets from "@core/device/widgets";
 import { ServicesContext } from "@core/lib/services";
 import { createSession, SessionContext } from "@core/lib/session";
 import { applyReactionToCache } from "@core/reactions/service";
@@ -9,7 +10,6 @@ import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import { updateApplicationContext, watchEvents } from "react-native-watch-connectivity";
-import * as widgets from "../../core/device/widgets";
 import { buildLiveActivityProps } from "../../functions/domain/liveActivities";
 import { startActivity, widgetKit } from "../fakes/fakeExpoWidgets";
 import { createMemoryDatabase } from "../fakes/memoryDatabase";

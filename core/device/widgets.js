@@ -1,4 +1,4 @@
-// The Android widgets, and the ongoing notification that replaces the Live Activity. widgets.ios.js has the same exports.
+// The Android widgets, and the ongoing notification that replaces the Live Activity. iOS loads widgets.ios.js instead.
 import { AndroidWidget } from "@core/widgets/layouts/AndroidWidget";
 import { buildSnapshot } from "@core/widgets/snapshot";
 import { buildWidgetProps } from "@core/widgets/timeline";
