@@ -10,7 +10,10 @@ export function getItem(key) {
 }
 
 export function setItem(key, value) {
-  return SecureStore.setItemAsync(sanitizeKey(key), value);
+  // A Live Activity push launches the app while the phone is locked.
+  return SecureStore.setItemAsync(sanitizeKey(key), value, {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 }
 
 export function removeItem(key) {
