@@ -1,6 +1,7 @@
 // Writes functions/domain/generated/ from the Etalab (Licence Ouverte) and GeoNames (CC BY 4.0) packages.
 import { writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
+import { deflateRawSync } from "node:zlib";
 import { containsPoint, getBoundsCenter } from "../functions/domain/geometry.js";
 import { normalizeSearchText } from "../functions/domain/search.js";
 
@@ -77,16 +78,22 @@ function buildCommuneTable() {
       point,
     }));
   });
-  const table = {};
-  for (const { postalCode, name, dept, point } of rows) {
+  const rowsByPrefix = {};
+  for (const { postalCode, name, dept, point } of rows.toSorted(
+    (first, second) => first.postalCode - second.postalCode,
+  )) {
     const { lat, lng } = point ?? computeMeanPoint(rows, postalCode);
-    // One non-ASCII character would make Hermes store the whole string as UTF-16.
-    const asciiName = name.replace(/[^ -~]/g, encodeURIComponent);
-    const line = [postalCode, asciiName, dept, lat.toFixed(3), lng.toFixed(3)].join("|");
     const prefix = postalCode.slice(0, 2);
-    table[prefix] = table[prefix] ? `${table[prefix]};${line}` : line;
+    rowsByPrefix[prefix] ??= [];
+    rowsByPrefix[prefix].push([postalCode, dept, Number(lat.toFixed(3)), Number(lng.toFixed(3)), name]);
   }
-  return table;
+  return Object.fromEntries(
+    Object.entries(rowsByPrefix).map(([prefix, prefixRows]) => [prefix, compressRows(prefixRows)]),
+  );
+}
+
+function compressRows(rows) {
+  return deflateRawSync(JSON.stringify(rows), { level: 9 }).toString("base64");
 }
 
 function formatList(name, items) {
@@ -110,5 +117,5 @@ await writeFile(
 );
 await writeFile(
   `${OUTPUT_DIRECTORY}/communes.js`,
-  `${HEADER}export const COMMUNE_ROWS_BY_PREFIX = ${JSON.stringify(buildCommuneTable(), null, 2)};\n`,
+  `${HEADER}export const COMPRESSED_ROWS_BY_PREFIX = ${JSON.stringify(buildCommuneTable(), null, 2)};\n`,
 );
