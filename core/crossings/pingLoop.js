@@ -20,6 +20,8 @@ export function startPingLoop(services, session, onOutcome) {
       // A request whose response was lost may have been accepted.
       await session.storage.setItem(LAST_PING_KEY, String(Date.now()));
     }
+    // Invalidation alone would keep a first fetch in flight, whose result may predate the ping.
+    await session.queryClient.cancelQueries({ queryKey: CROSSINGS_KEY });
     session.queryClient.invalidateQueries({ queryKey: CROSSINGS_KEY });
   }
 

@@ -1,6 +1,7 @@
 import { startPingLoop } from "@core/crossings/pingLoop";
 import { AppError } from "@core/lib/errors";
 import { createQueryClient } from "@core/lib/queryClient";
+import { QueryObserver } from "@tanstack/react-query";
 import { MINUTE_MS } from "../../functions/domain/durations";
 
 const POSITION = { lat: 45.7578, lng: 4.832 };
@@ -48,6 +49,20 @@ test("a ping holds only the geohash6", async () => {
   await advanceMinutes(0);
 
   expect(session.runCommand).toHaveBeenCalledWith("sendPing", { geohash6: "u05kmc" });
+});
+
+test("a ping replaces a first fetch of the list that is still in flight", async () => {
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue(["max"]);
+  const observer = new QueryObserver(session.queryClient, { queryKey: ["crossings", "list"], queryFn });
+  observer.subscribe(jest.fn());
+  startLoop();
+
+  await advanceMinutes(1);
+
+  expect(observer.getCurrentResult().data).toEqual(["max"]);
 });
 
 test("a restarted loop waits for the rest of the interval", async () => {

@@ -87,7 +87,7 @@ export function ZoneMap({ zone, defaultBounds, onSelectCenter }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, overflow: "hidden" },
-  hint: { padding: spacing.sm, backgroundColor: colors.surfaceTranslucent },
+  hint: { padding: spacing.sm, backgroundColor: colors.backdrop },
   marker: { padding: spacing.sm, borderRadius: radius.full, backgroundColor: colors.accent },
-  locateButton: { position: "absolute", right: spacing.md, bottom: spacing.xxl },
+  locateButton: { position: "absolute", right: spacing.md, bottom: spacing.xxl, backgroundColor: colors.backdrop },
 });
