@@ -122,6 +122,12 @@ describe("a case", () => {
     expect(await screen.findByText(/^Another moderator has already decided/)).toBeOnTheScreen();
   });
 
+  test("loads a reported video", async () => {
+    await renderCase({ target_type: "story", content: { ...CONTENT, video_url: "https://media.example/story.mp4" } });
+
+    expect((await screen.findByTestId("video")).props.player.source).toBe("https://media.example/story.mp4");
+  });
+
   test("can play a reported voice note", async () => {
     const voiceNote = { url: "https://media.example/voice.m4a", duration_ms: 18_000, waveform: WAVEFORM };
     await renderCase({ target_type: "message", content: { ...CONTENT, image_urls: [], voice_note: voiceNote } });

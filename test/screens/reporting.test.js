@@ -62,6 +62,17 @@ describe("a report", () => {
     );
   });
 
+  test("is sent from the profile of a blocked user", async () => {
+    const relations = { blocked_user_ids: ["lea"], excluded_user_ids: ["lea"] };
+    const documents = { ...DOCUMENTS, "users/camille/indexes/relations": relations };
+    await renderScreen("Profile", { params: { userId: "lea" }, documents });
+
+    await pressButton("Report profile");
+    await sendScamReport();
+
+    expect(await screen.findByText("Thanks for your report")).toBeOnTheScreen();
+  });
+
   test("needs a reason", async () => {
     await renderReportForm();
 

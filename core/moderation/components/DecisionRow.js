@@ -26,9 +26,9 @@ export function DecisionRow({ decision }) {
         subtitle={moderatorId ? t("moderation.log.attribution", { date, handle: moderatorHandle }) : date}
         onPress={caseId ? () => navigation.push("ModerationCase", { caseId }) : undefined}
       >
-        <Text numberOfLines={2}>{[subjectHandle, label].filter(Boolean).join(" · ")}</Text>
-        {reason !== "" && <Text color={colors.textSecondary}>{t("moderation.log.quote", { text: reason })}</Text>}
+        <Text numberOfLines={1}>{[subjectHandle, label].filter(Boolean).join(" · ")}</Text>
       </ListRow>
+      {reason !== "" && <Text color={colors.textSecondary}>{t("moderation.log.quote", { text: reason })}</Text>}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export const messageTarget = {
     const conversationReference = reference.parent.parent;
     const conversation = await findDocument(conversationReference, transaction);
     const recipientId = conversation.participant_ids.find((id) => id !== message.sender_id);
-    const recipient = recipientId && (await findDocument(db.doc(`users/${recipientId}`), transaction));
+    const recipient = await findDocument(db.doc(`users/${recipientId}`), transaction);
     const isUnread = message.created_at > (conversation.read_times[recipientId] ?? 0);
 
     if (conversation.last_message.id === message.id) {
