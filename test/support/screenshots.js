@@ -1,9 +1,45 @@
-const ANIMATION_DURATION_MS = 700;
+import { expect } from "@playwright/test";
+import axe from "axe-core";
 
-/** Saves the page as `.screenshots/<name>.png`, where `name` is `<screen>.<state>`, once it has settled. */
+const ANIMATION_DURATION_MS = 700;
+const LARGE_TEXT_SCALE = 1.3;
+// A phone scrolls by touch or by screen reader, not by keyboard focus.
+const AXE_OPTIONS = { resultTypes: ["violations"], rules: { "scrollable-region-focusable": { enabled: false } } };
+
+async function listSeriousViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((options) => window.axe.run("body", options), AXE_OPTIONS);
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(
+      ({ id, nodes }) =>
+        `${id} (${nodes.length}): ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 200)}`,
+    );
+}
+
+/**
+ * Saves the page as `.screenshots/<name>.png`, where `name` is `<screen>.<state>`, once it has settled.
+ * A serious axe-core finding fails the test without stopping it.
+ */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `.screenshots/${name}.png` });
+  expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+}
+
+/** Approximates the phone's 130% text size on what is rendered now. Icons, the logo and the tab bar do not scale. */
+export function enlargeText(page) {
+  return page.evaluate((scale) => {
+    const scalableTexts = [...document.querySelectorAll("div[dir], h1, span, input, textarea")]
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      })
+      .filter(({ fontFamily, fontSize }) => /^Barlow(?!.*Italic)/.test(fontFamily) && fontSize > 11);
+    for (const { element, fontSize, lineHeight } of scalableTexts) {
+      Object.assign(element.style, { fontSize: `${fontSize * scale}px`, lineHeight: `${lineHeight * scale}px` });
+    }
+  }, LARGE_TEXT_SCALE);
 }
 
 /** Makes the next reads hang ("pending"), fail ("failing") or work again (null): see dev/browser/readFaults.js. */
