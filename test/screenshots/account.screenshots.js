@@ -9,7 +9,7 @@ for (const [suffix, viewport] of [
     const page = await openPhone({ viewport });
     await openAsCamille(page, "/settings");
     const download = page.waitForEvent("download");
-    await pressButton(page, "Exporter mes données");
+    await pressButton(page, /^Exporter mes données/);
     await download;
     await captureScreen(page, `settings.data${suffix}`);
     await pressButton(page, "Supprimer le compte");
