@@ -1,7 +1,8 @@
 // `moderation_cases/{id}` groups the reports about one target. Each decision increments its `review_index`, which
 // separates the reports that the decision resolves from those that reopen the case later.
 import { createHash } from "node:crypto";
-import { findDocument, iteratePages } from "../lib/documents.js";
+import { findDocument } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
 import { updateContentReferences } from "./contentCopy.js";
 
 export function getCaseReference(db, caseId) {
@@ -46,15 +47,13 @@ async function deleteWithContent(db, snapshot) {
 }
 
 async function deleteCase(db, caseSnapshot) {
-  for await (const snapshots of iteratePages(db.collection("reports").where("case_id", "==", caseSnapshot.id))) {
-    await Promise.all(snapshots.map((snapshot) => deleteWithContent(db, snapshot)));
-  }
+  await mapMatches(db.collection("reports").where("case_id", "==", caseSnapshot.id), (snapshot) =>
+    deleteWithContent(db, snapshot),
+  );
   await deleteWithContent(db, caseSnapshot);
 }
 
 /** Deletes the cases of `query` with their reports, and releases their media. */
 export async function deleteCases(db, query) {
-  for await (const snapshots of iteratePages(query)) {
-    await Promise.all(snapshots.map((snapshot) => deleteCase(db, snapshot)));
-  }
+  await mapMatches(query, (snapshot) => deleteCase(db, snapshot));
 }

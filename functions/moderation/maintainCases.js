@@ -1,13 +1,12 @@
 import { CLOSED_CASE_RETENTION_MS } from "../domain/moderation.js";
-import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { parseSnapshot } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
 import { deleteCases } from "./cases.js";
 import { propagateDecision } from "./propagateDecision.js";
 
 async function resumePendingDecisions(context) {
   const query = context.db.collection("moderation_decisions").where("is_pending", "==", true);
-  for await (const snapshots of iteratePages(query)) {
-    await Promise.all(snapshots.map((snapshot) => propagateDecision(context, parseSnapshot(snapshot))));
-  }
+  await mapMatches(query, (snapshot) => propagateDecision(context, parseSnapshot(snapshot)));
 }
 
 // A hidden case is kept, because restoring its target needs it.

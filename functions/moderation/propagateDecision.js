@@ -1,4 +1,5 @@
-import { findDocument, iteratePages } from "../lib/documents.js";
+import { findDocument } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
 import { sendNotification } from "../notifications/sendNotification.js";
 import { buildReportsQuery, getCaseReference } from "./cases.js";
 import { updateDependents } from "./visibility.js";
@@ -28,8 +29,8 @@ export async function propagateDecision(context, decision) {
   const { db } = context;
   await notifyAuthor(context, decision);
   await updateDependents(context, await findDocument(getCaseReference(db, decision.case_id)));
-  for await (const snapshots of iteratePages(buildReportsQuery(db, decision.case_id, decision.review_index))) {
-    await Promise.all(snapshots.map((snapshot) => resolveReport(context, decision, snapshot)));
-  }
+  await mapMatches(buildReportsQuery(db, decision.case_id, decision.review_index), (snapshot) =>
+    resolveReport(context, decision, snapshot),
+  );
   await db.doc(`moderation_decisions/${decision.id}`).update({ is_pending: false });
 }

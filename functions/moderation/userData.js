@@ -1,15 +1,12 @@
 // What moderation holds about one user, for account deletion and the data export.
-import { findDocument, iteratePages, parseSnapshot } from "../lib/documents.js";
+import { findDocument, parseSnapshot } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
 import { updateMediaReferences } from "../media/references.js";
 import { deleteCases } from "./cases.js";
 import { getRequestReference } from "./certificationRequests.js";
 
-async function updateMatches(db, query, fields) {
-  for await (const snapshots of iteratePages(query)) {
-    const batch = db.batch();
-    snapshots.forEach(({ ref }) => batch.update(ref, fields));
-    await batch.commit();
-  }
+function updateMatches(query, fields) {
+  return mapMatches(query, ({ ref }) => ref.update(fields));
 }
 
 async function deleteCertificationRequest(db, userId) {
@@ -31,9 +28,9 @@ function buildOwnReportsQuery(db, userId) {
 export async function removeModerationData({ db }, userId) {
   const decisions = db.collection("moderation_decisions");
   await deleteCertificationRequest(db, userId);
-  await updateMatches(db, buildOwnReportsQuery(db, userId), { reporter_id: null, details: "" });
-  await updateMatches(db, decisions.where("moderator_id", "==", userId), { moderator_id: null });
-  await updateMatches(db, decisions.where("subject_id", "==", userId), {
+  await updateMatches(buildOwnReportsQuery(db, userId), { reporter_id: null, details: "" });
+  await updateMatches(decisions.where("moderator_id", "==", userId), { moderator_id: null });
+  await updateMatches(decisions.where("subject_id", "==", userId), {
     subject_id: null,
     case_id: null,
     label: "",

@@ -39,6 +39,12 @@ test("an applicant reads their request", () =>
 test("another user does not read a request", () =>
   assertFails(getFirestoreAs("max").doc("certification_requests/lea").get()));
 
+test("a moderator reads a suspended profile", () =>
+  assertSucceeds(getFirestoreAs("alex", MODERATOR_CLAIMS).doc("users/suspended").get()));
+
+test("a revoked moderator does not read a suspended profile", () =>
+  assertFails(getFirestoreAs("revoked", MODERATOR_CLAIMS).doc("users/suspended").get()));
+
 test("a suspended user reads the reason", () =>
   assertSucceeds(getFirestoreAs("suspended").doc("users/suspended/private/suspension").get()));
 
