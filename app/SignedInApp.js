@@ -17,6 +17,7 @@ import { newAccountRoutes, profileCreationRoutes, signedInRoutes, suspendedRoute
 
 // The work that runs for every account with a profile, a suspended one included.
 function AccountTasks({ profile }) {
+  useAccountStatusSync();
   useSavedAccountSync(profile);
   useDeletedAccountSignOut(profile);
   return null;
@@ -38,7 +39,6 @@ export function SignedInApp() {
   const query = useProfile(useSession().userId);
   const profile = query.data;
   const onboardingStatus = useOnboardingStatus(profile === null);
-  useAccountStatusSync();
 
   if (onboardingStatus === "restoring") {
     return null;
