@@ -63,7 +63,7 @@ async function applyProps(props, previousRecord) {
 export function syncLiveActivity(props) {
   return enqueueOperation(async () => {
     const record = await applyProps(props, JSON.parse(await AsyncStorage.getItem(RECORD_KEY)));
-    await AsyncStorage.setItem(RECORD_KEY, JSON.stringify(record));
+    await (record ? AsyncStorage.setItem(RECORD_KEY, JSON.stringify(record)) : AsyncStorage.removeItem(RECORD_KEY));
     return record && { id: record.id, gatheringId: record.gatheringId };
   });
 }
