@@ -1,6 +1,7 @@
 // The pickers edit a local date-time as if it were UTC, so that the phone's own time zone never shifts it.
 import { Button } from "@core/components/ui/Button";
 import { Sheet } from "@core/components/ui/Sheet";
+import { showErrorToast } from "@core/lib/toast";
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { colors } from "@themes";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -33,17 +34,19 @@ function IosDatePicker({ title, value, mode, onConfirm, onCancel }) {
   );
 }
 
+/** Resolves to the chosen date, or to nothing when the dialog is dismissed or fails to open. */
 function showAndroidDialog(mode, value) {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
       timeZoneName: "UTC",
       is24Hour: true,
       onValueChange: (event, date) => resolve(date),
-      onDismiss: () => resolve(null),
+      onDismiss: () => resolve(),
+      onError: reject,
     });
-  });
+  }).catch(showErrorToast);
 }
 
 // Android has no combined picker: it shows the date dialog, then the time dialog.

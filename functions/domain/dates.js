@@ -31,7 +31,9 @@ function getClockFormatter(timeZone) {
 /** An undefined `timeZone` means the time zone of the device, here and below. */
 export function toLocalDateTime(instant, timeZone) {
   const [month, day, year, hour, minute] = getClockFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Despite the options, Hermes writes midnight as "24" on Android, and can drop an hour's leading zero on iOS.
+  const isoHour = String(hour % 24).padStart(2, "0");
+  return `${year}-${month}-${day}T${isoHour}:${minute}`;
 }
 
 export function fromLocalDateTime(localDateTime, timeZone) {

@@ -17,6 +17,19 @@ describe.each([
   });
 });
 
+describe("with the output of Hermes's Intl", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ["04/04/2027, 24:30", "2027-04-04T00:30"],
+    ["04/04/2027, 9:30", "2027-04-04T09:30"],
+  ])("reads %s as %s", (formattedText, expectedLocalDateTime) => {
+    jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get").mockReturnValue(() => formattedText);
+
+    expect(toLocalDateTime(0, "UTC")).toBe(expectedLocalDateTime);
+  });
+});
+
 test("formats a time that does not exist in the phone's own zone", () => {
   expect(formatDateTime("2027-03-27T22:30:00Z", { language: "en", timeZone: "Indian/Reunion" })).toBe(
     "Sun 28 Mar, 02:30",
