@@ -1,5 +1,6 @@
 import { colors } from "@themes";
 import { useEffect, useState } from "react";
+import { View } from "react-native";
 import ClusteredMapView from "react-native-map-clustering";
 import { Marker as NativeMarker } from "react-native-maps";
 
@@ -43,11 +44,16 @@ export function MapView(props) {
  * A marker drawn by its children. Android renders them to a bitmap on every frame while `tracksViewChanges` is on,
  * so it is on only just after `appearanceKey` changes.
  */
-export function Marker({ appearanceKey, ...props }) {
+export function Marker({ appearanceKey, children, ...props }) {
   const [capturedKey, setCapturedKey] = useState(null);
   useEffect(() => {
     const timer = setTimeout(() => setCapturedKey(appearanceKey), SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [appearanceKey]);
-  return <NativeMarker tracksViewChanges={capturedKey !== appearanceKey} stopPropagation {...props} />;
+  return (
+    <NativeMarker tracksViewChanges={capturedKey !== appearanceKey} stopPropagation {...props}>
+      {/* Android sizes the bitmap from the first native child, so view flattening must not remove this one. */}
+      <View collapsable={false}>{children}</View>
+    </NativeMarker>
+  );
 }

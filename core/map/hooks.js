@@ -1,26 +1,13 @@
-import { getAreaBounds, getHomeArea } from "@core/areas/area";
-import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useRelations } from "@core/friends/relations";
 import { filterGatherings } from "@core/gatherings/filters";
-import { useGatheringFilters } from "@core/gatherings/hooks";
-import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
-import { usePermission } from "@core/lib/usePermission";
-import { useAction } from "@core/lib/useWrite";
-import { usePosition } from "@core/location/hooks";
-import { buildViewport, buildViewportAround } from "@core/location/viewport";
-import { useOwnProfile } from "@core/profiles/hooks";
-import { containsPoint } from "@pleins-phares/functions/domain/geometry";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { containsViewport, getLoadedBounds, MAX_CLUSTERED_PIN_COUNT, selectMapContent } from "./mapContent";
 import { decodeMapRegions, fetchMapRegions } from "./service";
-
-const SURROUNDINGS_SPAN_DEGREES = 0.9;
-const AREA_MARGIN_SCALE = 1.06;
 
 /** Returns the `query` and the `pins` that match `filters`. The array keeps its identity until its content changes. */
 export function useMapPins(filters) {
@@ -56,42 +43,4 @@ export function useMapContent(pins, initialViewport) {
   }
 
   return { content, updateViewport };
-}
-
-/**
- * Points the map of `mapRef` at the area filter. Until the user picks an area, it prefers their surroundings when
- * location is allowed. Returns `initialViewport`, `frameArea`, `recenterMap` and `isLocating`.
- */
-export function useMapCamera(mapRef) {
-  const { location } = useServices();
-  const profile = useOwnProfile();
-  const { filters, isAreaChosen } = useGatheringFilters();
-  const { requestPermission } = usePermission("location");
-  const { explainPermission } = useActionMenu();
-  const position = usePosition();
-  const areaBounds = getAreaBounds(filters.area);
-  const isCenteredOnUser = !isAreaChosen && position !== undefined && containsPoint(areaBounds, position);
-  const viewport = isCenteredOnUser
-    ? buildViewportAround(position, SURROUNDINGS_SPAN_DEGREES)
-    : buildViewport(areaBounds, AREA_MARGIN_SCALE);
-  const [initialViewport] = useState(viewport);
-
-  function frameArea() {
-    mapRef.current.animateToRegion(viewport);
-  }
-
-  const handleTargetChange = useEffectEvent(frameArea);
-  useEffect(() => handleTargetChange(), [areaBounds, isCenteredOnUser]);
-
-  const { runAction: recenterMap, isPending: isLocating } = useAction(async () => {
-    if (await requestPermission()) {
-      const currentPosition = await location.getPosition();
-      mapRef.current?.animateToRegion(buildViewportAround(currentPosition, SURROUNDINGS_SPAN_DEGREES));
-    } else {
-      mapRef.current.animateToRegion(buildViewport(getAreaBounds(getHomeArea(profile)), AREA_MARGIN_SCALE));
-      explainPermission("location");
-    }
-  });
-
-  return { initialViewport, frameArea, recenterMap, isLocating };
 }

@@ -1,6 +1,6 @@
 // The clustering library rebuilds its index from all of its markers, in time proportional to their number.
 // These functions keep that number small, and keep it unchanged across most pans.
-import { getViewportBounds } from "@core/location/viewport";
+import { buildViewport, computeBounds, getViewportBounds } from "@core/location/viewport";
 import { findDepartment } from "@pleins-phares/functions/domain/areas";
 import { computeDistanceKm, containsPoint } from "@pleins-phares/functions/domain/geometry";
 
@@ -9,6 +9,8 @@ const LOADED_AREA_SCALE = 2;
 const MIN_DEPARTMENT_SUMMARY_SPAN_DEGREES = 1.2;
 const MIN_REGION_SUMMARY_SPAN_DEGREES = 12;
 const MAX_COLOCATED_DISTANCE_KM = 0.03;
+const CLUSTER_MARGIN_SCALE = 1.6;
+const MIN_CLUSTER_ZOOM_FACTOR = 3;
 
 /** Returns the bounds whose pins are put on the map for `viewport`: a margin around it absorbs short pans. */
 export function getLoadedBounds(viewport) {
@@ -54,4 +56,14 @@ export function findColocatedPins(pins, origin) {
   return pins
     .filter((pin) => computeDistanceKm(pin, origin) <= MAX_COLOCATED_DISTANCE_KM)
     .sort((first, second) => first.starts_at - second.starts_at);
+}
+
+/** Returns the viewport after a press on a cluster of `pins`. Fitting a wide cluster would not zoom enough to split it. */
+export function buildClusterViewport(pins, currentViewport) {
+  const viewport = buildViewport(computeBounds(pins), CLUSTER_MARGIN_SCALE);
+  return {
+    ...viewport,
+    latitudeDelta: Math.min(viewport.latitudeDelta, currentViewport.latitudeDelta / MIN_CLUSTER_ZOOM_FACTOR),
+    longitudeDelta: Math.min(viewport.longitudeDelta, currentViewport.longitudeDelta / MIN_CLUSTER_ZOOM_FACTOR),
+  };
 }

@@ -1,4 +1,5 @@
-import { selectMapContent } from "@core/map/mapContent";
+import { buildViewport } from "@core/location/viewport";
+import { buildClusterViewport, getLoadedBounds, selectMapContent } from "@core/map/mapContent";
 
 function buildPins(count, pin) {
   return Array.from({ length: count }, (value, index) => ({ id: `${pin.dept}-${index}`, ...pin }));
@@ -30,4 +31,18 @@ test("groups many pins by département at the scale of a region", () => {
 
 test("keeps only the nearby pins once they are few enough to cluster", () => {
   expect(selectMapContent(PINS, [-2, 44, 1, 46]).pins).toHaveLength(50);
+});
+
+test("a press on a wide region splits it into départements", () => {
+  const pins = [
+    ...buildPins(300, { dept: "15", lat: 44.93, lng: 2.44 }),
+    ...buildPins(300, { dept: "74", lat: 45.92, lng: 6.87 }),
+  ];
+
+  const viewport = buildClusterViewport(pins, buildViewport([-5.2, 41.3, 9.6, 51.1]));
+
+  expect(selectMapContent(pins, getLoadedBounds(viewport)).groups).toMatchObject([
+    { key: "dept-15" },
+    { key: "dept-74" },
+  ]);
 });

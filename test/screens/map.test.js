@@ -2,7 +2,7 @@ import { encodePin } from "@pleins-phares/functions/domain/mapPins";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { BORDEAUX, buildGathering, buildUser } from "../support/builders";
-import { pressButton, pressControl } from "../support/interactions";
+import { pressButton, pressControl, selectArea } from "../support/interactions";
 import { renderScreen, setOnline } from "../support/renderScreen";
 
 function renderMap(gatheringsById, documents) {
@@ -90,6 +90,24 @@ test("a cluster of nearby gatherings zooms in to its pins", async () => {
   await pressButton("2 meets");
 
   expect(await screen.findByRole("button", { name: "Nocturne JDM" })).toBeOnTheScreen();
+});
+
+test("moves to the chosen area", async () => {
+  await renderMap({});
+
+  await selectArea("Gironde");
+
+  expect(getMapLongitude()).toBeCloseTo(-0.47);
+});
+
+test("keeps the user's viewport when Android reports the map ready again", async () => {
+  await renderMap({ first: buildGathering(), second: buildGathering({ lng: 4.95 }) });
+  fireEvent(screen.getByTestId("map"), "mapReady");
+  await pressButton("2 meets");
+
+  fireEvent(screen.getByTestId("map"), "mapReady");
+
+  expect(getMapLongitude()).toBeCloseTo(4.9);
 });
 
 test("the car chip keeps mixed gatherings", async () => {

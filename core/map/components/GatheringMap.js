@@ -2,17 +2,16 @@ import { useBottomInset } from "@core/components/layout/useBottomInset";
 import { Pin, PIN_ANCHOR_PROPS } from "@core/gatherings/components/Pin";
 import { useServices } from "@core/lib/services";
 import { usePermission } from "@core/lib/usePermission";
-import { buildViewport, computeBounds, convertToCoordinate } from "@core/location/viewport";
+import { computeBounds, convertToCoordinate } from "@core/location/viewport";
 import { getBoundsCenter } from "@pleins-phares/functions/domain/geometry";
-import { createContext, use, useMemo } from "react";
+import { createContext, use, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useMapContent } from "../hooks";
-import { findColocatedPins } from "../mapContent";
+import { buildClusterViewport, findColocatedPins } from "../mapContent";
 import { ClusterMarker } from "./ClusterMarker";
 
 const CLUSTER_RADIUS_PIXELS = 76;
 const MAX_CLUSTER_ZOOM = 14;
-const CLUSTER_MARGIN_SCALE = 1.6;
 
 // The clustering library rebuilds its index whenever its children change, so markers get the selection and the
 // press handlers through this context instead of props.
@@ -55,6 +54,7 @@ export function GatheringMap({ mapRef, pins, initialViewport, selectedPinId, onS
   const { isGranted: isLocationGranted } = usePermission("location");
   const { content, updateViewport } = useMapContent(pins, initialViewport);
   const bottomInset = useBottomInset();
+  const viewportRef = useRef(initialViewport);
   const markers = useMemo(
     () => [
       ...content.pins.map((pin) => <PinMarker key={pin.id} pin={pin} coordinate={convertToCoordinate(pin)} />),
@@ -62,6 +62,11 @@ export function GatheringMap({ mapRef, pins, initialViewport, selectedPinId, onS
     ],
     [content],
   );
+
+  function trackViewport(viewport) {
+    viewportRef.current = viewport;
+    updateViewport(viewport);
+  }
 
   function selectPin(pin) {
     onSelect(findColocatedPins(pins, pin));
@@ -72,7 +77,7 @@ export function GatheringMap({ mapRef, pins, initialViewport, selectedPinId, onS
     if (findColocatedPins(clusteredPins, firstPin).length === clusteredPins.length) {
       selectPin(firstPin);
     } else {
-      mapRef.current.animateToRegion(buildViewport(computeBounds(clusteredPins), CLUSTER_MARGIN_SCALE));
+      mapRef.current.animateToRegion(buildClusterViewport(clusteredPins, viewportRef.current));
     }
   }
 
@@ -89,7 +94,7 @@ export function GatheringMap({ mapRef, pins, initialViewport, selectedPinId, onS
         preserveClusterPressBehavior
         onClusterPress={(cluster, leaves) => expandPins(leaves.map((leaf) => leaf.properties.pin))}
         onPress={() => onSelect([])}
-        onRegionChangeComplete={updateViewport}
+        onRegionChangeComplete={trackViewport}
         onMapReady={onReady}
         style={StyleSheet.absoluteFill}
       >

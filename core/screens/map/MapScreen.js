@@ -7,7 +7,8 @@ import { ColocatedPinsSheet } from "@core/map/components/ColocatedPinsSheet";
 import { GatheringMap } from "@core/map/components/GatheringMap";
 import { MapStatus } from "@core/map/components/MapStatus";
 import { PreviewCard } from "@core/map/components/PreviewCard";
-import { useMapCamera, useMapPins } from "@core/map/hooks";
+import { useMapPins } from "@core/map/hooks";
+import { useMapCamera } from "@core/map/useMapCamera";
 import { colors, spacing } from "@themes";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,7 +22,7 @@ export default function MapScreen() {
   const mapRef = useRef(null);
   const { filters } = useGatheringFilters();
   const { query, pins } = useMapPins(filters);
-  const { initialViewport, frameArea, recenterMap, isLocating } = useMapCamera(mapRef);
+  const { initialViewport, handleMapReady, recenterMap, isLocating } = useMapCamera(mapRef);
   const [pressedPins, setPressedPins] = useState([]);
   // A pressed pin stops being selected when a filter or a refetch takes it off the map.
   const selectedPins = pressedPins.flatMap(({ id }) => pins.find((pin) => pin.id === id) ?? []);
@@ -35,7 +36,7 @@ export default function MapScreen() {
         initialViewport={initialViewport}
         selectedPinId={previewedPin?.id}
         onSelect={setPressedPins}
-        onReady={frameArea}
+        onReady={handleMapReady}
       />
       <GatheringFilterBar style={{ marginTop: insets.top + spacing.sm }} />
       <View style={[styles.footer, { bottom: bottomInset }]}>

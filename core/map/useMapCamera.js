@@ -1,0 +1,63 @@
+import { getAreaBounds, getHomeArea } from "@core/areas/area";
+import { useActionMenu } from "@core/components/ui/useActionMenu";
+import { useGatheringFilters } from "@core/gatherings/hooks";
+import { useServices } from "@core/lib/services";
+import { usePermission } from "@core/lib/usePermission";
+import { useAction } from "@core/lib/useWrite";
+import { usePosition } from "@core/location/hooks";
+import { buildViewport, buildViewportAround } from "@core/location/viewport";
+import { useOwnProfile } from "@core/profiles/hooks";
+import { containsPoint } from "@pleins-phares/functions/domain/geometry";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+const SURROUNDINGS_SPAN_DEGREES = 0.9;
+const AREA_MARGIN_SCALE = 1.06;
+
+/**
+ * Points the map of `mapRef` at the area filter. Until the user picks an area, it prefers their surroundings when
+ * location is allowed. Returns `initialViewport`, `handleMapReady`, `recenterMap` and `isLocating`.
+ */
+export function useMapCamera(mapRef) {
+  const navigation = useNavigation();
+  const { location } = useServices();
+  const profile = useOwnProfile();
+  const { filters, isAreaChosen } = useGatheringFilters();
+  const { requestPermission } = usePermission("location");
+  const { explainPermission } = useActionMenu();
+  const position = usePosition();
+  const areaBounds = getAreaBounds(filters.area);
+  const isCenteredOnUser = !isAreaChosen && position !== undefined && containsPoint(areaBounds, position);
+  const viewport = isCenteredOnUser
+    ? buildViewportAround(position, SURROUNDINGS_SPAN_DEGREES)
+    : buildViewport(areaBounds, AREA_MARGIN_SCALE);
+  const [initialViewport] = useState(viewport);
+  // A map that is not ready, or not on screen, may ignore a camera move.
+  const isMovePendingRef = useRef(true);
+
+  const handleTargetChange = useEffectEvent(() => {
+    isMovePendingRef.current ||= !navigation.isFocused();
+    mapRef.current.animateToRegion(viewport);
+  });
+  useEffect(() => handleTargetChange(), [areaBounds, isCenteredOnUser]);
+
+  // Android reports ready again on every return to the screen, which must keep the user's own viewport.
+  function handleMapReady() {
+    if (isMovePendingRef.current) {
+      isMovePendingRef.current = false;
+      mapRef.current.animateToRegion(viewport);
+    }
+  }
+
+  const { runAction: recenterMap, isPending: isLocating } = useAction(async () => {
+    if (await requestPermission()) {
+      const currentPosition = await location.getPosition();
+      mapRef.current?.animateToRegion(buildViewportAround(currentPosition, SURROUNDINGS_SPAN_DEGREES));
+    } else {
+      mapRef.current.animateToRegion(buildViewport(getAreaBounds(getHomeArea(profile)), AREA_MARGIN_SCALE));
+      explainPermission("location");
+    }
+  });
+
+  return { initialViewport, handleMapReady, recenterMap, isLocating };
+}
