@@ -13,6 +13,31 @@ test("creates an ordinary profile with a normalized handle", async () => {
   });
 });
 
+test("stores no private field in the profile, which every user can read", async () => {
+  await runCommand("lea", "createProfile", INPUT);
+
+  expect(Object.keys(await readDocument("users/lea")).sort()).toEqual([
+    "avatar_is_gif",
+    "avatar_url",
+    "banner_url",
+    "bio",
+    "certified",
+    "created_at",
+    "deleted_at",
+    "display_name",
+    "friend_count",
+    "gathering_count",
+    "handle",
+    "home_dept",
+    "id",
+    "is_hidden",
+    "is_suspended",
+    "main_vehicle",
+    "role",
+    "vehicle_count",
+  ]);
+});
+
 test("refuses a handle that differs from a taken one only by case and @", async () => {
   await createUsers("lea205");
 

@@ -19,16 +19,11 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-/** Returns the plain Firestore SDK signed in as `userId` with `claims`, or signed out when `userId` is null. */
-export function getFirestoreAs(userId, claims) {
-  return (userId ? environment.authenticatedContext(userId, claims) : environment.unauthenticatedContext()).firestore();
-}
-
 /** Returns a session for the app's service functions: real queries under the real rules, and the real handlers. */
 export function createServiceSession(userId, claims) {
   return {
     userId,
-    database: createDatabase(getFirestoreAs(userId, claims)),
+    database: createDatabase(environment.authenticatedContext(userId, claims).firestore()),
     queryClient: createQueryClient(),
     runCommand: (name, input) => runCommand(userId, name, input, { token: claims }),
   };
