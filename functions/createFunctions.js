@@ -23,12 +23,15 @@ import { serveShareRequest } from "./share/serveShareRequest.js";
 export function createFunctions({ createAdapters, getShareSettings, secrets = [] }) {
   const app = initializeApp();
   const db = getFirestore(app);
+  const auth = getAuth(app);
   const options = { region: FUNCTIONS_REGION, secrets };
+  // A function that serves signed-out callers gets no secret, and its instance count is capped.
+  const publicOptions = { region: FUNCTIONS_REGION, maxInstances: 10 };
   let adapters;
 
   function createContext() {
     adapters ??= createAdapters({ db });
-    return { ...adapters, db, auth: getAuth(app), now: new Date() };
+    return { ...adapters, db, auth, now: new Date() };
   }
 
   return {
@@ -38,9 +41,8 @@ export function createFunctions({ createAdapters, getShareSettings, secrets = []
     processMedia: onCall({ ...options, memory: "2GiB", concurrency: 4, timeoutSeconds: 120 }, (request) =>
       executeCommand(mediaProcessingCommands, createContext(), request),
     ),
-    createSessionToken: onCall(options, (request) => createSessionToken(createContext(), request.data)),
-    // Anyone can call this function, so it gets no secret and its instance count is capped.
-    share: onRequest({ region: FUNCTIONS_REGION, invoker: "public", maxInstances: 10 }, (request, response) =>
+    createSessionToken: onCall(publicOptions, (request) => createSessionToken({ auth }, request.data)),
+    share: onRequest({ ...publicOptions, invoker: "public" }, (request, response) =>
       serveShareRequest({ db, now: new Date(), settings: getShareSettings() }, request, response),
     ),
     notifySavers: onDocumentCreated(

@@ -1,21 +1,15 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { findDocument, iteratePages } from "../lib/documents.js";
-import { deleteMatches, listMatches } from "../lib/queries.js";
+import { findDocument } from "../lib/documents.js";
+import { deleteMatches, listMatches, writeMatches } from "../lib/queries.js";
 import { updateUnreadCount } from "../messages/conversations.js";
 import { buildConversationQuery, buildSentMessageQuery } from "./userQueries.js";
 
 // A photo or a voice identifies its sender, and nobody can read a hidden text, so those messages are deleted.
-async function anonymizeMessages(db, conversationReference, userId) {
-  for await (const snapshots of iteratePages(buildSentMessageQuery(conversationReference, userId))) {
-    const batch = db.batch();
-    for (const snapshot of snapshots) {
-      if (snapshot.get("kind") === "text" && !snapshot.get("is_hidden")) {
-        batch.update(snapshot.ref, { sender_id: null });
-      } else {
-        batch.delete(snapshot.ref);
-      }
-    }
-    await batch.commit();
+function anonymizeMessage(batch, snapshot) {
+  if (snapshot.get("kind") === "text" && !snapshot.get("is_hidden")) {
+    batch.update(snapshot.ref, { sender_id: null });
+  } else {
+    batch.delete(snapshot.ref);
   }
 }
 
@@ -29,7 +23,7 @@ async function anonymizeConversation(db, conversation, userId) {
     return;
   }
 
-  await anonymizeMessages(db, reference, userId);
+  await writeMatches(buildSentMessageQuery(reference, userId), anonymizeMessage);
   const isLastSender = conversation.last_message.sender_id === userId;
   const batch = db.batch().update(reference, {
     listing_id: null,

@@ -1,5 +1,6 @@
 import { buildUserCrossingsQuery, buildUserPingsQuery } from "../crossings/queries.js";
 import { MEDIA_KINDS } from "../domain/media.js";
+import { getRelationsReference } from "../friends/relations.js";
 import { findDocument } from "../lib/documents.js";
 import { listMatches, mapMatches } from "../lib/queries.js";
 import { signMediaUrl } from "../media/signMediaUrl.js";
@@ -16,7 +17,7 @@ const JSON_INDENT_WIDTH = 2;
 
 // `excluded_user_ids` would reveal who blocked the caller.
 async function readRelations({ db, userId }) {
-  const { id, excluded_user_ids, ...relations } = await findDocument(db.doc(`users/${userId}/indexes/relations`));
+  const { id, excluded_user_ids, ...relations } = await findDocument(getRelationsReference(db, userId));
   return relations;
 }
 

@@ -1,6 +1,7 @@
 import { removeUserCrossingData } from "../crossings/removeCrossingData.js";
 import { HOUR_MS } from "../domain/durations.js";
 import { EMPTY_RELATIONS } from "../domain/friends.js";
+import { getRelationsReference } from "../friends/relations.js";
 import { findDocument } from "../lib/documents.js";
 import { deleteMatches, mapMatches } from "../lib/queries.js";
 import { deleteMedia } from "../media/deleteMedia.js";
@@ -42,7 +43,7 @@ async function removeSubcollections({ db }, userId) {
     await db.recursiveDelete(collection);
   }
   // Every user document has a relations index, the tombstone included.
-  await db.doc(`users/${userId}/indexes/relations`).set(EMPTY_RELATIONS);
+  await getRelationsReference(db, userId).set(EMPTY_RELATIONS);
 }
 
 // Each step is idempotent, and its queries match only what is left to do.

@@ -1,5 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { changeFriendship } from "../friends/changeFriendship.js";
+import { getRelationsReference } from "../friends/relations.js";
 import { findDocument } from "../lib/documents.js";
 import { mapMatches } from "../lib/queries.js";
 
@@ -13,7 +14,7 @@ async function listFriendshipUserIds(db, userId) {
 }
 
 function removeBlock(db, userId, otherUserId) {
-  const reference = db.doc(`users/${otherUserId}/indexes/relations`);
+  const reference = getRelationsReference(db, otherUserId);
   return db.runTransaction(async (transaction) => {
     if (await findDocument(reference, transaction)) {
       transaction.update(reference, {
@@ -30,7 +31,7 @@ export async function removeRelations(context, userId) {
   for (const otherUserId of await listFriendshipUserIds(db, userId)) {
     await changeFriendship({ ...context, userId }, otherUserId, () => null);
   }
-  const relations = await findDocument(db.doc(`users/${userId}/indexes/relations`));
+  const relations = await findDocument(getRelationsReference(db, userId));
   for (const otherUserId of relations?.excluded_user_ids ?? []) {
     await removeBlock(db, userId, otherUserId);
   }

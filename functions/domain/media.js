@@ -31,7 +31,8 @@ export const MEDIA_KINDS = {
 
 // {public|private}/{mediaId}/[{thumbhash}/]{rendition}.{extension}: one string locates every rendition of an
 // image and carries its placeholder, so a document stores nothing else about its media.
-const MEDIA_KEY_PATTERN = /(?:public|private)\/([\w-]+)\/(?:([\w-]+)\/)?(?:thumbnail|medium|full)\.\w+(?:\?|$)/;
+const MEDIA_KEY_PATTERN =
+  /(?:public|private)\/([A-Za-z0-9][\w-]*)\/(?:([\w-]+)\/)?(?:thumbnail|medium|full)\.\w+(?:\?|$)/;
 
 /** Returns `{ mediaId, thumbhash }`, both undefined when `url` is not a MediaStore URL (a local file, for example). */
 export function parseMediaUrl(url) {

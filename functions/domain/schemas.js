@@ -8,6 +8,18 @@ export const departmentSchema = z.string("department_required").refine(findDepar
 
 export const emptySchema = z.strictObject({});
 
+// Firestore rejects a string with an unpaired surrogate, which a length limit leaves when it cuts an emoji.
+function removeLoneSurrogates(text) {
+  return Array.from(text)
+    .filter((codePoint) => !/^[\ud800-\udfff]$/.test(codePoint))
+    .join("");
+}
+
 export function buildTextSchema({ minLength = 0, maxLength, tooShortMessage = "required" }) {
-  return z.string("required").trim().min(minLength, tooShortMessage).max(maxLength, "too_long");
+  return z
+    .string("required")
+    .overwrite(removeLoneSurrogates)
+    .trim()
+    .min(minLength, tooShortMessage)
+    .max(maxLength, "too_long");
 }

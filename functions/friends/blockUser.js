@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { removePairCrossings } from "../crossings/removeCrossingData.js";
 import { getVisibleDocument } from "../lib/documents.js";
 import { changeFriendship } from "./changeFriendship.js";
+import { getRelationsReference } from "./relations.js";
 
 /** Excludes each user for the other, and ends their friendship or pending request in the same commit. */
 export async function blockUser(context, { otherUserId }) {
@@ -9,11 +10,11 @@ export async function blockUser(context, { otherUserId }) {
   await getVisibleDocument(db.doc(`users/${otherUserId}`));
 
   await changeFriendship(context, otherUserId, (friendship, transaction) => {
-    transaction.update(db.doc(`users/${userId}/indexes/relations`), {
+    transaction.update(getRelationsReference(db, userId), {
       blocked_user_ids: FieldValue.arrayUnion(otherUserId),
       excluded_user_ids: FieldValue.arrayUnion(otherUserId),
     });
-    transaction.update(db.doc(`users/${otherUserId}/indexes/relations`), {
+    transaction.update(getRelationsReference(db, otherUserId), {
       excluded_user_ids: FieldValue.arrayUnion(userId),
     });
     // Deleting a declined request would let its sender skip the cooldown by blocking and unblocking.

@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { CommandError } from "../lib/CommandError.js";
 import { findDocument } from "../lib/documents.js";
 import { notifyFriendshipChange } from "./notifyFriendshipChange.js";
+import { getRelationsReference } from "./relations.js";
 
 /** Tells whether `friendship` is a pending request that `requesterId` sent. */
 export function isRequestFrom(friendship, requesterId) {
@@ -23,7 +24,7 @@ function writeIndexAndCount(db, transaction, { previous, next }, userId, otherUs
   if (previousField === nextField) {
     return;
   }
-  transaction.update(db.doc(`users/${userId}/indexes/relations`), {
+  transaction.update(getRelationsReference(db, userId), {
     ...(previousField && { [previousField]: FieldValue.arrayRemove(otherUserId) }),
     ...(nextField && { [nextField]: FieldValue.arrayUnion(otherUserId) }),
   });

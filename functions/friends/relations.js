@@ -1,9 +1,13 @@
 import { CommandError } from "../lib/CommandError.js";
 import { findDocument } from "../lib/documents.js";
 
+export function getRelationsReference(db, userId) {
+  return db.doc(`users/${userId}/indexes/relations`);
+}
+
 /** Returns `{ isFriend, isBlocked }` between the caller and `otherUserId`. A block counts in both directions. */
 export async function getRelation({ db, userId }, otherUserId, transaction) {
-  const relations = await findDocument(db.doc(`users/${userId}/indexes/relations`), transaction);
+  const relations = await findDocument(getRelationsReference(db, userId), transaction);
   return {
     isFriend: relations.friend_ids.includes(otherUserId),
     isBlocked: relations.excluded_user_ids.includes(otherUserId),

@@ -1,14 +1,18 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { clearScanMarker } from "../crossings/pingState.js";
-import { findDocument } from "../lib/documents.js";
+import { parseSnapshot } from "../lib/documents.js";
+import { getRelationsReference } from "./relations.js";
 
 /** Lifts the caller's block. The two users stay excluded for as long as `otherUserId` blocks the caller. */
 export async function unblockUser({ db, userId }, { otherUserId }) {
-  const ownReference = db.doc(`users/${userId}/indexes/relations`);
-  const otherReference = db.doc(`users/${otherUserId}/indexes/relations`);
+  const ownReference = getRelationsReference(db, userId);
+  const otherReference = getRelationsReference(db, otherUserId);
 
   await db.runTransaction(async (transaction) => {
-    const otherRelations = await findDocument(otherReference, transaction);
+    const [ownRelations, otherRelations] = (await transaction.getAll(ownReference, otherReference)).map(parseSnapshot);
+    if (!ownRelations.blocked_user_ids.includes(otherUserId)) {
+      return;
+    }
     transaction.update(ownReference, { blocked_user_ids: FieldValue.arrayRemove(otherUserId) });
     if (otherRelations && !otherRelations.blocked_user_ids.includes(userId)) {
       transaction.update(ownReference, { excluded_user_ids: FieldValue.arrayRemove(otherUserId) });

@@ -14,10 +14,19 @@ export function listMatches(query) {
   return mapMatches(query, parseSnapshot);
 }
 
-export async function deleteMatches(query) {
+/** Calls `addWrites(batch, snapshot)` for each match, and commits one batch per page. */
+export async function writeMatches(query, addWrites) {
   for await (const snapshots of iteratePages(query)) {
     const batch = query.firestore.batch();
-    snapshots.forEach((snapshot) => batch.delete(snapshot.ref));
+    snapshots.forEach((snapshot) => addWrites(batch, snapshot));
     await batch.commit();
   }
+}
+
+export function updateMatches(query, fields) {
+  return writeMatches(query, (batch, snapshot) => batch.update(snapshot.ref, fields));
+}
+
+export function deleteMatches(query) {
+  return writeMatches(query, (batch, snapshot) => batch.delete(snapshot.ref));
 }

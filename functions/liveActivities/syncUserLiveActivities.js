@@ -3,6 +3,7 @@ import * as logger from "firebase-functions/logger";
 import { DEFAULT_LANGUAGE } from "../domain/languages.js";
 import { buildLiveActivityProps, LIVE_ACTIVITY_RENEWAL_AGE_MS, selectLiveGathering } from "../domain/liveActivities.js";
 import { isPushEnabled } from "../domain/notifications.js";
+import { getRelationsReference } from "../friends/relations.js";
 import { parseSnapshot } from "../lib/documents.js";
 import { createPushTokenStore } from "../notifications/pushTokenStore.js";
 import { sendLiveActivityEvent } from "./sendLiveActivityEvent.js";
@@ -47,7 +48,7 @@ export async function syncUserLiveActivities(context, userId, savedGatherings) {
   const snapshots = await db.getAll(
     db.doc(`users/${userId}/private/settings`),
     db.doc(`users/${userId}/private/push_preferences`),
-    db.doc(`users/${userId}/indexes/relations`),
+    getRelationsReference(db, userId),
   );
   const [settings, preferences, relations] = snapshots.map(parseSnapshot);
   const unblockedGatherings = savedGatherings.filter(

@@ -1,4 +1,5 @@
 import { fileTypeFromBuffer } from "file-type";
+import { FieldValue } from "firebase-admin/firestore";
 import { MEDIA_KINDS } from "../domain/media.js";
 import { assertOwner } from "../lib/assertOwner.js";
 import { CommandError } from "../lib/CommandError.js";
@@ -51,19 +52,20 @@ export async function finalizeUpload({ db, mediaStore, userId }, { mediaId, mask
     throw new CommandError("upload_failed", `mediaId ${mediaId} has no uploaded file`);
   }
 
-  try {
-    const { files, ...properties } = await processUpload(buffer, { kind: media.kind, masks });
-    const { isPrivate } = MEDIA_KINDS[media.kind];
-    const keys = files.map(({ name }) => `${isPrivate ? "private" : "public"}/${mediaId}/${name}`);
-    const fullKey = keys.at(-1);
-    const result = { ...properties, url: isPrivate ? fullKey : mediaStore.getPublicUrl(fullKey) };
-
-    // The keys are recorded first, so that maintenance also finds the files of an interrupted call.
-    await reference.update({ keys });
-    await Promise.all(files.map((file, index) => mediaStore.write(keys[index], file.buffer, file.contentType)));
-    await reference.update({ result });
-    return result;
-  } finally {
+  const { files, ...properties } = await processUpload(buffer, { kind: media.kind, masks }).catch(async (error) => {
     await mediaStore.remove(media.upload_key);
-  }
+    throw error;
+  });
+  const { isPrivate } = MEDIA_KINDS[media.kind];
+  const keys = files.map(({ name }) => `${isPrivate ? "private" : "public"}/${mediaId}/${name}`);
+  const fullKey = keys.at(-1);
+  const result = { ...properties, url: isPrivate ? fullKey : mediaStore.getPublicUrl(fullKey) };
+
+  // The keys are recorded first, so that maintenance also finds the files of an interrupted call.
+  await reference.update({ keys: FieldValue.arrayUnion(...keys) });
+  await Promise.all(files.map((file, index) => mediaStore.write(keys[index], file.buffer, file.contentType)));
+  // The upload still has its location tags, so it is removed before `result` makes the media usable.
+  await mediaStore.remove(media.upload_key);
+  await reference.update({ result });
+  return result;
 }

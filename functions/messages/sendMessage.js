@@ -5,15 +5,7 @@ import { findDocument } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { sendNotification } from "../notifications/sendNotification.js";
 import { authorizeMessage } from "./authorizeMessage.js";
-import { getConversationReference, updateUnreadCount } from "./conversations.js";
-
-const MAX_PREVIEW_LENGTH = 140;
-
-export function buildPreview({ kind, text = "" }) {
-  const characters = Array.from(text);
-  const isTruncated = characters.length > MAX_PREVIEW_LENGTH;
-  return { kind, text: isTruncated ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…` : text };
-}
+import { buildPreview, getConversationReference, updateUnreadCount } from "./conversations.js";
 
 // Dimensions and duration are those that the server measured, not the sender's claim.
 async function buildContent(context, transaction, message) {

@@ -5,6 +5,11 @@ import { findDocument } from "../lib/documents.js";
 import { mapMatches } from "../lib/queries.js";
 import { updateContentReferences } from "./contentCopy.js";
 
+/** `ownerId` is part of the id because clients choose document ids: another user can reuse a deleted `targetPath`. */
+export function buildCaseId(ownerId, targetPath) {
+  return createHash("sha256").update(`${ownerId}:${targetPath}`).digest("hex");
+}
+
 export function getCaseReference(db, caseId) {
   return db.doc(`moderation_cases/${caseId}`);
 }
@@ -15,18 +20,18 @@ export function buildReportsQuery(db, caseId, reviewIndex) {
 
 /** Returns the stored case of a target or, if there is none, an initial one with neither `status` nor `content`. */
 export async function readOrInitializeCase(db, transaction, { targetType, reference, ownerId }) {
-  // A message id is unique only within its conversation, so the id derives from the whole path.
-  const id = createHash("sha256").update(reference.path).digest("hex");
+  const id = buildCaseId(ownerId, reference.path);
   const initialCase = {
     id,
     target_type: targetType,
     target_id: reference.id,
     target_path: reference.path,
+    owner_id: ownerId,
     review_index: 0,
     reason_counts: {},
     decision_reason: "",
   };
-  return { ...initialCase, ...(await findDocument(getCaseReference(db, id), transaction)), owner_id: ownerId };
+  return { ...initialCase, ...(await findDocument(getCaseReference(db, id), transaction)) };
 }
 
 export function writeCase({ db, now }, transaction, previousCase, changes) {

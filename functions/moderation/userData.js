@@ -1,13 +1,9 @@
 // What moderation holds about one user, for account deletion and the data export.
 import { findDocument, parseSnapshot } from "../lib/documents.js";
-import { mapMatches } from "../lib/queries.js";
+import { updateMatches } from "../lib/queries.js";
 import { updateMediaReferences } from "../media/references.js";
 import { deleteCases } from "./cases.js";
 import { getRequestReference } from "./certificationRequests.js";
-
-function updateMatches(query, fields) {
-  return mapMatches(query, ({ ref }) => ref.update(fields));
-}
 
 async function deleteCertificationRequest(db, userId) {
   const reference = getRequestReference(db, userId);

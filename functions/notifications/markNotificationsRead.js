@@ -1,10 +1,5 @@
-import { iteratePages } from "../lib/documents.js";
+import { updateMatches } from "../lib/queries.js";
 
 export async function markNotificationsRead({ db, userId }) {
-  const query = db.collection(`users/${userId}/notifications`).where("is_read", "==", false);
-  for await (const snapshots of iteratePages(query)) {
-    const batch = db.batch();
-    snapshots.forEach((snapshot) => batch.update(snapshot.ref, { is_read: true }));
-    await batch.commit();
-  }
+  await updateMatches(db.collection(`users/${userId}/notifications`).where("is_read", "==", false), { is_read: true });
 }

@@ -3,16 +3,10 @@ import { DEFAULT_LANGUAGE } from "../domain/languages.js";
 import { CATEGORIES_BY_TYPE, isPushEnabled } from "../domain/notifications.js";
 import { buildNotificationText } from "../domain/notificationText.js";
 import { parseSnapshot } from "../lib/documents.js";
+import { truncateText } from "../lib/truncateText.js";
 
 // APNs and FCM refuse a payload of more than 4 kB.
 const MAX_BODY_LENGTH = 300;
-
-function truncateBody(body) {
-  const characters = Array.from(body ?? "");
-  return characters.length > MAX_BODY_LENGTH
-    ? `${characters.slice(0, MAX_BODY_LENGTH).join("")}…`
-    : characters.join("");
-}
 
 /** Pushes `notification` in the recipient's language, unless its category is switched off. A failure is only logged. */
 export async function sendPush({ db, push }, recipientId, notification) {
@@ -26,7 +20,12 @@ export async function sendPush({ db, push }, recipientId, notification) {
     const [settings, preferences] = snapshots.map(parseSnapshot);
     if (isPushEnabled(preferences, category)) {
       const { title, body } = buildNotificationText(notification, settings?.language ?? DEFAULT_LANGUAGE);
-      await push.send(recipientId, { title, body: truncateBody(body), category, data: { type, path, recipientId } });
+      await push.send(recipientId, {
+        title,
+        body: truncateText(body ?? "", MAX_BODY_LENGTH),
+        category,
+        data: { type, path, recipientId },
+      });
     }
   } catch (error) {
     logger.error(`push of type ${type} to recipientId ${recipientId} failed`, error);

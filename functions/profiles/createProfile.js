@@ -1,4 +1,5 @@
 import { EMPTY_RELATIONS } from "../domain/friends.js";
+import { getRelationsReference } from "../friends/relations.js";
 import { CommandError } from "../lib/CommandError.js";
 
 export async function createProfile({ db, userId, now }, { display_name, handle, language }) {
@@ -36,6 +37,6 @@ export async function createProfile({ db, userId, now }, { display_name, handle,
     });
     transaction.set(db.doc(`users/${userId}/private/settings`), { language });
     transaction.set(db.doc(`users/${userId}/private/consents`), { terms_accepted_at: now });
-    transaction.set(db.doc(`users/${userId}/indexes/relations`), EMPTY_RELATIONS);
+    transaction.set(getRelationsReference(db, userId), EMPTY_RELATIONS);
   });
 }

@@ -1,6 +1,6 @@
 import { listStoryMediaUrls } from "../domain/stories.js";
+import { deleteRemovedMedia } from "../media/deleteMedia.js";
 import { updateMediaReferences } from "../media/references.js";
-import { removeUpload } from "../media/removeUpload.js";
 import { deleteTargetReactions } from "../reactions/deleteTargetReactions.js";
 import { rebuildStorySummaries } from "./rebuildStorySummaries.js";
 
@@ -20,5 +20,5 @@ export async function purgeStory(context, story) {
   const batch = db.batch().delete(reference);
   updateMediaReferences(db, batch, { reference, previousUrls: mediaUrls });
   await batch.commit();
-  await Promise.all(mediaUrls.map((url) => removeUpload({ ...context, userId: story.author_id }, { url })));
+  await deleteRemovedMedia(context, { previousUrls: mediaUrls });
 }

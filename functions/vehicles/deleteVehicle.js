@@ -8,11 +8,6 @@ import { deleteTargetReactions } from "../reactions/deleteTargetReactions.js";
 import { findNextMainVehicle } from "./mainVehicle.js";
 import { getPlateHashReference } from "./plateHashes.js";
 
-async function getListingPhotoUrls(db, transaction, { active_listing_id: listingId }) {
-  const listing = listingId && (await findDocument(db.doc(`listings/${listingId}`), transaction));
-  return listing?.extra_photo_urls ?? [];
-}
-
 export async function deleteVehicle(context, { vehicleId }) {
   const { db, userId } = context;
   const reference = db.doc(`vehicles/${vehicleId}`);
@@ -25,9 +20,8 @@ export async function deleteVehicle(context, { vehicleId }) {
     }
     assertOwner(vehicle, "owner_id", userId);
     const mainVehicle = await findNextMainVehicle(db, transaction, vehicle);
-    const listingPhotoUrls = await getListingPhotoUrls(db, transaction, vehicle);
+    const listingPhotoUrls = await withdrawListingOfVehicle(context, transaction, vehicle);
 
-    await withdrawListingOfVehicle(context, transaction, vehicle);
     transaction.delete(reference);
     transaction.delete(getPlateHashReference(context, vehicleId));
     transaction.update(db.doc(`users/${userId}`), {

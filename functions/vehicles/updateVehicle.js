@@ -19,7 +19,7 @@ export async function updateVehicle(context, { vehicleId, vehicle: input, plate 
     await getOwnMedia(context, transaction, { kind: "vehicle_photo", urls: nextUrls });
     const vehicle = { ...storedVehicle, ...input };
 
-    await syncListingWithVehicle(db, transaction, vehicle);
+    syncListingWithVehicle(db, transaction, vehicle);
     transaction.update(reference, input);
     if (owner.main_vehicle?.id === vehicleId) {
       transaction.update(ownerReference, { main_vehicle: buildMainVehicle(vehicle) });

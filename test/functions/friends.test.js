@@ -28,6 +28,12 @@ test.each(["sendFriendRequest", "blockUser"])("%s refuses the caller's own id", 
   await expect(runCommand("lea", name, { otherUserId: "lea" })).rejects.toMatchObject({ reason: "invalid_input" });
 });
 
+test("unblocking a user who is not blocked writes nothing about that user", async () => {
+  await runAsLea("unblockUser");
+
+  expect(await readDocument("ping_states/max")).toBeNull();
+});
+
 test("a request to a hidden user is refused", async () => {
   await writeDocuments({ "users/max": { is_hidden: true } });
 

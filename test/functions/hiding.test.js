@@ -9,6 +9,7 @@ import {
   publishTarget,
   publishVehicle,
   reportTarget,
+  reuseVehicleId,
 } from "../support/moderationCommands";
 import { readCollection, readDocument, runCommand } from "../support/server";
 
@@ -111,6 +112,7 @@ describe("a hidden listing", () => {
   test.each([
     ["listed again", () => publishListing("second")],
     ["deleted", () => runCommand("lea", "deleteVehicle", { vehicleId: "ducati" })],
+    ["deleted and its id reused by another user", reuseVehicleId],
   ])("is restored as withdrawn when its vehicle was %s", async (description, changeVehicle) => {
     await changeVehicle();
 

@@ -119,6 +119,36 @@ test("deletes the original once the renditions are stored", async () => {
   expect(await context.mediaStore.read(`uploads/${parseMediaUrl(url).mediaId}`)).toBeNull();
 });
 
+describe("an upload that is not finalized", () => {
+  let mediaId;
+
+  beforeEach(async () => {
+    ({ mediaId } = await runCommand("lea", "createUpload", { kind: "cover", contentType: "image/jpeg", byteCount: 1 }));
+    await context.mediaStore.write(`uploads/${mediaId}`, await createImage().jpeg().toBuffer());
+  });
+
+  test.each(["read", "write", "remove"])(
+    "is replaced by its renditions in a retry after a failed %s",
+    async (method) => {
+      const mediaStore = { ...context.mediaStore, [method]: () => Promise.reject(new Error("unreachable")) };
+      await expect(runCommand("lea", "finalizeUpload", { mediaId }, { mediaStore })).rejects.toThrow("unreachable");
+
+      const { url } = await runCommand("lea", "finalizeUpload", { mediaId });
+
+      expect(await fetchStatus(url)).toBe(200);
+      expect(await context.mediaStore.read(`uploads/${mediaId}`)).toBeNull();
+    },
+  );
+
+  test("is deleted when its content is refused", async () => {
+    await context.mediaStore.write(`uploads/${mediaId}`, HEIC_HEADER);
+
+    await expect(runCommand("lea", "finalizeUpload", { mediaId })).rejects.toThrow("heic");
+
+    expect(await context.mediaStore.read(`uploads/${mediaId}`)).toBeNull();
+  });
+});
+
 test("serves private media only through a signed URL", async () => {
   const { url } = await uploadMedia("lea", "chat_photo");
 
@@ -149,6 +179,12 @@ describe("removal", () => {
 
   test("removeUpload refuses another user's media", async () => {
     await expect(runCommand("max", "removeUpload", { url })).rejects.toMatchObject({ reason: "not_owner" });
+  });
+
+  test("removeUpload refuses a media id that Firestore reserves", async () => {
+    await expect(runCommand("lea", "removeUpload", { url: "public/__id__/full.webp" })).rejects.toMatchObject({
+      reason: "invalid_input",
+    });
   });
 
   test("maintenance keeps the recent upload of an open draft", async () => {

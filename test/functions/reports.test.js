@@ -11,6 +11,7 @@ import {
   publishTarget,
   readCase,
   reportTarget,
+  reuseVehicleId,
   runAsModerator,
 } from "../support/moderationCommands";
 import { context, readCollection, readDocument, runCommand } from "../support/server";
@@ -84,6 +85,14 @@ describe("a reported vehicle", () => {
     await reportTarget("vehicle", { reporterId: "max", reason: "spam" });
 
     expect(await readCollection("moderation_cases")).toMatchObject([{ reason_counts: { scam: 1, spam: 1 } }]);
+  });
+
+  test("does not share its case with another user's vehicle of the same id", async () => {
+    await reuseVehicleId();
+
+    await reportTarget("vehicle", { ownerId: "max" });
+
+    expect(await readCollection("moderation_cases")).toHaveLength(2);
   });
 
   test("counts one report per reporter", async () => {

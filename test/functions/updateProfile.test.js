@@ -21,6 +21,12 @@ function updateProfile(changes) {
 
 beforeEach(() => createUsers("lea", "max"));
 
+test("stores a text without its unpaired surrogate", async () => {
+  await updateProfile({ bio: "Motarde 🏁\ud83c" });
+
+  expect(await readDocument("users/lea")).toMatchObject({ bio: "Motarde 🏁" });
+});
+
 test("a partial change keeps the other fields", async () => {
   const { url } = await uploadMedia("lea", "avatar");
   await updateProfile({ display_name: " Léa ", bio: "Bicylindre", avatar_url: url });

@@ -28,6 +28,12 @@ export function publishVehicle(vehicleId, overrides, now = NOW) {
   return runCommand("lea", "createVehicle", { vehicleId, vehicle: buildVehicleInput(overrides) }, { now });
 }
 
+/** Deletes Léa's vehicle, then creates one of Max's with the same id. */
+export async function reuseVehicleId() {
+  await runCommand("lea", "deleteVehicle", { vehicleId: "ducati" });
+  await runCommand("max", "createVehicle", { vehicleId: "ducati", vehicle: buildVehicleInput() });
+}
+
 export function publishListing(listingId) {
   return runCommand("lea", "createListing", { listingId, vehicleId: "ducati", listing: buildListingInput() });
 }

@@ -23,9 +23,9 @@ export const listingTarget = {
       transaction.update(vehicleReference, { active_listing_id: null });
       return;
     }
-    // While the listing was hidden, its vehicle may have been edited, deleted or listed again.
+    // While the listing was hidden, its vehicle may have been edited, listed again, or deleted and its id reused.
     const vehicle = await findDocument(vehicleReference, transaction);
-    if (vehicle && !vehicle.active_listing_id) {
+    if (vehicle?.owner_id === listing.seller_id && !vehicle.active_listing_id) {
       transaction.update(vehicleReference, { active_listing_id: listing.id });
       transaction.update(reference, copyVehicleFields(vehicle));
     } else {

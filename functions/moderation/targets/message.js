@@ -1,7 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { findDocument } from "../../lib/documents.js";
-import { getConversationReference, updateUnreadCount } from "../../messages/conversations.js";
-import { buildPreview } from "../../messages/sendMessage.js";
+import { buildPreview, getConversationReference, updateUnreadCount } from "../../messages/conversations.js";
 
 const HIDDEN_PREVIEW = { kind: "hidden", text: "" };
 
