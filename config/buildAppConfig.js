@@ -1,15 +1,15 @@
 import { APP_ID, APP_SCHEME, LINK_PATH_PREFIXES } from "../functions/domain/appLinks.js";
 import { accent, background } from "../themes/colors.js";
 import { buildWidgetPlugins } from "./buildWidgetPlugins.js";
+import { PERMISSION_TEXTS } from "./permissionTexts.js";
 
-const PERMISSION_TEXTS = {
-  calendar: "Pleins Phares accède à ton calendrier pour y ajouter les rassos que tu choisis.",
-  camera: "Pleins Phares utilise l’appareil photo pour photographier tes véhicules, tes rassos et tes stories.",
-  photos: "Pleins Phares accède aux photos et aux vidéos que tu choisis de publier.",
-  microphone: "Pleins Phares utilise le micro pour tes vocaux et le son de tes vidéos.",
-  location:
-    "Pleins Phares utilise ta position pour afficher les rassos autour de toi et, si tu les actives, tes croisements.",
-};
+// Expo's template and libraries declare these, but the app uses none. The system's event form needs no permission.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_CALENDAR",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_CALENDAR",
+];
 
 /** Builds the Expo config. `settings` reaches the app as `config`, in config/index.js. */
 export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMapsApiKey, googleServicesFile }) {
@@ -25,6 +25,7 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
     backgroundColor: background,
     primaryColor: accent,
     icon: `${assetDirectory}/icon.png`,
+    locales: { fr: { ios: PERMISSION_TEXTS.fr }, en: { ios: PERMISSION_TEXTS.en } },
     extra: settings,
     ios: {
       bundleIdentifier: APP_ID,
@@ -37,8 +38,7 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
       package: APP_ID,
       googleServicesFile,
       allowBackup: false,
-      // The system's event form needs no permission.
-      blockedPermissions: ["android.permission.READ_CALENDAR", "android.permission.WRITE_CALENDAR"],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: background },
       intentFilters: [
         {
@@ -51,23 +51,31 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
     },
     plugins: [
       "@react-native-community/datetimepicker",
-      ["expo-audio", { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
-      ["expo-calendar", { calendarPermission: PERMISSION_TEXTS.calendar, remindersPermission: false }],
+      [
+        "expo-audio",
+        { microphonePermission: PERMISSION_TEXTS.fr.NSMicrophoneUsageDescription, enableBackgroundPlayback: false },
+      ],
+      [
+        "expo-calendar",
+        { calendarPermission: PERMISSION_TEXTS.fr.NSCalendarsUsageDescription, remindersPermission: false },
+      ],
       [
         "expo-image-picker",
         {
-          cameraPermission: PERMISSION_TEXTS.camera,
-          photosPermission: PERMISSION_TEXTS.photos,
-          microphonePermission: PERMISSION_TEXTS.microphone,
+          cameraPermission: PERMISSION_TEXTS.fr.NSCameraUsageDescription,
+          photosPermission: PERMISSION_TEXTS.fr.NSPhotoLibraryUsageDescription,
+          microphonePermission: PERMISSION_TEXTS.fr.NSMicrophoneUsageDescription,
         },
       ],
       ["expo-localization", { supportedLocales: ["fr", "en"] }],
       [
         "expo-location",
         {
-          locationWhenInUsePermission: PERMISSION_TEXTS.location,
+          locationWhenInUsePermission: PERMISSION_TEXTS.fr.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          // The app never asks, but App Store Connect rejects a build that links Core Motion without this text.
+          motionUsagePermission: PERMISSION_TEXTS.fr.NSMotionUsageDescription,
         },
       ],
       ["expo-notifications", { icon: `${assetDirectory}/notification-icon.png`, color: accent }],
