@@ -27,6 +27,10 @@ export function saveRefreshToken({ secureStorage }, userId, refreshToken) {
   return secureStorage.setItem(getTokenKey(userId), refreshToken);
 }
 
+export function findSavedAccount(userId) {
+  return useSavedAccountsStore.getState().accounts.find((account) => account.user_id === userId);
+}
+
 function listOtherAccounts(userId) {
   return useSavedAccountsStore.getState().accounts.filter((account) => account.user_id !== userId);
 }
@@ -37,7 +41,7 @@ export async function saveAccount(services, { id, handle, display_name, avatar_u
   useSavedAccountsStore.setState({ accounts: [account, ...listOtherAccounts(id)] });
 }
 
-/** Deletes the entry, refresh token and cache of an account that is not the active one. */
+/** Deletes the entry, refresh token and cache of an account. */
 export async function removeSavedAccount({ secureStorage }, userId) {
   useSavedAccountsStore.setState({ accounts: listOtherAccounts(userId) });
   await Promise.all([secureStorage.removeItem(getTokenKey(userId)), clearAccountStorage(userId)]);

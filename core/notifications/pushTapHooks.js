@@ -1,4 +1,4 @@
-import { useSavedAccountsStore } from "@core/auth/savedAccounts";
+import { findSavedAccount, useSavedAccountsStore } from "@core/auth/savedAccounts";
 import { switchAccount } from "@core/auth/service";
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { openLinkPath } from "@core/lib/links";
@@ -21,7 +21,7 @@ export function usePushTapListener() {
 
   /** Resolves to whether `userId` became the active account. */
   async function offerAccountSwitch(userId) {
-    const account = useSavedAccountsStore.getState().accounts.find(({ user_id }) => user_id === userId);
+    const account = findSavedAccount(userId);
     if (!account) {
       showToast(t("notifications.otherAccount.signedOut"), "info");
       return false;

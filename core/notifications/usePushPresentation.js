@@ -1,4 +1,4 @@
-import { useSavedAccountsStore } from "@core/auth/savedAccounts";
+import { findSavedAccount, useSavedAccountsStore } from "@core/auth/savedAccounts";
 import { useCurrentLinkStore } from "@core/lib/currentLink";
 import { useServices } from "@core/lib/services";
 import { NOTIFICATION_CATEGORIES } from "@pleins-phares/functions/domain/notifications";
@@ -11,9 +11,8 @@ function shouldPresentPush({ type, path, recipientId }) {
   if (type === "live_activity") {
     return false;
   }
-  const { accounts, activeUserId } = useSavedAccountsStore.getState();
-  if (recipientId !== activeUserId) {
-    return accounts.some((account) => account.user_id === recipientId);
+  if (recipientId !== useSavedAccountsStore.getState().activeUserId) {
+    return Boolean(findSavedAccount(recipientId));
   }
   const isForOpenChat = type === "message" && path === useCurrentLinkStore.getState().path;
   return !isForOpenChat;

@@ -2,23 +2,24 @@ import { useSession } from "@core/lib/session";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-// `dismissedTopics` is null until the stored list is read, so that a dismissed prompt never shows briefly.
 function createPromptStore(session) {
-  return createStore(
-    persist(() => ({ dismissedTopics: null }), {
+  const store = createStore(
+    persist(() => ({ dismissedTopics: [], isRestored: false }), {
       name: "pushPrompts",
       storage: createJSONStorage(() => session.storage),
-      merge: (storedState) => ({ dismissedTopics: storedState?.dismissedTopics ?? [] }),
+      partialize: ({ dismissedTopics }) => ({ dismissedTopics }),
+      onRehydrateStorage: () => () => store.setState({ isRestored: true }),
     }),
   );
+  return store;
 }
 
 /** Remembers, for the account, that the user answered "Not now" to the permission prompt about `topic`. */
 export function usePushPrompt(topic) {
   const store = useSession().getStore(createPromptStore);
-  const { dismissedTopics } = useStore(store);
+  const { dismissedTopics, isRestored } = useStore(store);
   return {
-    canPrompt: dismissedTopics !== null && !dismissedTopics.includes(topic),
+    canPrompt: isRestored && !dismissedTopics.includes(topic),
     dismissPrompt: () => store.setState({ dismissedTopics: [...dismissedTopics, topic] }),
   };
 }

@@ -9,6 +9,10 @@ input,
 textarea {
   outline: none;
 }
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ [role="switch"]:checked) {
+  background-color: #ffd85c !important;
+}
 .phone-frame {
   width: 390px;
   height: min(844px, 100vh - 48px);

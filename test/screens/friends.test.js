@@ -56,6 +56,18 @@ test("a request can be declined", async () => {
   expect(runCommand).toHaveBeenCalledWith("declineFriendRequest", { otherUserId: "lea" });
 });
 
+test("offline, a request stays answerable", async () => {
+  await renderFriends("requests", { incoming_request_ids: ["lea"] });
+  await screen.findByText("@lea.desmo");
+  setOnline(false);
+
+  await pressButton("Accept Léa");
+
+  // One is the offline banner, the other the toast.
+  await waitFor(() => expect(screen.getAllByText("No connection")).toHaveLength(2));
+  expect(await screen.findByRole("button", { name: "Accept Léa" })).toBeOnTheScreen();
+});
+
 test("a sent request can be cancelled", async () => {
   const { runCommand } = await renderFriends("requests", { outgoing_request_ids: ["lea"] });
   await pressControl("radio", "Sent");

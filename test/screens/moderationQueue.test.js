@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { buildUser, NOW, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { WAVEFORM } from "../support/messages";
-import { buildCommandError, renderScreen } from "../support/renderScreen";
+import { buildCommandError, renderScreen, setOnline } from "../support/renderScreen";
 
 const CONTENT = {
   title: "Audi R8",
@@ -86,6 +86,18 @@ describe("a case", () => {
     await pressButton("Hide content");
 
     expect(runCommand).toHaveBeenCalledWith("decideCase", { caseId: "sale", action: "hide", reason: "Arnaque" });
+  });
+
+  test("keeps the typed reason offline", async () => {
+    await renderCase();
+    await pressButton("Hide");
+    await typeText("Reason", "Arnaque");
+    setOnline(false);
+
+    await pressButton("Hide content");
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Arnaque");
   });
 
   test("leads to the suspension of its author", async () => {

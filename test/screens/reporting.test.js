@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildListing, buildUser, buildVehicle, NOW, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { buildConversation, buildMessage, CONVERSATION_PATH, FRIENDSHIP_DOCUMENTS } from "../support/messages";
-import { renderScreen, setOnline } from "../support/renderScreen";
+import { buildCommandError, renderScreen, setOnline } from "../support/renderScreen";
 import { buildStory } from "../support/stories";
 
 const REQUEST_PATH = "certification_requests/camille";
@@ -120,6 +120,19 @@ describe("certification", () => {
         proofUrl: PHOTO_URL,
       }),
     );
+  });
+
+  test("is retried with the same requestId after a lost response", async () => {
+    const requestCertification = jest.fn().mockRejectedValueOnce(buildCommandError("timeout"));
+    await renderScreen("Certification", { commands: { requestCertification } });
+    await typeText("Why certify your profile?", "Je dirige un club");
+    await pressButton("Send request");
+    await screen.findByText("The server is taking too long. Try again.");
+
+    await pressButton("Send request");
+
+    const [[firstInput], [secondInput]] = requestCertification.mock.calls;
+    expect(secondInput).toEqual(firstInput);
   });
 
   test("shows the status of a sent request", async () => {

@@ -1,16 +1,16 @@
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
 import { expect, fillField, pressButton, test } from "../support/browser.js";
-import { captureScreen } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen } from "../support/screenshots.js";
 
 test("accounts, sign-in and password reset", async ({ page }) => {
   await page.goto("/");
   await expect(page.getByText("@camille.flat")).toBeVisible();
-  await captureScreen(page, "accounts.default");
+  await captureBothSizes(page, "accounts.default");
   await pressButton(page, "Ajouter un compte");
   await fillField(page, "E-mail", getTestEmail("lea.desmo"));
   await fillField(page, "Mot de passe", "incorrect");
   await pressButton(page, "Se connecter");
-  await captureScreen(page, "sign-in.invalid");
+  await captureBothSizes(page, "sign-in.invalid");
   await pressButton(page, /^Mot de passe oublié/);
   await captureScreen(page, "reset-password.default");
   await pressButton(page, "Envoyer le lien");
@@ -29,7 +29,7 @@ test("sign-up", async ({ page }) => {
   await page.getByRole("checkbox").click();
   await pressButton(page, "Créer mon compte");
   await expect(page.getByText("Ce pseudo est déjà pris.")).toBeVisible();
-  await captureScreen(page, "create-profile.invalid");
+  await captureBothSizes(page, "create-profile.invalid");
   await pressButton(page, "Conditions d’utilisation");
   await captureScreen(page, "terms.default");
 });

@@ -9,9 +9,7 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
-
-const VIEWPORTS_BY_SUFFIX = { "": { width: 390, height: 844 }, "-small": { width: 320, height: 568 } };
+import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
 
 async function openQueue(page) {
   await page.goto("/moderation");
@@ -25,52 +23,48 @@ async function captureCase(page, rowName, screenshotName) {
   await captureScreen(page, screenshotName);
 }
 
-for (const [suffix, viewport] of Object.entries(VIEWPORTS_BY_SUFFIX)) {
-  test(`the moderator queue, ${viewport.width} points wide`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    await openQueue(page);
-    await captureScreen(page, `moderation.reports${suffix}`);
-    await captureCase(page, /^Annonce, Audi/, `case.listing${suffix}`);
-    await page.getByText("Une R8 à ce prix").scrollIntoViewIfNeeded();
-    await captureScreen(page, `case.reports${suffix}`);
-    await pressButton(page, "Suspendre");
-    await pressButton(page, "Suspendre le compte");
-    await captureScreen(page, `decision-reason.invalid${suffix}`);
-    await pressButton(page, "Fermer");
-    await pressButton(page, "Retour");
-    await page.getByRole("tab", { name: "Certifications" }).click();
-    await expect(page.getByText("Voir le justificatif")).toBeVisible();
-    await captureScreen(page, `moderation.requests${suffix}`);
-    await pressButton(page, "Journal des décisions");
-    await expect(page.getByText("Compte suspendu")).toBeVisible();
-    await captureScreen(page, `decision-log.default${suffix}`);
-    await pressButton(page, "Retour");
-    await pressButton(page, "Retour");
-    await pressButton(page, "Mon profil");
-    await captureScreen(page, `profile.moderator${suffix}`);
-    await pressButton(page, "Demander la certification");
-    await captureScreen(page, `certification.default${suffix}`);
-    await pressButton(page, "Ajouter une photo");
-    await pickFromLibrary(page, "dev/seed/media/car-ds.jpg");
-    await captureScreen(page, `certification.proof${suffix}`);
-  });
+test("the moderator queue", async ({ page }) => {
+  await openQueue(page);
+  await captureBothSizes(page, "moderation.reports");
+  await captureCase(page, /^Annonce, Audi/, "case.listing");
+  await page.getByText("Une R8 à ce prix").scrollIntoViewIfNeeded();
+  await captureBothSizes(page, "case.reports");
+  await pressButton(page, "Suspendre");
+  await pressButton(page, "Suspendre le compte");
+  await captureBothSizes(page, "decision-reason.invalid");
+  await pressButton(page, "Fermer");
+  await pressButton(page, "Retour");
+  await page.getByRole("tab", { name: "Certifications" }).click();
+  await expect(page.getByText("Voir le justificatif")).toBeVisible();
+  await captureBothSizes(page, "moderation.requests");
+  await pressButton(page, "Journal des décisions");
+  await expect(page.getByText("Compte suspendu")).toBeVisible();
+  await captureBothSizes(page, "decision-log.default");
+  await pressButton(page, "Retour");
+  await pressButton(page, "Retour");
+  await pressButton(page, "Mon profil");
+  await captureBothSizes(page, "profile.moderator");
+  await pressButton(page, "Demander la certification");
+  await captureBothSizes(page, "certification.default");
+  await pressButton(page, "Ajouter une photo");
+  await pickFromLibrary(page, "dev/seed/media/car-ds.jpg");
+  await captureBothSizes(page, "certification.proof");
+});
 
-  test(`a report, ${viewport.width} points wide`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    await openAsCamille(page, "/vehicles/seed-vehicle-scam");
-    await pressButton(page, "Plus d’options");
-    await captureScreen(page, `report.menu${suffix}`);
-    await pressMenuItem(page, "Signaler l’annonce");
-    await page.getByRole("radio", { name: "Arnaque ou fraude" }).click();
-    await captureScreen(page, `report.default${suffix}`);
-    await fillField(page, "Précisions", "Le prix est dix fois trop bas.");
-    await pressButton(page, "Envoyer le signalement");
-    await expect(page.getByText("Merci pour ton signalement")).toBeVisible();
-    await captureScreen(page, `report.sent${suffix}`);
-    await pressButton(page, "Terminer");
-    await expect(page.getByRole("button", { name: "Plus d’options" })).toBeVisible();
-  });
-}
+test("a report", async ({ page }) => {
+  await openAsCamille(page, "/vehicles/seed-vehicle-scam");
+  await pressButton(page, "Plus d’options");
+  await captureBothSizes(page, "report.menu");
+  await pressMenuItem(page, "Signaler l’annonce");
+  await page.getByRole("radio", { name: "Arnaque ou fraude" }).click();
+  await captureBothSizes(page, "report.default");
+  await fillField(page, "Précisions", "Le prix est dix fois trop bas.");
+  await pressButton(page, "Envoyer le signalement");
+  await expect(page.getByText("Merci pour ton signalement")).toBeVisible();
+  await captureBothSizes(page, "report.sent");
+  await pressButton(page, "Terminer");
+  await expect(page.getByRole("button", { name: "Plus d’options" })).toBeVisible();
+});
 
 test("the other states of the queue", async ({ page }) => {
   await openQueue(page);

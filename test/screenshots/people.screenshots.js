@@ -8,42 +8,36 @@ import {
   signUp,
   test,
 } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 function selectTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }
 
-for (const [suffix, viewport] of [
-  ["", { width: 390, height: 844 }],
-  ["-small", { width: 320, height: 568 }],
-]) {
-  test(`profiles and friends, ${viewport.width} points wide`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    await openAsCamille(page, "/users/seed-v10-max");
-    await expect(page.getByText("@v10.max")).toBeVisible();
-    await captureScreen(page, `profile.default${suffix}`);
-    await selectTab(page, "Rassos");
-    await captureScreen(page, `profile.gatherings${suffix}`);
-    await pressButton(page, "Retour");
-    await pressButton(page, "Mon profil");
-    await captureScreen(page, `profile.own${suffix}`);
-    await pressButton(page, "Amis");
-    await captureScreen(page, `friends.requests${suffix}`);
-    await pressButton(page, /@gti\.nico/);
-    await captureScreen(page, `profile.request${suffix}`);
-    await pressButton(page, "Retour");
-    await selectTab(page, "Amis");
-    await captureScreen(page, `friends.default${suffix}`);
-    await fillField(page, "Rechercher un pseudo", "m");
-    await captureScreen(page, `friends.search${suffix}`);
-  });
-}
+test("profiles and friends", async ({ page }) => {
+  await openAsCamille(page, "/users/seed-v10-max");
+  await expect(page.getByText("@v10.max")).toBeVisible();
+  await captureBothSizes(page, "profile.default");
+  await selectTab(page, "Rassos");
+  await captureBothSizes(page, "profile.gatherings");
+  await pressButton(page, "Retour");
+  await pressButton(page, "Mon profil");
+  await captureBothSizes(page, "profile.own");
+  await pressButton(page, /^Amis/);
+  await captureBothSizes(page, "friends.requests");
+  await pressButton(page, /@gti\.nico/);
+  await captureBothSizes(page, "profile.request");
+  await pressButton(page, "Retour");
+  await selectTab(page, "Amis");
+  await captureBothSizes(page, "friends.default");
+  await fillField(page, "Rechercher un pseudo", "m");
+  await captureBothSizes(page, "friends.search");
+});
 
 test("a new account", async ({ page }) => {
   await signUp(page, "Marie-Charlotte de La Tour-d’Auvergne");
   await pressButton(page, "Mon profil");
-  await captureScreen(page, "profile.empty");
+  await captureBothSizes(page, "profile.empty");
   await pressButton(page, "Amis");
   await captureScreen(page, "friends.empty");
   await pressButton(page, "Trouver des amis");
@@ -67,7 +61,7 @@ test("blocking and settings", async ({ page }) => {
   await pressButton(page, "Retour");
   await pressButton(page, "Mon profil");
   await pressButton(page, "Réglages");
-  await captureScreen(page, "settings.default");
+  await captureBothSizes(page, "settings.default");
   for (const [label, name] of [
     [/Modifier le profil/, "edit-profile.default"],
     ["Changer de mot de passe", "change-password.default"],
@@ -84,4 +78,27 @@ test("blocking and settings", async ({ page }) => {
   await pressButton(page, "Débloquer Théo");
   await expect(page.getByText("Aucun compte bloqué")).toBeVisible();
   await captureScreen(page, "blocked-accounts.empty");
+});
+
+test("English with large text", async ({ openPhone }) => {
+  const page = await openPhone({ locale: "en-GB", viewport: { width: 360, height: 740 } });
+  await openAsCamille(page, "/users/removed");
+  await expect(page.getByRole("button", { name: "Go back" })).toBeVisible();
+  await captureScreen(page, "profile.removed-english");
+  await pressButton(page, "Go back");
+  // enlargeText also scales the screens under the visible one, so each screen is captured on the way back.
+  await pressButton(page, "My profile");
+  await pressButton(page, "Settings");
+  await pressButton(page, "Notifications");
+  await expect(page.getByText("Reminders")).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "notification-settings.large-english");
+  await pressButton(page, "Back");
+  await captureScreen(page, "settings.large-english");
+  await pressButton(page, "Back");
+  await captureScreen(page, "profile.large-english");
+  await pressButton(page, /^Friends/);
+  await expect(page.getByText("@gti.nico")).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "friends.large-english");
 });

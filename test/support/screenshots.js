@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import axe from "axe-core";
 
 const ANIMATION_DURATION_MS = 700;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
 // A phone scrolls by touch or by screen reader, not by keyboard focus.
 const AXE_OPTIONS = { resultTypes: ["violations"], rules: { "scrollable-region-focusable": { enabled: false } } };
@@ -25,6 +26,15 @@ export async function captureScreen(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `.screenshots/${name}.png` });
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+}
+
+/** Captures the page as `name`, then at 320 x 568 as `<name>-small`, and restores its size. */
+export async function captureBothSizes(page, name) {
+  const viewport = page.viewportSize();
+  await captureScreen(page, name);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureScreen(page, `${name}-small`);
+  await page.setViewportSize(viewport);
 }
 
 /** Approximates the phone's 130% text size on what is rendered now. Icons, the logo and the tab bar do not scale. */

@@ -24,7 +24,7 @@ function ActiveAccountRow({ account }) {
       <UserRow
         user={account}
         avatarSize={AVATAR_SIZE}
-        label={t("auth.accounts.active", { name: account.display_name })}
+        label={t("auth.accounts.active", { name: account.display_name, handle: account.handle })}
         onPress={() => navigation.goBack()}
         trailing={
           <Row gap={0}>

@@ -1,5 +1,5 @@
 import { spacing } from "@themes";
-import { createContext, use, useImperativeHandle, useRef } from "react";
+import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -12,8 +12,11 @@ export function FormScrollView({ children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
+  // An animation would compete with the scrolling that follows the keyboard.
   function scrollToView(view) {
-    view.measureLayout(contentRef.current, (x, y) => scrollViewRef.current.scrollTo({ y: y - spacing.xxl }));
+    view.measureLayout(contentRef.current, (x, y) =>
+      scrollViewRef.current.scrollTo({ y: y - spacing.xxl, animated: false }),
+    );
   }
 
   return (
@@ -25,11 +28,29 @@ export function FormScrollView({ children }) {
   );
 }
 
-/** react-hook-form calls `focus` on the first invalid field; this gives that method to a control that is not a text input. */
-export function ScrollTarget({ ref, ...props }) {
+/**
+ * Takes the `field.ref` of react-hook-form, which calls `focus` on the first invalid field. That scrolls `children`
+ * into view if `isInvalid`, once their error is rendered, and then calls `onFocus`.
+ */
+export function ScrollTarget({ ref, isInvalid = true, onFocus, ...props }) {
   const scrollToView = use(ScrollContext);
   const viewRef = useRef(null);
-  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+  const [focusCount, setFocusCount] = useState(0);
+  useImperativeHandle(ref, () => ({ focus: () => setFocusCount((count) => count + 1) }));
+
+  const handleFocus = useEffectEvent(() => {
+    if (isInvalid) {
+      scrollToView?.(viewRef.current);
+    }
+    onFocus?.();
+  });
+
+  useEffect(() => {
+    if (focusCount > 0) {
+      handleFocus();
+    }
+  }, [focusCount]);
+
   return <View ref={viewRef} collapsable={false} {...props} />;
 }
 

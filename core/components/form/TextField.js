@@ -1,6 +1,8 @@
+import { useRef } from "react";
 import { useController } from "react-hook-form";
 import { Input } from "../ui/Input";
 import { Field } from "./Field";
+import { ScrollTarget } from "./FormScrollView";
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
@@ -10,6 +12,7 @@ export function TextField({ control, name, label, hint, maxLength, onChangeText,
     field: { ref, value, onChange, onBlur: markTouched },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useRef(null);
   const isCounterVisible = value.length >= maxLength * COUNTER_THRESHOLD_RATIO;
 
   function handleChange(text) {
@@ -23,16 +26,18 @@ export function TextField({ control, name, label, hint, maxLength, onChangeText,
   }
 
   return (
-    <Field label={label} hint={isCounterVisible ? `${value.length} / ${maxLength}` : hint} error={error}>
-      <Input
-        ref={ref}
-        label={label}
-        value={value}
-        isInvalid={Boolean(error)}
-        onChangeText={handleChange}
-        onBlur={handleBlur}
-        {...inputProps}
-      />
-    </Field>
+    <ScrollTarget ref={ref} isInvalid={Boolean(error)} onFocus={() => inputRef.current.focus()}>
+      <Field label={label} hint={isCounterVisible ? `${value.length} / ${maxLength}` : hint} error={error}>
+        <Input
+          ref={inputRef}
+          label={label}
+          value={value}
+          isInvalid={Boolean(error)}
+          onChangeText={handleChange}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
+      </Field>
+    </ScrollTarget>
   );
 }

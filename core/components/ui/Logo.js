@@ -1,10 +1,14 @@
 import { colors, fonts, spacing } from "@themes";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Text } from "./Text";
 
+// Below this window width, the full-size name does not fit beside the three buttons of Home.
+const MIN_FULL_SIZE_WIDTH = 360;
+
 /** The headlight and the name: side by side in a header, stacked when `isLarge`. */
 export function Logo({ isLarge = false }) {
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const markSize = isLarge ? 60 : 30;
   return (
     <View style={[styles.logo, !isLarge && styles.inline]}>
@@ -18,7 +22,7 @@ export function Logo({ isLarge = false }) {
         allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.name, isLarge && styles.largeName]}
+        style={[styles.name, isNarrow && styles.narrowName, isLarge && styles.largeName]}
       >
         Pleins Phares
       </Text>
@@ -38,5 +42,6 @@ const styles = StyleSheet.create({
     lineHeight: 28,
     textTransform: "uppercase",
   },
+  narrowName: { fontSize: 20 },
   largeName: { fontSize: 44, lineHeight: 52 },
 });

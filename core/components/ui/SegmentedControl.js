@@ -16,7 +16,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
           <Touchable
             key={option.value}
             role="tab"
-            label={option.label}
+            label={option.badgeCount ? `${option.label}, ${option.badgeCount}` : option.label}
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}

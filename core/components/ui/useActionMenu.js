@@ -3,9 +3,22 @@ import { colors, radius, spacing, typography } from "@themes";
 import { openSettings } from "expo-linking";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { AccessibilityInfo, ActionSheetIOS, Keyboard, Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "./Icon";
+
+function buildAppearance(items, insets) {
+  return {
+    icons: items.map(({ icon, isDestructive }) => (
+      <Icon key={icon} name={icon} color={isDestructive ? colors.danger : colors.textSecondary} />
+    )),
+    destructiveColor: colors.danger,
+    containerStyle: { ...styles.container, paddingBottom: insets.bottom + spacing.sm },
+    textStyle: styles.option,
+    titleTextStyle: styles.title,
+    messageTextStyle: styles.message,
+  };
+}
 
 /** Menus and confirmations, in the app's action sheet. */
 export function useActionMenu() {
@@ -20,27 +33,23 @@ export function useActionMenu() {
   }, [selection]);
 
   /** `actions` is a list of `{ label, icon, isDestructive?, onPress }`; falsy entries are skipped. */
-  function showMenu({ title, message, actions, cancelLabel = t("common.cancel"), onCancel }) {
+  async function showMenu({ title, message, actions, cancelLabel = t("common.cancel"), onCancel }) {
     const items = [...actions.filter(Boolean), { label: cancelLabel, icon: "close", onPress: onCancel }];
+    const selectItem = (index) => setSelection({ item: items[index] });
+    const content = {
+      title,
+      message,
+      options: items.map(({ label }) => label),
+      cancelButtonIndex: items.length - 1,
+      destructiveButtonIndex: items.flatMap(({ isDestructive }, index) => (isDestructive ? [index] : [])),
+    };
     Keyboard.dismiss();
-    showActionSheetWithOptions(
-      {
-        title,
-        message,
-        options: items.map(({ label }) => label),
-        icons: items.map(({ icon, isDestructive }) => (
-          <Icon key={icon} name={icon} color={isDestructive ? colors.danger : colors.textSecondary} />
-        )),
-        cancelButtonIndex: items.length - 1,
-        destructiveButtonIndex: items.flatMap(({ isDestructive }, index) => (isDestructive ? [index] : [])),
-        destructiveColor: colors.danger,
-        containerStyle: { ...styles.container, paddingBottom: insets.bottom + spacing.sm },
-        textStyle: styles.option,
-        titleTextStyle: styles.title,
-        messageTextStyle: styles.message,
-      },
-      (index) => setSelection({ item: items[index] }),
-    );
+    // VoiceOver treats the library's sheet as one element, and cannot reach its options.
+    if (Platform.OS === "ios" && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      ActionSheetIOS.showActionSheetWithOptions(content, selectItem);
+    } else {
+      showActionSheetWithOptions({ ...content, ...buildAppearance(items, insets) }, selectItem);
+    }
   }
 
   /** Resolves to whether the user confirmed. */

@@ -1,8 +1,8 @@
 import { EmptyState } from "@core/components/ui/EmptyState";
+import { FilterChips } from "@core/components/ui/FilterChips";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useRelatedUsers } from "../hooks";
-import { FilterChips } from "./FilterChips";
 import { UserList } from "./UserList";
 
 const INDEX_FIELDS_BY_DIRECTION = { incoming: "incoming_request_ids", outgoing: "outgoing_request_ids" };

@@ -1,10 +1,10 @@
 import { formatDepartment } from "@core/areas/area";
 import { EmptyState } from "@core/components/ui/EmptyState";
+import { FilterChips } from "@core/components/ui/FilterChips";
 import { useOwnProfile, useShareProfile } from "@core/profiles/hooks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFriendSuggestions } from "../hooks";
-import { FilterChips } from "./FilterChips";
 import { UserList } from "./UserList";
 
 /** The list of people to add, from the home département or from all of France. It fills its parent. */

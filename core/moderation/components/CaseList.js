@@ -1,6 +1,6 @@
 import { QueryList } from "@core/components/layout/QueryList";
 import { EmptyState } from "@core/components/ui/EmptyState";
-import { FilterChips } from "@core/friends/components/FilterChips";
+import { FilterChips } from "@core/components/ui/FilterChips";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
 import { useState } from "react";

@@ -1,14 +1,13 @@
-import { Card } from "@core/components/ui/Card";
 import { IconTile } from "@core/components/ui/IconTile";
 import { ListRow } from "@core/components/ui/ListRow";
 import { Switch } from "@core/components/ui/Switch";
 import { Text } from "@core/components/ui/Text";
 import { showErrorToast } from "@core/lib/toast";
+import { SettingsGroup } from "@core/settings/components/SettingsGroup";
 import { isPushEnabled } from "@pleins-phares/functions/domain/notifications";
-import { colors, spacing } from "@themes";
+import { colors } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSavePushPreference } from "../hooks";
 
 const SECTIONS = {
@@ -51,16 +50,11 @@ export function PushPreferenceList({ preferences }) {
   return (
     <>
       {Object.entries(SECTIONS).map(([section, rows]) => (
-        <View key={section} style={styles.section}>
-          <Text variant="overline" role="heading" color={colors.accent}>
-            {t(`notifications.settings.${section}`)}
-          </Text>
-          <Card>
-            {rows.map((row) => (
-              <PreferenceRow key={row.category} {...row} isEnabled={isPushEnabled(preferences, row.category)} />
-            ))}
-          </Card>
-        </View>
+        <SettingsGroup key={section} title={t(`notifications.settings.${section}`)}>
+          {rows.map((row) => (
+            <PreferenceRow key={row.category} {...row} isEnabled={isPushEnabled(preferences, row.category)} />
+          ))}
+        </SettingsGroup>
       ))}
       <Text variant="caption" color={colors.textSecondary}>
         {t("notifications.settings.footnote")}
@@ -68,7 +62,3 @@ export function PushPreferenceList({ preferences }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-});

@@ -11,7 +11,7 @@ import { StyleSheet } from "react-native";
 
 function ActionTile({ icon, label, badgeCount, ...props }) {
   return (
-    <Touchable label={label} style={styles.tile} {...props}>
+    <Touchable label={badgeCount ? `${label}, ${badgeCount}` : label} style={styles.tile} {...props}>
       <Icon name={icon} color={colors.accent} />
       <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {label}

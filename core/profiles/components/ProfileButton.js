@@ -6,7 +6,7 @@ import { playHaptic } from "@core/lib/haptics";
 import { useNavigation } from "@react-navigation/native";
 import { sizes } from "@themes";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useOwnProfile } from "../hooks";
 
 const AVATAR_SIZE = 34;
@@ -24,20 +24,24 @@ export function ProfileButton() {
   }
 
   return (
-    <Touchable
-      label={t("profiles.own")}
-      accessibilityHint={requestCount > 0 ? t("friends.requestCount", { count: requestCount }) : undefined}
-      onPress={() => navigation.navigate("Profile", { userId: profile.id })}
-      onLongPress={openAccounts}
-      style={styles.button}
-    >
-      <Avatar user={profile} size={AVATAR_SIZE} />
-      <CountBadge count={requestCount} style={styles.badge} />
-    </Touchable>
+    <View>
+      <Touchable
+        label={t("profiles.own")}
+        accessibilityHint={requestCount > 0 ? t("friends.requestCount", { count: requestCount }) : undefined}
+        onPress={() => navigation.navigate("Profile", { userId: profile.id })}
+        onLongPress={openAccounts}
+        style={styles.button}
+      >
+        <Avatar user={profile} size={AVATAR_SIZE} />
+      </Touchable>
+      <View aria-hidden style={styles.badge}>
+        <CountBadge count={requestCount} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   button: { padding: (sizes.touchTarget - AVATAR_SIZE) / 2 },
-  badge: { position: "absolute", top: 1, right: -1 },
+  badge: { position: "absolute", top: 1, right: -1, pointerEvents: "none" },
 });

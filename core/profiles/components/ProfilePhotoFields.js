@@ -15,7 +15,7 @@ const AVATAR_SIZE = 72;
 const BANNER_HEIGHT = 140;
 
 // A card that shows the single photo of `uploads` as `children`, and opens the photo menu.
-function PhotoField({ label, uploads, children }) {
+function PhotoField({ label, hint, uploads, children }) {
   const { showPhotoMenu } = useMediaPicker();
   const [item] = uploads.items;
 
@@ -26,7 +26,7 @@ function PhotoField({ label, uploads, children }) {
   return (
     <>
       <View style={styles.card}>
-        <Touchable label={label} onPress={openMenu}>
+        <Touchable label={hint ? `${label}, ${hint}` : label} onPress={openMenu}>
           {children}
         </Touchable>
         <UploadOverlay item={item} onRetry={uploads.retryItem} />
@@ -51,7 +51,7 @@ export function BannerField({ uploads }) {
 export function AvatarField({ user, uploads }) {
   const { t } = useTranslation();
   return (
-    <PhotoField label={t("profiles.form.avatar")} uploads={uploads}>
+    <PhotoField label={t("profiles.form.avatar")} hint={t("profiles.form.avatarHint")} uploads={uploads}>
       <ListRow
         leading={<Avatar user={{ ...user, avatar_url: uploads.items[0]?.previewUrl }} size={AVATAR_SIZE} />}
         title={t("profiles.form.avatar")}

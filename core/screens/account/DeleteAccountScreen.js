@@ -1,4 +1,3 @@
-import { DeletionEffects } from "@core/account/components/DeletionEffects";
 import { ExportDataRow } from "@core/account/components/ExportDataRow";
 import { useDeleteAccount } from "@core/account/hooks";
 import { confirmPasswordSchema } from "@core/auth/schemas";
@@ -6,6 +5,7 @@ import { FormScreen } from "@core/components/form/FormScreen";
 import { PasswordField } from "@core/components/form/PasswordField";
 import { useSubmit } from "@core/components/form/useSubmit";
 import { Card } from "@core/components/ui/Card";
+import { FeatureList } from "@core/components/ui/FeatureList";
 import { Notice } from "@core/components/ui/Notice";
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useOwnProfile } from "@core/profiles/hooks";
@@ -14,6 +14,7 @@ import { colors } from "@themes";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+const ICONS_BY_EFFECT = { erased: "trash-outline", cancelled: "calendar-outline", anonymized: "chatbubbles-outline" };
 const FIELDS_BY_REASON = { password_incorrect: "password", password_confirmation_required: "password" };
 
 export default function DeleteAccountScreen() {
@@ -50,7 +51,9 @@ export default function DeleteAccountScreen() {
         title={t("account.deletion.warning.title")}
         message={t("account.deletion.warning.message", { handle })}
       />
-      <DeletionEffects />
+      <Card>
+        <FeatureList textKey="account.deletion.effects" iconsByKey={ICONS_BY_EFFECT} iconColor={colors.danger} />
+      </Card>
       <Card>
         <ExportDataRow />
       </Card>

@@ -1,7 +1,7 @@
-import { Chip } from "@core/components/ui/Chip";
-import { ChipRow } from "@core/components/ui/ChipRow";
 import { spacing } from "@themes";
 import { StyleSheet } from "react-native";
+import { Chip } from "./Chip";
+import { ChipRow } from "./ChipRow";
 
 /** Chips above a list, of which exactly one is selected. `options` is a list of `{ value, label }`. */
 export function FilterChips({ options, value, onChange }) {
