@@ -15,11 +15,12 @@ export async function downloadFile({ uri, mimeType }) {
 }
 
 /** Sends a file as the body of a PUT request, and resolves to the response's `{ status }`. */
-export function uploadFile({ uri, mimeType }, uploadUrl, onProgress) {
+export function uploadFile({ uri, mimeType }, uploadUrl, { onProgress, signal }) {
   return new File(uri).upload(uploadUrl, {
     httpMethod: "PUT",
     headers: { "Content-Type": mimeType },
     sessionType: "foreground",
+    signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   });
 }

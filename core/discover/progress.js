@@ -1,9 +1,18 @@
 // Progress is `{ car, moto }`: the ranges that the user has swiped in each category.
 import { addSwipe, removeExpiredRanges } from "./ranges";
 
+// Corrupt progress restarts the deck, instead of making every load fail.
+function parseJson(json) {
+  try {
+    return JSON.parse(json) ?? {};
+  } catch {
+    return {};
+  }
+}
+
 /** Parses the stored JSON, which is undefined before the first swipe, and drops the ranges that have expired. */
 export function parseProgress(json, now) {
-  const { car = [], moto = [] } = JSON.parse(json ?? "{}");
+  const { car = [], moto = [] } = parseJson(json ?? "{}");
   return { car: removeExpiredRanges(car, now), moto: removeExpiredRanges(moto, now) };
 }
 

@@ -1,10 +1,22 @@
 import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { createMediaStore } from "./mediaStore";
 
 export function useMediaStore() {
   return createMediaStore(useSession(), useServices().files);
+}
+
+/** Returns MediaStore's `upload`, which rejects once the component has unmounted: a discarded draft is not saved. */
+export function useCancellableUpload() {
+  const mediaStore = useMediaStore();
+  const signalRef = useRef(null);
+  useEffect(() => {
+    const abortController = new AbortController();
+    signalRef.current = abortController.signal;
+    return () => abortController.abort();
+  }, []);
+  return (file, kind, options) => mediaStore.upload(file, kind, { ...options, signal: signalRef.current });
 }
 
 /**
@@ -14,6 +26,7 @@ export function useMediaStore() {
 export function useUploads(kind, initialUrls = []) {
   const { database } = useSession();
   const mediaStore = useMediaStore();
+  const uploadFile = useCancellableUpload();
   const [initialItems] = useState(() => initialUrls.filter(Boolean).map((url) => ({ id: url, url, previewUrl: url })));
   const [items, setItems] = useState(initialItems);
   const requestsById = useRef(new Map());
@@ -25,7 +38,7 @@ export function useUploads(kind, initialUrls = []) {
 
   function startUpload({ id, file, masks }) {
     updateItem(id, { progress: 0, error: null });
-    const request = mediaStore.upload(file, kind, { masks, onProgress: (progress) => updateItem(id, { progress }) });
+    const request = uploadFile(file, kind, { masks, onProgress: (progress) => updateItem(id, { progress }) });
     requestsById.current.set(id, request);
     request.then(
       (url) => updateItem(id, { url }),

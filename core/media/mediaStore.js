@@ -29,8 +29,15 @@ function assertWithinLimits({ mimeType, durationMs }, byteCount) {
   }
 }
 
-function runTransfer(file, request) {
+function assertNotCancelled(file, signal) {
+  if (signal?.aborted) {
+    throw new AppError("upload_cancelled", `signal was aborted during the upload of uri ${file.uri}`);
+  }
+}
+
+function runTransfer(file, request, signal) {
   return sendRequest(request, TRANSFER_TIMEOUT_MS).catch((error) => {
+    assertNotCancelled(file, signal);
     throw new AppError("upload_failed", `transfer of uri ${file.uri} was interrupted`, { cause: error });
   });
 }
@@ -41,8 +48,8 @@ export function createMediaStore(session, files) {
     return runTransfer(file, () => files.downloadFile(file));
   }
 
-  async function uploadFile(file, uploadUrl, onProgress) {
-    const { status } = await runTransfer(file, () => files.uploadFile(file, uploadUrl, onProgress));
+  async function uploadFile(file, uploadUrl, options) {
+    const { status } = await runTransfer(file, () => files.uploadFile(file, uploadUrl, options), options.signal);
     if (status !== 200) {
       throw new AppError("upload_failed", `transfer of uri ${file.uri} ended with status ${status}`);
     }
@@ -50,7 +57,7 @@ export function createMediaStore(session, files) {
 
   return {
     /** Resolves to the URL of the stored media. `kind` is a key of MEDIA_KINDS; `onProgress` receives 0 to 1. */
-    async upload(sourceFile, kind, { masks = [], onProgress = () => {} } = {}) {
+    async upload(sourceFile, kind, { masks = [], onProgress = () => {}, signal } = {}) {
       assertOnline();
       const localFile = sourceFile.isRemote ? await downloadFile(sourceFile) : sourceFile;
       const file = isPhoto(localFile, kind) ? await files.convertToJpeg(localFile) : localFile;
@@ -62,8 +69,9 @@ export function createMediaStore(session, files) {
         contentType: file.mimeType,
         byteCount,
       });
-      await uploadFile(file, uploadUrl, onProgress);
+      await uploadFile(file, uploadUrl, { onProgress, signal });
       const { url } = await session.runMediaCommand("finalizeUpload", { mediaId, masks });
+      assertNotCancelled(file, signal);
       return url;
     },
 

@@ -42,6 +42,9 @@ export function useMediaPicker() {
         quality: 1,
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: maxCount,
+        orderedSelection: true,
+        // Without it, iOS fails on a video that is stored only in iCloud.
+        shouldDownloadFromNetwork: true,
         ...pickerOptions,
       });
       return (assets ?? []).slice(0, maxCount).map(convertAsset);

@@ -1,30 +1,14 @@
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useSignedUrls } from "@core/media/useSignedUrls";
+import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createOutbox } from "./outbox";
 import { buildMessagesQuery, loadOlderMessages, unloadOlderMessages } from "./service";
-import { fetchSignedMedia, getSignedMedia } from "./signedMedia";
+import { fetchSignedMedia } from "./signedMedia";
 
 const NO_MESSAGES = [];
-const RENEWAL_CHECK_INTERVAL_MS = 20_000;
-
-/** Keeps the media of `messages` signed. Signed URLs are kept in memory only. */
-function useSignedMedia(otherUserId, messages) {
-  const session = useSession();
-  const messageIds = messages.filter((message) => message.media_url).map(({ id }) => id);
-  return useQuery({
-    queryKey: ["signedMedia", otherUserId, messageIds],
-    queryFn: () => fetchSignedMedia(session, otherUserId, messageIds),
-    enabled: messageIds.length > 0,
-    initialData: () => getSignedMedia(session, otherUserId),
-    staleTime: 0,
-    refetchInterval: RENEWAL_CHECK_INTERVAL_MS,
-    gcTime: 0,
-    meta: { isEphemeral: true },
-  }).data;
-}
 
 function isStored(entry, storedMessages) {
   return storedMessages.some(({ id }) => id === entry.id);
@@ -43,7 +27,10 @@ export function useMessages(otherUserId) {
   const session = useSession();
   const query = useLiveQuery(buildMessagesQuery(session, otherUserId));
   const storedMessages = query.data?.items ?? NO_MESSAGES;
-  const signedMedia = useSignedMedia(otherUserId, storedMessages);
+  const { data: signedMedia } = useSignedUrls(
+    storedMessages.filter((message) => message.media_url),
+    (messageIds) => fetchSignedMedia(session, otherUserId, messageIds),
+  );
   const { entries, fileUris, removeEntry } = useStore(session.getStore(createOutbox));
   const ownEntries = entries.filter(({ recipientId }) => recipientId === otherUserId);
   const olderRequest = useMutation({ mutationFn: (cursor) => loadOlderMessages(session, otherUserId, cursor) });

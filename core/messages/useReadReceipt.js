@@ -1,8 +1,8 @@
 import { useIsOnline } from "@core/lib/network";
 import { useSession } from "@core/lib/session";
-import { useIsFocused } from "@react-navigation/native";
-import { focusManager, useMutation } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useIsScreenActive } from "@core/lib/useIsScreenActive";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useUnreadCounts } from "./hooks";
 import { markConversationRead } from "./service";
 
@@ -12,10 +12,9 @@ const MAX_RETRY_COUNT = 3;
 export function useReadReceipt(otherUserId, newestMessageId) {
   const session = useSession();
   const hasUnreadMessages = useUnreadCounts()[otherUserId] > 0;
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
-  const shouldMarkRead = hasUnreadMessages && isScreenFocused && isAppActive && isOnline;
+  const shouldMarkRead = hasUnreadMessages && isScreenActive && isOnline;
   // After the last retry the badge stays, and the next opening of the chat tries again.
   const { mutate: markRead } = useMutation({
     mutationFn: () => markConversationRead(session, otherUserId),

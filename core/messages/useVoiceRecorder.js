@@ -23,7 +23,7 @@ const MIN_DURATION_MS = 700;
 
 /**
  * Records a voice note and passes its message fields to `onRecorded`. `recording` is `{ durationMs, levels }`, or null.
- * At the duration limit or on an interruption the microphone stops, and the user still chooses to finish or cancel.
+ * At the duration limit the microphone stops, and the user still chooses to finish or cancel.
  */
 export function useVoiceRecorder(onRecorded) {
   const { t } = useTranslation();
@@ -42,15 +42,18 @@ export function useVoiceRecorder(onRecorded) {
       } catch (error) {
         setRecording(null);
         showErrorToast(new AppError("recording_failed", "the audio recorder failed", { cause: error }));
-        await enablePlaybackMode();
+        // Android refuses to prepare a recorder again until it has been stopped.
+        await Promise.allSettled([stopRecorder()]);
       }
     });
   }
 
   async function stopRecorder() {
-    const file = await audio.stopRecorder(recorder);
-    await enablePlaybackMode();
-    return file;
+    try {
+      return await audio.stopRecorder(recorder);
+    } finally {
+      await enablePlaybackMode();
+    }
   }
 
   function startRecording() {
@@ -90,6 +93,10 @@ export function useVoiceRecorder(onRecorded) {
     if (status.isRecording) {
       const level = convertToLevel(status.metering);
       setRecording((current) => current && { durationMs: status.durationMillis, levels: [...current.levels, level] });
+    }
+    // After an interruption or a stay in the background, iOS resumes the recorder without `forDuration`.
+    if (status.isRecording && status.durationMillis >= MAX_VOICE_NOTE_DURATION_MS) {
+      enqueueOperation(stopRecorder);
     }
   });
   useEffect(() => {

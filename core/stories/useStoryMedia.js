@@ -1,10 +1,8 @@
 import { useSession } from "@core/lib/session";
-import { getRenditionUrl, SIGNED_URL_LIFETIME_MS } from "@pleins-phares/functions/domain/media";
+import { useSignedUrls } from "@core/media/useSignedUrls";
+import { getRenditionUrl } from "@pleins-phares/functions/domain/media";
 import { getStoryImageUrl } from "@pleins-phares/functions/domain/stories";
-import { useQuery } from "@tanstack/react-query";
 import { signStoryMedia } from "./service";
-
-const SIGNED_URL_CACHE_MS = SIGNED_URL_LIFETIME_MS / 3;
 
 function getPublicUrls(story) {
   const imageUrl = getStoryImageUrl(story);
@@ -21,13 +19,9 @@ function getPublicUrls(story) {
  */
 export function useStoryMedia(story) {
   const session = useSession();
-  const signingQuery = useQuery({
-    queryKey: ["media", "story", story?.media_url],
-    queryFn: () => signStoryMedia(session, story.id),
-    enabled: story?.audience === "friends",
-    staleTime: SIGNED_URL_CACHE_MS,
-    gcTime: SIGNED_URL_CACHE_MS,
-    meta: { isEphemeral: true },
-  });
-  return { signingQuery, urls: story?.audience === "public" ? getPublicUrls(story) : (signingQuery.data ?? {}) };
+  const signingQuery = useSignedUrls(story?.audience === "friends" ? [story] : [], async ([storyId]) => ({
+    [storyId]: await signStoryMedia(session, storyId),
+  }));
+  const urls = story?.audience === "public" ? getPublicUrls(story) : signingQuery.data[story?.id];
+  return { signingQuery, urls: urls ?? {} };
 }

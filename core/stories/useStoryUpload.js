@@ -1,4 +1,4 @@
-import { useMediaStore } from "@core/media/hooks";
+import { useCancellableUpload } from "@core/media/hooks";
 import { MEDIA_KINDS_BY_AUDIENCE } from "@pleins-phares/functions/domain/stories";
 import { useRef, useState } from "react";
 
@@ -7,15 +7,15 @@ import { useRef, useState } from "react";
  * A retry skips the files that are already stored for the same audience.
  */
 export function useStoryUpload() {
-  const mediaStore = useMediaStore();
+  const uploadFile = useCancellableUpload();
   const storedUrlsRef = useRef(new Map());
   const [progress, setProgress] = useState(0);
 
-  async function uploadFile(file, kind, onProgress) {
+  async function uploadOnce(file, kind, onProgress) {
     const key = `${kind} ${file.uri}`;
     if (!storedUrlsRef.current.has(key)) {
       onProgress?.(0);
-      storedUrlsRef.current.set(key, await mediaStore.upload(file, kind, { onProgress }));
+      storedUrlsRef.current.set(key, await uploadFile(file, kind, { onProgress }));
     }
     return storedUrlsRef.current.get(key);
   }
@@ -24,8 +24,8 @@ export function useStoryUpload() {
   async function uploadMedia({ file, poster }, audience) {
     const kind = MEDIA_KINDS_BY_AUDIENCE[audience];
     const [mediaUrl, posterUrl] = await Promise.all([
-      uploadFile(file, kind, setProgress),
-      poster && uploadFile(poster, kind),
+      uploadOnce(file, kind, setProgress),
+      poster && uploadOnce(poster, kind),
     ]);
     return { media_url: mediaUrl, poster_url: posterUrl };
   }

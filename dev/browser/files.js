@@ -14,7 +14,7 @@ export async function downloadFile({ uri, mimeType }) {
   return { uri: URL.createObjectURL(await readBlob(uri)), mimeType };
 }
 
-export async function uploadFile({ uri, mimeType }, uploadUrl, onProgress) {
+export async function uploadFile({ uri, mimeType }, uploadUrl, { onProgress, signal }) {
   const blob = await readBlob(uri);
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
@@ -23,6 +23,8 @@ export async function uploadFile({ uri, mimeType }, uploadUrl, onProgress) {
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     request.onload = () => resolve({ status: request.status });
     request.onerror = () => reject(new Error(`PUT to uploadUrl ${uploadUrl} failed`));
+    request.onabort = request.onerror;
+    signal?.addEventListener("abort", () => request.abort());
     request.send(blob);
   });
 }

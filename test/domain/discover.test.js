@@ -1,3 +1,4 @@
+import { parseProgress } from "@core/discover/progress";
 import { addSwipe, listGaps } from "@core/discover/ranges";
 import { AppError } from "@core/lib/errors";
 import { createQueryClient } from "@core/lib/queryClient";
@@ -11,6 +12,10 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])("random visits with seed %i match the refere
   const { actualDecks, expectedDecks } = await simulateVisits(seed);
 
   expect(actualDecks).toEqual(expectedDecks);
+});
+
+test("corrupt progress restarts the deck", () => {
+  expect(parseProgress('{"car":[{"sta', NOW.getTime())).toEqual({ car: [], moto: [] });
 });
 
 describe("a deck of three vehicles", () => {

@@ -2,6 +2,8 @@ import { AppError } from "@core/lib/errors";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
 import { buildListing, NOW } from "../support/builders";
 import { pressButton, typeText } from "../support/interactions";
@@ -139,6 +141,18 @@ describe("sending", () => {
     expect(listCommandInputs(runCommand, "createUpload")).toMatchObject([{ kind: "chat_photo" }]);
   });
 
+  test("sends a photo once after a failed upload", async () => {
+    File.prototype.upload.mockResolvedValueOnce({ status: 500 });
+    const { runCommand } = await renderChat();
+    await pressButton("Send a photo");
+    await pressButton("Choose from library");
+
+    await pressButton("Retry");
+
+    await screen.findByText("Sent");
+    expect(listCommandInputs(runCommand, "sendMessage")).toHaveLength(1);
+  });
+
   test.each([
     ["Take a photo", ImagePicker.requestCameraPermissionsAsync],
     ["Choose from library", ImagePicker.requestMediaLibraryPermissionsAsync],
@@ -209,6 +223,21 @@ describe("reading", () => {
     await waitFor(() =>
       expect(listCommandInputs(runCommand, "signMessageMedia")).toEqual([
         { otherUserId: "lea", messageIds: ["photo2", "photo1"] },
+      ]),
+    );
+  });
+
+  test("shows a photo that cannot be signed from the image cache", async () => {
+    jest.spyOn(Image, "getCachePathAsync").mockImplementationOnce(async (cacheKey) => `/cache/${cacheKey}`);
+
+    await renderChat({
+      documents: { [`${MESSAGES_PATH}/photo1`]: TWO_PHOTOS[`${MESSAGES_PATH}/photo1`] },
+      commands: { signMessageMedia: () => Promise.reject(new AppError("offline", "no network connection")) },
+    });
+
+    await waitFor(() =>
+      expect(screen.getByTestId("message-photo").props.source).toMatchObject([
+        { uri: "file:///cache/private/photo1/medium.webp" },
       ]),
     );
   });

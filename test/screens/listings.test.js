@@ -58,13 +58,14 @@ describe("the For sale list", () => {
 });
 
 describe("the listing form", () => {
-  async function fillForm(priceText) {
+  async function fillForm(priceText, commands) {
     const result = await renderScreen("CreateListing", {
       params: { vehicleId: "ducati" },
       documents: {
         "users/camille": buildUser({ home_dept: "69" }),
         "vehicles/ducati": buildVehicle({ owner_id: "camille" }),
       },
+      commands,
     });
     await typeText("Price", priceText);
     await typeText("Mileage", "18 200");
@@ -102,6 +103,17 @@ describe("the listing form", () => {
     expect(await screen.findByText("Enter a whole price from 1 to 10,000,000 €.")).toBeOnTheScreen();
   });
 
+  test("retries a lost response with the same listing id", async () => {
+    const createListing = jest.fn().mockRejectedValueOnce({ code: "functions/deadline-exceeded" });
+    await fillForm("15000", { createListing });
+    await pressButton("Publish");
+
+    await pressButton("Publish");
+
+    await screen.findByText(PREVIOUS_SCREEN_TEXT);
+    expect(createListing.mock.calls.map(([input]) => input.listingId)).toEqual(["generated-1", "generated-1"]);
+  });
+
   test("keeps the draft when offline", async () => {
     await fillForm("15000");
     setOnline(false);
@@ -124,6 +136,12 @@ describe("Vehicle detail", () => {
     await pressButton("Message seller");
 
     expect(await screen.findByText("Hi! Is it still available?")).toBeOnTheScreen();
+  });
+
+  test("offers the seller's garage once the listing turns out to be sold", async () => {
+    await renderDetail(buildSaleDocuments("lea", { status: "sold" }));
+
+    expect(await screen.findByRole("button", { name: "Visit the garage" })).toBeOnTheScreen();
   });
 
   test("lets the seller change the price", async () => {

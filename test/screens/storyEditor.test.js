@@ -136,6 +136,21 @@ test("asks before discarding a draft", async () => {
   expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
 });
 
+test("a draft discarded during its upload is not published", async () => {
+  let finishTransfer;
+  File.prototype.upload.mockReturnValueOnce(new Promise((resolve) => (finishTransfer = resolve)));
+  await pickFromLibrary();
+  await pressButton("Publish");
+  await pressButton("Close");
+  await pressButton("Discard");
+  await screen.findByText(PREVIOUS_SCREEN_TEXT);
+
+  await act(async () => finishTransfer({ status: 200 }));
+
+  await screen.findByText("Upload cancelled. Nothing was saved.");
+  expect(createStory).not.toHaveBeenCalled();
+});
+
 test("links to Settings when photo access is denied", async () => {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
 

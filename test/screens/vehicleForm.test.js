@@ -88,6 +88,19 @@ test("keeps the draft when saving offline", async () => {
   expect(screen.getByLabelText("Model")).toHaveDisplayValue("Monster");
 });
 
+test("retries a lost response with the same vehicle id", async () => {
+  saveVehicle.mockRejectedValueOnce({ code: "functions/deadline-exceeded" });
+  await renderCreateForm();
+  await typeText("Make", "Facel Vega");
+  await typeText("Model", "HK500");
+  await typeText("Year", "1959");
+  await pressButton("Add to garage");
+
+  await submitForm("Add to garage");
+
+  expect(saveVehicle.mock.calls.map(([input]) => input.vehicleId)).toEqual(["generated-1", "generated-1"]);
+});
+
 describe("plate lookup", () => {
   test("fills the fields that the registry knows", async () => {
     const vehicle = { category: "moto", make: "Yamaha", model: "MT-07", year: 2021, power_hp: 73 };

@@ -1,16 +1,20 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
 import { pressButton } from "../support/interactions";
 import { buildMessage, WAVEFORM } from "../support/messages";
 import { listCommandInputs, MESSAGES_PATH, renderChat } from "../support/renderChat";
 
-const { mockPlayers, mockRecorder } = jest.requireMock("expo-audio");
+const { mockPlay, mockPlayers, mockRecorder } = jest.requireMock("expo-audio");
 const RECORD_LABEL = "Record a voice note";
 const DENIED = { status: "denied", granted: false };
 
 function buildVoiceNoteDocument(id) {
   const fields = { kind: "voice", media_url: `private/${id}/full.mp4`, duration_ms: 18_000, waveform: WAVEFORM };
   return { [`${MESSAGES_PATH}/${id}`]: buildMessage(fields) };
+}
+
+function throwBusyError() {
+  throw new Error("a phone call holds the audio session");
 }
 
 function touchRecordButton(eventName, nativeEvent) {
@@ -82,6 +86,15 @@ describe("recording", () => {
     expect(mockRecorder.record).toHaveBeenCalledWith({ forDuration: 60 });
   });
 
+  test("a recorder that resumed without its limit is stopped at 60 seconds", async () => {
+    await renderChat();
+    await holdRecordButton();
+
+    mockRecorder.getStatus.mockReturnValueOnce({ isRecording: true, durationMillis: 60_000 });
+
+    await waitFor(() => expect(mockRecorder.stop).toHaveBeenCalledTimes(1));
+  });
+
   test("a note that is too short is explained instead of sent", async () => {
     mockRecorder.getStatus.mockReturnValue({ isRecording: true, durationMillis: 400 });
     await renderChat();
@@ -114,6 +127,15 @@ describe("recording", () => {
     await touchRecordButton("responderGrant", { timestamp: 0 });
 
     expect(await screen.findByText(/^Could not record/)).toBeOnTheScreen();
+  });
+
+  test("a recorder that failed to start is stopped, so that it can be prepared again", async () => {
+    mockRecorder.record.mockImplementationOnce(throwBusyError);
+    await renderChat();
+
+    await touchRecordButton("responderGrant", { timestamp: 0 });
+
+    expect(mockRecorder.stop).toHaveBeenCalledTimes(1);
   });
 
   test("refusing the microphone prompt links to Settings", async () => {
@@ -167,6 +189,14 @@ describe("playback", () => {
     await act(async () => player.events.emit("status", { didJustFinish: true, currentTime: 18 }));
 
     expect(mockPlayers).toEqual([]);
+  });
+
+  test("a note that cannot start during a phone call is reported", async () => {
+    mockPlay.mockImplementationOnce(throwBusyError);
+
+    await playVoiceNote();
+
+    expect(await screen.findByText(/^Could not play/)).toBeOnTheScreen();
   });
 
   test("a failure is reported", async () => {

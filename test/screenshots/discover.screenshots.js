@@ -10,7 +10,7 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 function pressTab(page, name) {
   return page.getByRole("tab", { name, exact: true }).click();
@@ -80,7 +80,16 @@ test("end of the deck", async ({ page }) => {
 test("listings", async ({ page }) => {
   await openAsCamille(page);
   await pressTab(page, "Découvrir");
+  await waitForCard(page);
+  await setReadFault(page, "failing");
   await pressTab(page, "À vendre");
+  await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
+  await captureScreen(page, "listings.error");
+  await setReadFault(page, "pending");
+  await page.getByRole("checkbox", { name: "Auto" }).click();
+  await captureScreen(page, "listings.loading");
+  await setReadFault(page, null);
+  await page.getByRole("checkbox", { name: "Auto" }).click();
   await expect(page.getByText("9 400 €")).toBeVisible();
   await captureScreen(page, "listings.default");
   await pressButton(page, "Prix");
@@ -92,6 +101,10 @@ test("listings", async ({ page }) => {
   await selectArea(page, "Rhône");
   await page.getByText("9 400 €").click();
   await captureScreen(page, "listing.buyer");
+  await setOffline(page);
+  await captureScreen(page, "vehicle-detail.offline");
+  await pressButton(page, "Retour");
+  await captureScreen(page, "listings.offline");
 });
 
 test("listing form", async ({ page }) => {
@@ -114,15 +127,24 @@ test("listing form", async ({ page }) => {
   await expect(page.getByText("Vendu, bravo")).toBeVisible();
 });
 
-test("large phone", async ({ openPhone }) => {
-  const page = await openPhone({ viewport: { width: 430, height: 932 } });
+test("large phone, in English", async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 430, height: 932 }, locale: "en-GB" });
   await openAsCamille(page);
-  await pressTab(page, "Découvrir");
-  await selectCategory(page, "Auto");
-  await waitForCard(page);
-  await captureScreen(page, "discover.large");
+  await pressTab(page, "Garage");
+  await expect(page.getByText("Peugeot 205 GTI 1.9")).toBeVisible();
+  await captureScreen(page, "garage.english");
+  await pressTab(page, "Discover");
+  await pressTab(page, "For sale");
+  await expect(page.getByText("9,400 €")).toBeVisible();
+  await captureScreen(page, "listings.english");
+  await pressTab(page, "Garages");
+  await expect(page.getByRole("button", { name: "Pass", exact: true })).toBeEnabled();
+  await captureScreen(page, "discover.english");
+  await enlargeText(page);
+  await captureScreen(page, "discover.large-text");
   await page.mouse.click(215, 350);
-  await expect(page.getByText("À propos")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Share" })).toBeVisible();
+  await captureScreen(page, "vehicle-detail.english");
 });
 
 test("small phone", async ({ openPhone }) => {
@@ -136,4 +158,8 @@ test("small phone", async ({ openPhone }) => {
   await page.getByText("9 400 €").click();
   await page.getByText("En vente depuis").scrollIntoViewIfNeeded();
   await captureScreen(page, "listing.small");
+  await enlargeText(page);
+  await captureScreen(page, "listing.large-text");
+  await pressButton(page, "Retour");
+  await captureScreen(page, "listings.large-text");
 });

@@ -9,7 +9,7 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 const FOUR_LINES = "Je viens avec un ami\nqui connaît bien les Ducati.\nOn apporte le café\net les croissants.";
 const KEYBOARD_HEIGHT = 300;
@@ -69,8 +69,26 @@ test("chat on a small phone", async ({ openPhone }) => {
   await expect(page.getByRole("button", { name: "Envoyer", exact: true })).toBeInViewport({ ratio: 1 });
 });
 
+test("chat in English, with large text", async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 320, height: 568 }, locale: "en-GB" });
+  await openAsCamille(page, "/chats");
+  await pressButton(page, /Merci, je te redis/);
+  await expect(page.getByText(/^Toutes les factures/)).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "chat.large-text");
+  await pressButton(page, "Back");
+  await captureScreen(page, "conversations.large-text");
+});
+
 test("chat without messages", async ({ page }) => {
-  await signInAs(page, "samuel.2cv", "/chats");
+  await signInAs(page, "samuel.2cv");
+  await expect(page.getByRole("button", { name: "Messages" })).toBeVisible();
+  await setReadFault(page, "failing");
+  await pressButton(page, "Messages");
+  await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
+  await captureScreen(page, "conversations.error");
+  await setReadFault(page, null);
+  await pressButton(page, "Réessayer");
   await expect(page.getByText("Pas encore de conversation")).toBeVisible();
   await captureScreen(page, "conversations.empty");
   await page.goto("/vehicles/seed-vehicle-e30-julien");

@@ -1,5 +1,5 @@
 import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signInAs, test } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 
@@ -33,7 +33,7 @@ test("story viewer", async ({ page }) => {
   await captureScreen(page, "story-viewer.loading");
 });
 
-test("story stats", async ({ page }) => {
+test("story stats and grid", async ({ page }) => {
   await openAsCamille(page);
   await pressButton(page, /^Ta story/);
   await pressButton(page, "Mettre en pause");
@@ -41,17 +41,29 @@ test("story stats", async ({ page }) => {
   await pressButton(page, /Voir les stats/);
   await expect(page.getByText("Léa Desmo")).toBeVisible();
   await captureScreen(page, "story-stats.default");
-  await page.getByRole("tab", { name: /^Story du/ }).last().click();
+  await page
+    .getByRole("tab", { name: /^Story du/ })
+    .last()
+    .click();
   await captureScreen(page, "story-stats.expired");
-});
-
-test("stories on a profile", async ({ page }) => {
-  await openAsCamille(page);
-  await pressButton(page, /^Ta story/);
+  await pressButton(page, "Fermer");
   await pressButton(page, /camille.flat/);
   await page.getByRole("tab", { name: "Stories" }).click();
   await expect(page.getByText("Expirée")).toBeVisible();
   await captureScreen(page, "story-grid.own");
+});
+
+test("stories in English, with large text", async ({ openPhone }) => {
+  const page = await openPhone({ ...SMALL_PHONE, locale: "en-GB" });
+  await openAsCamille(page);
+  await pressButton(page, /^Your story/);
+  await pressButton(page, "Pause");
+  await pressButton(page, /stats/);
+  await expect(page.getByText("Seen by")).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "story-stats.large-text");
+  await pressButton(page, "Close");
+  await captureScreen(page, "story-viewer.large-text");
 });
 
 test("story editor", async ({ page }) => {

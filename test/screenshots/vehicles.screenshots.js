@@ -9,7 +9,7 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 function openTab(page, name) {
   return page.getByRole("tab", { name, exact: true }).click();
@@ -149,12 +149,15 @@ test("small phone", async ({ openPhone }) => {
   await fillField(page, "Couple", "1500");
   await fillField(page, "0 à 100 km/h", "2,6");
   await fillField(page, "Vitesse max", "410");
-  await captureScreen(page, "vehicle-editor.small-figures");
+  await enlargeText(page);
+  await captureScreen(page, "vehicle-editor.large-text");
   await pressButton(page, "Ajouter au garage");
   await expect(page.getByRole("button", { name: /^Bugatti Veyron/ })).toBeVisible();
   await captureScreen(page, "garage.small");
   await pressButton(page, /^Bugatti Veyron/);
-  await captureScreen(page, "vehicle-detail.small");
+  await enlargeText(page);
+  await page.getByText("Vitesse max").scrollIntoViewIfNeeded();
+  await captureScreen(page, "vehicle-detail.large-text");
   await pressButton(page, "Plus d’options");
   await pressMenuItem(page, "Supprimer le véhicule");
   await pressMenuItem(page, "Supprimer");

@@ -1,9 +1,7 @@
 import { Button } from "@core/components/ui/Button";
-import { useSession } from "@core/lib/session";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useIsForSale } from "../hooks";
 import { useListingMenu } from "../useListingMenu";
 
 function ManageButton({ listingId }) {
@@ -21,23 +19,19 @@ function ManageButton({ listingId }) {
 }
 
 /** The main action of Vehicle detail: its owner sells or manages the listing, and anyone else writes to the seller. */
-export function ListingAction({ vehicle }) {
+export function ListingAction({ vehicle, isOwn, isForSale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useSession();
-  const isForSale = useIsForSale(vehicle);
   const { id: vehicleId, owner_id: ownerId, active_listing_id: listingId } = vehicle;
 
-  if (ownerId !== userId) {
+  if (!isOwn) {
     return (
-      isForSale && (
-        <Button
-          icon="chatbubble"
-          label={t("listings.messageSeller")}
-          onPress={() => navigation.push("Chat", { userId: ownerId, listingId })}
-          style={styles.button}
-        />
-      )
+      <Button
+        icon="chatbubble"
+        label={t("listings.messageSeller")}
+        onPress={() => navigation.push("Chat", { userId: ownerId, listingId })}
+        style={styles.button}
+      />
     );
   }
   return isForSale ? (

@@ -20,7 +20,8 @@ export function ZoomablePhoto({ url, label, frameSize, isZoomed, onZoomChange })
             label={label}
             rendition="full"
             contentFit="contain"
-            allowDownscaling={false}
+            // A local file is the camera's original, whose bitmap can be too large for Android to draw.
+            allowDownscaling={url.startsWith("file:")}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             style={styles.photo}
           />

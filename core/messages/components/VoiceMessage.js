@@ -16,16 +16,29 @@ function VoicePlayer({ uri, startPositionMs, onEnd, ...controlProps }) {
   const { isLoaded, playing, currentTime, didJustFinish, error } = useAudioPlayerStatus(player);
   const hasStartedRef = useRef(false);
 
+  function reportFailure() {
+    showToast(t("messages.voice.playbackFailed"), "danger");
+    onEnd();
+  }
+
+  // On iOS, `play` throws while a phone call holds the audio session.
+  function playNote() {
+    try {
+      player.play();
+    } catch {
+      reportFailure();
+    }
+  }
+
   const handleStatusChange = useEffectEvent(() => {
     if (error) {
-      showToast(t("messages.voice.playbackFailed"), "danger");
-    }
-    if (error || didJustFinish) {
+      reportFailure();
+    } else if (didJustFinish) {
       onEnd();
     } else if (isLoaded && !hasStartedRef.current) {
       hasStartedRef.current = true;
       player.seekTo(startPositionMs / SECOND_MS);
-      player.play();
+      playNote();
     }
   });
   useEffect(() => handleStatusChange(), [isLoaded, didJustFinish, error]);
@@ -36,7 +49,7 @@ function VoicePlayer({ uri, startPositionMs, onEnd, ...controlProps }) {
     } else if (playing) {
       player.pause();
     } else {
-      player.play();
+      playNote();
     }
   }
 

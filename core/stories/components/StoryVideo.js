@@ -1,10 +1,15 @@
 import { IconButton } from "@core/components/ui/IconButton";
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useViewerStore } from "../hooks";
+
+// With the default mode of iOS, even a muted video stops the user's music.
+function configurePlayer(player) {
+  player.audioMixingMode = "auto";
+}
 
 function applyPlaybackState(player, { isPaused, isMuted, isLooping }) {
   player.muted = isMuted;
@@ -19,7 +24,9 @@ function applyPlaybackState(player, { isPaused, isMuted, isLooping }) {
 /** Fits a video in the canvas. `onStatusChange` receives "loading", "readyToPlay" or "error". */
 export function StoryVideo({ url, isPaused, isLooping = false, onStatusChange, onEnd }) {
   const { isMuted } = useViewerStore();
-  const player = useVideoPlayer(url);
+  // A renewed signature in `url` would create another player and restart the video.
+  const [initialUrl] = useState(url);
+  const player = useVideoPlayer(initialUrl, configurePlayer);
 
   // Android also reports "idle", at the end of the video.
   useEventListener(player, "statusChange", ({ status }) => status !== "idle" && onStatusChange?.(status));

@@ -11,6 +11,7 @@ import { Text } from "@core/components/ui/Text";
 import { useSession } from "@core/lib/session";
 import { ListingAction } from "@core/listings/components/ListingAction";
 import { ListingSection } from "@core/listings/components/ListingSection";
+import { useIsForSale } from "@core/listings/hooks";
 import { ReactionButton } from "@core/reactions/components/ReactionButton";
 import { useNavigation } from "@react-navigation/native";
 import { colors, spacing } from "@themes";
@@ -30,6 +31,7 @@ export function VehicleDetail({ query }) {
   const navigation = useNavigation();
   const vehicle = query.data;
   const isOwn = useSession().userId === vehicle.owner_id;
+  const isForSale = useIsForSale(vehicle);
   const shareVehicle = useShareVehicle(vehicle);
   const { scrollOffset, scrollProps } = useOverlayScroll();
   const refreshControl = useRefreshControl(query);
@@ -73,8 +75,8 @@ export function VehicleDetail({ query }) {
       </OverlayHeader>
       <BottomBar>
         <ReactionButton type="vehicle_like" target={vehicle} layout="tile" />
-        {isOwn || vehicle.active_listing_id ? (
-          <ListingAction vehicle={vehicle} />
+        {isOwn || isForSale ? (
+          <ListingAction vehicle={vehicle} isOwn={isOwn} isForSale={isForSale} />
         ) : (
           <Button
             icon="mdi:garage-variant"

@@ -19,11 +19,11 @@ export function VehicleTile({ vehicle }) {
   return (
     <View style={styles.tile}>
       <Touchable
-        label={isForSale ? `${name}, ${t("vehicles.forSale")}` : name}
+        label={isForSale ? `${name}, ${t("listings.forSale")}` : name}
         onPress={() => navigation.push("VehicleDetail", { vehicleId: vehicle.id })}
       >
         <VehiclePhoto url={vehicle.photo_urls[0]} category={vehicle.category} style={styles.photo} />
-        {isForSale && <Badge label={t("vehicles.forSale")} style={styles.badge} />}
+        {isForSale && <Badge label={t("listings.forSale")} style={styles.badge} />}
         <View style={styles.texts}>
           <Text variant="subtitle" numberOfLines={2}>
             {name}

@@ -1,8 +1,9 @@
-// A test reaches the native objects through `mockRecorder` and `mockPlayers` of jest.requireMock("expo-audio").
+// A test reaches the native objects through `mockRecorder`, `mockPlayers` and `mockPlay` of jest.requireMock("expo-audio").
 jest.mock("expo-audio", () => {
   const { EventEmitter } = jest.requireActual("node:events");
   const { useEffect, useState } = jest.requireActual("react");
   const mockPlayers = [];
+  const mockPlay = jest.fn();
   const mockRecorder = {
     uri: "file:///recording.m4a",
     prepareToRecordAsync: jest.fn(),
@@ -12,7 +13,7 @@ jest.mock("expo-audio", () => {
   };
 
   function createPlayer({ uri }) {
-    return { uri, events: new EventEmitter(), play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+    return { uri, events: new EventEmitter(), play: mockPlay, pause: jest.fn(), seekTo: jest.fn() };
   }
 
   function useAudioPlayer(source) {
@@ -35,6 +36,7 @@ jest.mock("expo-audio", () => {
 
   return {
     RecordingPresets: { HIGH_QUALITY: {} },
+    mockPlay,
     mockPlayers,
     mockRecorder,
     useAudioPlayer,

@@ -1,7 +1,7 @@
+import { useIsScreenActive } from "@core/lib/useIsScreenActive";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useActiveStories, useSeenStoryIds } from "../../hooks";
 import { findStartingStory, findStoryOrSuccessor } from "../../ordering";
-import { useIsScreenActive } from "../../useIsScreenActive";
 import { StoryPlayer } from "./StoryPlayer";
 import { StoryPrefetch } from "./StoryPrefetch";
 import { ViewerFallback } from "./ViewerFallback";

@@ -29,7 +29,7 @@ export function StoryPlayer({ story, index, storyCount, isSuspended, onPrevious,
   const isVideo = story.media_type === "video";
   const isReady = mediaStatus === "readyToPlay";
   const isPaused = isSuspended || isHeld || isPausedByButton || isReplying || isMenuOpen;
-  const hasSigningFailed = !urls.imageUrl && (signingQuery.isError || signingQuery.isPaused);
+  const hasSigningFailed = !urls.imageUrl && !signingQuery.isFetching;
   const progress = useStoryProgress({
     durationMs: isVideo ? story.duration_ms : PHOTO_DURATION_MS,
     isRunning: isReady && !isPaused,
