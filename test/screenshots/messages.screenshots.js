@@ -24,7 +24,7 @@ test("conversations and chat", async ({ openPhone }) => {
   await pressButton(page, "Fermer");
 
   await setReadFault(page, "pending");
-  await pressButton(page, /Vocal, /);
+  await pressButton(page, /^Karim.*Vocal/);
   await captureScreen(page, "chat.loading");
   await setReadFault(page, null);
   await pressButton(page, "Retour");

@@ -72,7 +72,7 @@ test("vehicle detail", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Dézoomer" })).toBeVisible();
   await captureScreen(page, "photo-viewer.zoomed");
   await pressButton(page, "Fermer");
-  await pressButton(page, "Kawasaki Z650");
+  await pressButton(page, /^Kawasaki Z650/);
   await page.getByRole("button", { name: /^Ducati/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "vehicle-detail.scrolled");
   await page.goto("/vehicles/deleted");

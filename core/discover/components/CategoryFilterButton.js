@@ -1,5 +1,6 @@
 import { IconButton } from "@core/components/ui/IconButton";
 import { PickerSheet } from "@core/components/ui/PickerSheet";
+import { CATEGORY_APPEARANCES } from "@core/vehicles/appearance";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,13 +14,14 @@ export function CategoryFilterButton({ category, onChange }) {
     { key: "moto", category: "moto", label: t("common.categories.moto") },
   ];
   const selectedOption = options.find((option) => option.category === category);
+  const { icon, color } = CATEGORY_APPEARANCES[category] ?? { icon: "options-outline" };
   return (
     <>
       <IconButton
         isFilled
-        icon="options-outline"
+        icon={icon}
+        color={color}
         label={t("discover.filter.label", { name: selectedOption.label })}
-        badgeCount={category ? 1 : 0}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -1,4 +1,3 @@
-import { formatVehicleName } from "@core/vehicles/format";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius } from "@themes";
 import { StyleSheet } from "react-native";
@@ -31,7 +30,6 @@ export function SwipeCard({ vehicle, state, onSwipe }) {
       <Animated.View
         accessible={isTop}
         role="button"
-        aria-label={formatVehicleName(vehicle)}
         aria-hidden={!isTop}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={openVehicle}

@@ -13,8 +13,8 @@ export function PhotoListTile({ item, label, isCover, onPress, onRetry }) {
     <View style={styles.tile}>
       <Touchable label={label} onPress={onPress} style={styles.flexible}>
         <Photo url={item.masks && item.url ? item.url : item.previewUrl} style={styles.flexible} />
-        {isCover && <Badge label={t("photos.cover")} style={styles.badge} />}
       </Touchable>
+      {isCover && <Badge label={t("photos.cover")} style={styles.badge} />}
       <UploadOverlay item={item} onRetry={onRetry} />
     </View>
   );
@@ -23,5 +23,5 @@ export function PhotoListTile({ item, label, isCover, onPress, onRetry }) {
 const styles = StyleSheet.create({
   tile: { width: "100%", aspectRatio: 4 / 3, borderRadius: radius.field, overflow: "hidden" },
   flexible: { flex: 1 },
-  badge: { position: "absolute", top: spacing.xs + 2, left: spacing.xs + 2 },
+  badge: { position: "absolute", top: spacing.xs + 2, left: spacing.xs + 2, pointerEvents: "none" },
 });

@@ -22,22 +22,11 @@ export function ConversationRow({ conversation, unreadCount = 0, now }) {
   const { kind, text, sender_id: senderId } = conversation.last_message;
   const summary = text || t(`messages.kinds.${kind}`);
   const preview = senderId === userId ? t("messages.ownPreview", { summary }) : summary;
-  const elapsedTime = formatElapsedTime(conversation.updated_at, now);
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? colors.textPrimary : colors.textSecondary;
-  const labelParts = [
-    participant?.display_name ?? t("messages.deletedAccount"),
-    isUnread && t("messages.unread", { count: unreadCount }),
-    preview,
-    elapsedTime,
-  ];
 
   return (
-    <Touchable
-      label={labelParts.filter(Boolean).join(", ")}
-      onPress={() => navigation.push("Chat", { userId: conversation.other_user_id })}
-      style={styles.card}
-    >
+    <Touchable onPress={() => navigation.push("Chat", { userId: conversation.other_user_id })} style={styles.card}>
       <ParticipantRow
         participant={participant}
         avatarSize={52}
@@ -45,11 +34,15 @@ export function ConversationRow({ conversation, unreadCount = 0, now }) {
         trailing={
           <View style={styles.trailing}>
             <Text variant="caption" color={isUnread ? colors.accent : colors.textSecondary}>
-              {elapsedTime}
+              {formatElapsedTime(conversation.updated_at, now)}
             </Text>
             <Row gap={6} style={styles.indicators}>
               {conversation.listing_id && <Icon name="pricetag-outline" size={15} color={colors.textSecondary} />}
-              <CountBadge count={unreadCount} />
+              {isUnread && (
+                <View role="img" aria-label={t("messages.unread", { count: unreadCount })}>
+                  <CountBadge count={unreadCount} />
+                </View>
+              )}
             </Row>
           </View>
         }

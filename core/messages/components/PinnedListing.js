@@ -13,27 +13,24 @@ import { StyleSheet } from "react-native";
 export function PinnedListing({ listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = formatVehicleName(listing.vehicle);
-  const isActive = listing.status === "active";
-  const priceOrStatus = isActive ? formatPrice(listing.price_eur) : t(`messages.listingStatuses.${listing.status}`);
   return (
-    <Touchable
-      label={`${name}, ${priceOrStatus}`}
-      onPress={() => navigation.push("VehicleDetail", { vehicleId: listing.vehicle_id })}
-      style={styles.card}
-    >
+    <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: listing.vehicle_id })} style={styles.card}>
       <ListRow
         leading={<VehiclePhoto url={listing.vehicle.photo_url} category={listing.category} style={styles.photo} />}
-        title={name}
+        title={formatVehicleName(listing.vehicle)}
         titleLineCount={1}
         subtitle={formatMileage(listing.mileage_km)}
         trailing={
-          isActive ? (
+          listing.status === "active" ? (
             <Text variant="title" color={colors.accent}>
-              {priceOrStatus}
+              {formatPrice(listing.price_eur)}
             </Text>
           ) : (
-            <Badge label={priceOrStatus} color={colors.textSecondary} style={styles.badge} />
+            <Badge
+              label={t(`messages.listingStatuses.${listing.status}`)}
+              color={colors.textSecondary}
+              style={styles.badge}
+            />
           )
         }
       />

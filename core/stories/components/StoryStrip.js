@@ -26,7 +26,6 @@ export function StoryStrip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, entries } = useStoryStrip();
-  const hasOwnStory = entries.some(({ isOwn }) => isOwn);
 
   // The user's own stories play apart from everyone else's.
   function openViewer({ author_id: authorId, isOwn }) {
@@ -48,7 +47,7 @@ export function StoryStrip() {
       ListHeaderComponent={
         <StripAction
           icon="add"
-          title={t(hasOwnStory ? "stories.strip.add" : "stories.own")}
+          title={t("stories.strip.add")}
           label={t("stories.create")}
           onPress={() => navigation.navigate("CreateStory")}
         />

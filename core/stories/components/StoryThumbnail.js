@@ -22,12 +22,14 @@ export function StoryThumbnail({ story, style, children, ...pressProps }) {
   const { t } = useTranslation();
   const { urls } = useStoryMedia(story);
   return (
-    <Touchable
-      label={t("stories.byDate", { date: formatDateTime(story.created_at) })}
-      style={[styles.thumbnail, style]}
-      {...pressProps}
-    >
-      <Photo url={urls.thumbnailUrl} style={StyleSheet.absoluteFill} />
+    <Touchable style={[styles.thumbnail, style]} {...pressProps}>
+      <View
+        role="img"
+        aria-label={t("stories.byDate", { date: formatDateTime(story.created_at) })}
+        style={StyleSheet.absoluteFill}
+      >
+        <Photo url={urls.thumbnailUrl} style={StyleSheet.absoluteFill} />
+      </View>
       <Row gap={spacing.xs} style={styles.badges}>
         {story.media_type === "video" && <IconBadge icon="videocam" />}
         {story.audience === "friends" && <IconBadge icon={AUDIENCE_ICONS.friends} />}

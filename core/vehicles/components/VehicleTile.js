@@ -14,24 +14,19 @@ export function VehicleTile({ vehicle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
-  const name = formatVehicleName(vehicle);
-  const isForSale = vehicle.active_listing_id !== null;
   return (
     <View style={styles.tile}>
-      <Touchable
-        label={isForSale ? `${name}, ${t("listings.forSale")}` : name}
-        onPress={() => navigation.push("VehicleDetail", { vehicleId: vehicle.id })}
-      >
+      <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: vehicle.id })}>
         <VehiclePhoto url={vehicle.photo_urls[0]} category={vehicle.category} style={styles.photo} />
-        {isForSale && <Badge label={t("listings.forSale")} style={styles.badge} />}
         <View style={styles.texts}>
           <Text variant="subtitle" numberOfLines={2}>
-            {name}
+            {formatVehicleName(vehicle)}
           </Text>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
             {formatVehicleSummary(vehicle)}
           </Text>
         </View>
+        {vehicle.active_listing_id && <Badge label={t("listings.forSale")} style={styles.badge} />}
       </Touchable>
       {vehicle.owner_id !== userId && (
         <View style={styles.like}>
