@@ -3,7 +3,7 @@
 const UNITS_PER_DEGREE = 41.487;
 const UNITS_PER_RADIAN = 2370.17;
 const ORIGIN = { x: 215.35, y: 2466.84 };
-const TILE_PIXELS = 256;
+const TILE_PIXELS = 512;
 
 export function projectCoordinate({ latitude, longitude }) {
   return {
@@ -49,6 +49,7 @@ export function getCameraRegion(camera, size) {
   };
 }
 
+/** The zoom level that react-native-map-clustering computes for the same view. */
 export function getZoomLevel(camera) {
-  return Math.round(Math.log2((camera.scale * UNITS_PER_DEGREE * 360) / TILE_PIXELS));
+  return Math.floor(Math.log2((camera.scale * UNITS_PER_DEGREE * 360) / TILE_PIXELS));
 }

@@ -10,7 +10,7 @@ import { useMapContent } from "../hooks";
 import { buildClusterViewport, findColocatedPins } from "../mapContent";
 import { ClusterMarker } from "./ClusterMarker";
 
-const CLUSTER_RADIUS_PIXELS = 76;
+const CLUSTER_RADIUS_PIXELS = 64;
 const MAX_CLUSTER_ZOOM = 14;
 
 // The clustering library rebuilds its index whenever its children change, so markers get the selection and the

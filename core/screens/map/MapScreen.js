@@ -10,6 +10,7 @@ import { PreviewCard } from "@core/map/components/PreviewCard";
 import { useMapPins } from "@core/map/hooks";
 import { useMapCamera } from "@core/map/useMapCamera";
 import { colors, spacing } from "@themes";
+import { LinearGradient } from "expo-linear-gradient";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -38,6 +39,7 @@ export default function MapScreen() {
         onSelect={setPressedPins}
         onReady={handleMapReady}
       />
+      <LinearGradient colors={[colors.background, colors.backgroundTransparent]} style={styles.shade} />
       <GatheringFilterBar style={{ marginTop: insets.top + spacing.sm }} />
       <View style={[styles.footer, { bottom: bottomInset }]}>
         <IconButton
@@ -58,6 +60,7 @@ export default function MapScreen() {
 }
 
 const styles = StyleSheet.create({
+  shade: { position: "absolute", width: "100%", height: "24%", pointerEvents: "none" },
   footer: { position: "absolute", left: spacing.lg, right: spacing.lg, gap: 10, pointerEvents: "box-none" },
-  recenter: { alignSelf: "flex-end", borderWidth: 1, borderColor: colors.border },
+  recenter: { alignSelf: "flex-end", borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 });
