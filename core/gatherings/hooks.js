@@ -1,7 +1,7 @@
 import { getHomeArea } from "@core/areas/area";
 import { useUnblockedItems } from "@core/friends/relations";
 import { buildShareUrl } from "@core/lib/links";
-import { buildDocumentQuery, buildPagedQuery } from "@core/lib/queryClient";
+import { buildPagedQuery } from "@core/lib/queryClient";
 import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { showErrorToast } from "@core/lib/toast";
@@ -15,6 +15,7 @@ import { useStore } from "zustand";
 import { filterGatherings } from "./filters";
 import { formatShareMessage } from "./format";
 import {
+  buildGatheringQuery,
   cancelGathering,
   createGathering,
   createGatheringSeries,
@@ -26,7 +27,7 @@ import {
 } from "./service";
 import { createFilterStore } from "./store";
 
-const INVALIDATED_KEYS = [["gatherings"], ["map_regions"], ["users"]];
+const INVALIDATED_KEYS = [["gatherings"], ["map_regions"]];
 
 /** Returns the `filters` that the list and the map share, and `setFilters`, which merges changes into them. */
 export function useGatheringFilters() {
@@ -55,7 +56,7 @@ export function useUpcomingGatherings(filters) {
 
 export function useGathering(gatheringId) {
   // The cached copy shows at once, but may predate the cancellation that a notification has just announced.
-  return useQuery({ ...buildDocumentQuery(useSession(), "gatherings", gatheringId), refetchOnMount: "always" });
+  return useQuery({ ...buildGatheringQuery(useSession(), gatheringId), refetchOnMount: "always" });
 }
 
 export function useOwnGatherings(period) {
@@ -91,12 +92,17 @@ export function useRefreshGatheringActivity(gatheringId) {
     ]);
 }
 
+// Publishing also changes the organiser's gathering_count.
+function usePublication(write) {
+  return useWrite(write, [...INVALIDATED_KEYS, ["users", "document", useSession().userId]]);
+}
+
 export function useCreateGathering() {
-  return useWrite(createGathering, INVALIDATED_KEYS);
+  return usePublication(createGathering);
 }
 
 export function useCreateGatheringSeries() {
-  return useWrite(createGatheringSeries, INVALIDATED_KEYS);
+  return usePublication(createGatheringSeries);
 }
 
 export function usePostAnnouncement() {

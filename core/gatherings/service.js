@@ -1,9 +1,32 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
+import { buildDocumentQuery, updateCachedDocument } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
 import { MAX_GATHERING_DURATION_MS } from "@pleins-phares/functions/domain/gatherings";
 import { listMatchingTypes, resolveTimeRange } from "./filters";
 
 const PAGE_SIZE = 20;
+
+/** The query of one gathering. Its result also corrects the cached lists, which may predate an edit or a removal. */
+export function buildGatheringQuery(session, gatheringId) {
+  const { queryClient } = session;
+  const documentQuery = buildDocumentQuery(session, "gatherings", gatheringId);
+  return {
+    ...documentQuery,
+    async queryFn() {
+      const gathering = await documentQuery.queryFn();
+      if (gathering) {
+        updateCachedDocument(queryClient, "gatherings", gatheringId, gathering);
+      } else {
+        queryClient.invalidateQueries({
+          queryKey: ["gatherings"],
+          predicate: ({ state }) => Boolean(state.data?.pages),
+        });
+        queryClient.invalidateQueries({ queryKey: ["map_regions"] });
+      }
+      return gathering;
+    },
+  };
+}
 
 export function fetchUpcomingGatherings({ database }, { filters, now, cursor }) {
   const { fromMs, toMs } = resolveTimeRange(filters, now);
@@ -39,6 +62,20 @@ export function fetchOwnGatherings({ database, userId }, { period, now, cursor }
       ["ends_at", isUpcoming ? ">" : "<=", new Date(now)],
     ],
     order: [["ends_at", isUpcoming ? "asc" : "desc"]],
+    limit: PAGE_SIZE,
+    cursor,
+  });
+}
+
+/** Every gathering of `organiserId`, latest start first, the ended and cancelled ones included. */
+export function fetchOrganisedGatherings({ database }, { organiserId, cursor }) {
+  return database.getPage({
+    path: "gatherings",
+    filters: [
+      ["is_hidden", "==", false],
+      ["organiser_id", "==", organiserId],
+    ],
+    order: [["starts_at", "desc"]],
     limit: PAGE_SIZE,
     cursor,
   });

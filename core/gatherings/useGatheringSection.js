@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { GatheringRow } from "./components/GatheringRow";
-import { fetchOrganisedGatherings } from "./fetchOrganisedGatherings";
+import { fetchOrganisedGatherings } from "./service";
 
 /** Returns the QueryList props of the gatherings that `userId` organises, for their profile. */
 export function useGatheringSection(userId, isEnabled) {

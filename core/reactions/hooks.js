@@ -11,6 +11,10 @@ export function useReactionQueue() {
   return useSession().getStore(createReactionQueue);
 }
 
+function adjustCount(count, wasActive, isActive) {
+  return Math.max(count + Number(isActive) - Number(wasActive), 0);
+}
+
 /** Returns the user's reaction of `type` to `target`, and its count, including a change that is not confirmed yet. */
 export function useReaction(type, target) {
   const queue = useReactionQueue();
@@ -21,12 +25,16 @@ export function useReaction(type, target) {
     select: (reactionIndex) => getTargetIds(reactionIndex, type).includes(target.id),
   });
   const isActive = request?.isActive ?? isConfirmedActive;
+  // A `target` fetched since the press may already count the request, so the count of that moment is kept.
+  const count =
+    request?.expectedCounts?.[type] ?? adjustCount(target[REACTIONS[type].countField], isConfirmedActive, isActive);
 
-  return {
-    isActive,
-    count: Math.max(target[REACTIONS[type].countField] + Number(isActive) - Number(isConfirmedActive), 0),
-    setIsActive: (isRequestedActive) => queue.getState().enqueueRequest({ ...reaction, isActive: isRequestedActive }),
-  };
+  function setIsActive(isRequestedActive) {
+    const expectedCounts = { [type]: adjustCount(count, isActive, isRequestedActive) };
+    queue.getState().enqueueRequest({ ...reaction, isActive: isRequestedActive, expectedCounts });
+  }
+
+  return { isActive, count, setIsActive };
 }
 
 /** Returns the paged `query` of the user's favourites of `type`, and its `items` without those being removed. */

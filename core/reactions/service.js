@@ -1,5 +1,7 @@
+import { assertOnline } from "@core/lib/network";
 import { buildPagedQuery, updateCachedDocument } from "@core/lib/queryClient";
 import { findLinkedType, REACTIONS } from "@pleins-phares/functions/domain/reactions";
+import { notifyManager } from "@tanstack/react-query";
 
 const FAVOURITES_PAGE_SIZE = 20;
 
@@ -37,10 +39,11 @@ export function buildFavouritesQuery(session, type) {
 }
 
 /** Sends a requested state and resolves to the target's new `{ count, linkedCount? }`. */
-export async function sendReaction(session, request) {
+export async function sendReaction(session, { type, targetId, isActive }) {
+  assertOnline();
   const indexQuery = buildReactionIndexQuery(session);
   await session.queryClient.ensureQueryData({ ...indexQuery, networkMode: "always", retry: false });
-  const counts = await session.runCommand("setReaction", request);
+  const counts = await session.runCommand("setReaction", { type, targetId, isActive });
   // A read that started before the command would overwrite the update that follows.
   await session.queryClient.cancelQueries({ queryKey: indexQuery.queryKey });
   return counts;
@@ -57,10 +60,23 @@ function cacheReaction(session, { type, targetId, isActive }, count) {
   queryClient.invalidateQueries({ queryKey: buildFavouritesQuery(session, type).queryKey });
 }
 
-/** Stores a confirmed `request`, and the reaction linked to it, in every cached query. */
+/**
+ * Stores a confirmed `request`, and the reaction linked to it, in every cached query. Resolves once the components
+ * have been notified: dequeuing the request earlier would show the previous count for a frame.
+ */
 export function applyReactionToCache(session, request, { count, linkedCount }) {
-  cacheReaction(session, request, count);
-  if (linkedCount !== undefined) {
-    cacheReaction(session, { ...request, type: findLinkedType(request) }, linkedCount);
-  }
+  notifyManager.batch(() => {
+    cacheReaction(session, request, count);
+    if (linkedCount !== undefined) {
+      cacheReaction(session, { ...request, type: findLinkedType(request) }, linkedCount);
+    }
+  });
+  return new Promise((resolve) => notifyManager.schedule(resolve));
+}
+
+/** Fetches the state of an unconfirmed request again, since the server may have applied it. */
+export function invalidateReaction(session, { type, targetId }) {
+  session.queryClient.invalidateQueries({ queryKey: buildReactionIndexQuery(session).queryKey });
+  session.queryClient.invalidateQueries({ queryKey: buildFavouritesQuery(session, type).queryKey });
+  session.queryClient.invalidateQueries({ queryKey: [REACTIONS[type].collection, "document", targetId] });
 }

@@ -4,9 +4,9 @@ import { findLinkedType, REACTIONS } from "@pleins-phares/functions/domain/react
 import { onlineManager } from "@tanstack/react-query";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { applyReactionToCache, sendReaction } from "./service";
+import { applyReactionToCache, invalidateReaction, sendReaction } from "./service";
 
-export const RETRY_DELAY_MS = 10_000;
+const RETRY_DELAY_MS = 10_000;
 
 function isLike(request) {
   return REACTIONS[request.type].isLike;
@@ -24,7 +24,7 @@ export function findPendingRequest(requests, { type, targetId }) {
 }
 
 /**
- * The account's unconfirmed reactions, `{ type, targetId, isActive }`, sent one at a time and in order.
+ * The account's unconfirmed reactions, `{ type, targetId, isActive, expectedCounts? }`, sent one at a time, in order.
  * Likes stay queued across failures and restarts; any other reaction is dropped on its first failure.
  */
 export function createReactionQueue(session) {
@@ -54,8 +54,10 @@ export function createReactionQueue(session) {
   }
 
   function scheduleRetry(error) {
-    if (!getRequests().every(isLike)) {
+    const droppedRequests = getRequests().filter((request) => !isLike(request));
+    if (droppedRequests.length > 0) {
       keepRequests(isLike);
+      droppedRequests.forEach((request) => invalidateReaction(session, request));
       showErrorToast(error);
     }
     retryTimer = setTimeout(sendRequests, RETRY_DELAY_MS);
@@ -69,7 +71,7 @@ export function createReactionQueue(session) {
     clearTimeout(retryTimer);
     isSending = true;
     try {
-      applyReactionToCache(session, request, await sendReaction(session, request));
+      await applyReactionToCache(session, request, await sendReaction(session, request));
     } catch (error) {
       if (session.signal.aborted) {
         return;

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { getForegroundPermissionsAsync } from "expo-location";
 import { Platform, Share } from "react-native";
@@ -157,6 +157,30 @@ describe("reactions", () => {
     );
   });
 
+  test("a like in flight is not counted twice after a refetch", async () => {
+    const { database, session } = await renderDetail({}, { setReaction: () => new Promise(() => {}) });
+    await pressControl("checkbox", "Like, 7");
+    database.setDocument("gatherings/ride", { like_count: 8, address: "Place Bellecour" });
+
+    await act(() => session.queryClient.invalidateQueries({ queryKey: ["gatherings"] }));
+
+    await screen.findByText("Place Bellecour");
+    expect(screen.getByRole("checkbox", { name: "Like, 8" })).toBeChecked();
+  });
+
+  test("a save whose response is lost shows the server's state", async () => {
+    function setReaction(input, database) {
+      database.setDocument("gatherings/ride", { save_count: 4 });
+      database.setDocument("users/camille/indexes/reactions", { saved_gathering_ids: ["ride"] });
+      return Promise.reject(buildCommandError("timeout"));
+    }
+    await renderDetail({}, { setReaction });
+
+    await pressControl("checkbox", "Save, 0");
+
+    expect(await screen.findByRole("checkbox", { name: "Save, 4" })).toBeChecked();
+  });
+
   test("a save is not queued offline", async () => {
     await renderDetail();
     setOnline(false);
@@ -183,5 +207,16 @@ describe("for the organiser", () => {
     await pressButton("Confirm cancellation");
 
     expect(runCommand).toHaveBeenCalledWith("cancelGathering", { gatheringId: "ride", cancellationReason: "Orage." });
+  });
+
+  test("keeps the reason when the cancellation fails offline", async () => {
+    await renderScreen("CancelGathering", { params: { gatheringId: "ride" } });
+    await typeText("Reason", "Orage.");
+    setOnline(false);
+
+    await pressButton("Confirm cancellation");
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Orage.")).toBeOnTheScreen();
   });
 });

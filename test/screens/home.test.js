@@ -74,6 +74,30 @@ test("hides the gatherings of a blocked organiser", async () => {
   expect(await screen.findByText("No meet here yet — create one")).toBeOnTheScreen();
 });
 
+test("shows a cancellation found by opening the gathering", async () => {
+  const { database } = await renderHome();
+  await screen.findByText("Balade du Beaujolais");
+  database.setDocument("gatherings/lyon", { status: "cancelled", cancellation_reason: "Orage." });
+  await pressButton(/Balade du Beaujolais/);
+  await screen.findByText("Orage.");
+
+  await pressButton("Back");
+
+  await screen.findByText("Upcoming meets");
+  expect(screen.getByText("Cancelled")).toBeOnTheScreen();
+});
+
+test("drops a gathering found to be removed by opening it", async () => {
+  const { database } = await renderHome({ "users/camille": buildUser({ home_dept: "69" }) });
+  await screen.findByText("Balade du Beaujolais");
+  database.deleteDocument("gatherings/lyon");
+  await pressButton(/Balade du Beaujolais/);
+
+  await pressButton("Go back");
+
+  expect(await screen.findByText("No meet here yet — create one")).toBeOnTheScreen();
+});
+
 test("loads the list on Retry after a failure", async () => {
   const { database } = await renderHome();
   await screen.findByText("Balade du Beaujolais");

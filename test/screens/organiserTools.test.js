@@ -117,6 +117,17 @@ describe("an announcement", () => {
     });
   });
 
+  test("keeps its id when retried after a lost response", async () => {
+    const postAnnouncement = jest.fn().mockRejectedValueOnce(buildCommandError("timeout"));
+    await renderAsOrganiser("PostAnnouncement", { postAnnouncement });
+    await typeText("Your message", "Entrée côté nord.");
+    await pressButton("Publish");
+
+    await pressButton("Publish");
+
+    expect(postAnnouncement.mock.calls.map(([input]) => input.announcementId)).toEqual(["generated-1", "generated-1"]);
+  });
+
   test("over the daily limit is explained", async () => {
     await renderAsOrganiser("PostAnnouncement", {
       postAnnouncement: () => Promise.reject(buildCommandError("announcement_limit_reached", { maxCount: 3 })),

@@ -1,5 +1,5 @@
 import { buildRelatedUsersQuery } from "@core/friends/service";
-import { fetchOrganisedGatherings } from "@core/gatherings/fetchOrganisedGatherings";
+import { fetchOrganisedGatherings } from "@core/gatherings/service";
 import { fetchPopularProfiles, searchProfiles } from "@core/profiles/service";
 import { storeLanguage } from "@core/settings/service";
 import { buildGathering, buildUser } from "../support/builders";

@@ -47,8 +47,8 @@ export function GatheringDetail({ query }) {
           <GatheringHero gathering={gathering} />
           <View style={styles.content}>
             <PhaseNotice gathering={gathering} />
-            {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <GatheringFacts gathering={gathering} />
+            {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <AttendanceSummary gathering={gathering} isActive={isActive} />
             {isEditable && (
               <Button

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { GatheringCover, TypeBadge } from "./GatheringParts";
 
 const TITLE_OVERLAP = 72;
+const MAX_DISPLAY_TITLE_LENGTH = 48;
 
 export function GatheringHero({ gathering }) {
   return (
@@ -15,7 +16,11 @@ export function GatheringHero({ gathering }) {
       </View>
       <View style={styles.texts}>
         <TypeBadge type={gathering.type} />
-        <Text variant="display" role="heading" selectable>
+        <Text
+          variant={gathering.title.length > MAX_DISPLAY_TITLE_LENGTH ? "title" : "display"}
+          role="heading"
+          selectable
+        >
           {gathering.title}
         </Text>
       </View>

@@ -6,7 +6,7 @@ import { Sheet } from "@core/components/ui/Sheet";
 import { addDaysToLocalDate, toLocalDate } from "@pleins-phares/functions/domain/dates";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { PERIOD_PRESETS } from "../filters";
 
 const DEFAULT_RANGE_DAY_COUNT = 7;
@@ -38,7 +38,7 @@ export function PeriodSheet({ period, onSelect, onClose }) {
 
   return (
     <Sheet title={t("gatherings.period.title")} onClose={onClose}>
-      <View role="radiogroup">
+      <ScrollView role="radiogroup" alwaysBounceVertical={false}>
         {PERIOD_PRESETS.map((preset) => (
           <OptionRow
             key={preset}
@@ -48,7 +48,7 @@ export function PeriodSheet({ period, onSelect, onClose }) {
           />
         ))}
         <OptionRow label={t("gatherings.period.custom")} isSelected={range !== null} onPress={startCustomRange} />
-      </View>
+      </ScrollView>
       {range && (
         <>
           <FieldPair>

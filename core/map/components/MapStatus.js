@@ -22,7 +22,7 @@ function EmptyCard() {
         title={t("gatherings.empty.title")}
         subtitle={t("gatherings.empty.message")}
       />
-      <Row>
+      <Row style={styles.actions}>
         {widenAction && <Button isCompact variant="secondary" style={styles.action} {...widenAction} />}
         <Button isCompact style={styles.action} {...createAction} />
       </Row>
@@ -73,6 +73,7 @@ export function MapStatus({ query, pinCount }) {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: colors.border },
-  action: { flex: 1 },
+  actions: { flexWrap: "wrap" },
+  action: { flexGrow: 1 },
   inlineBanner: { position: "relative", left: 0, right: 0, bottom: 0 },
 });

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: 6,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.surfaceRaised,
   },
