@@ -44,9 +44,9 @@ const COUNTRIES_PATH = feature(world, world.objects.countries)
 export const BaseMap = memo(function BaseMap() {
   return (
     <>
-      <path d={COUNTRIES_PATH} fill={colors.surface} stroke={colors.border} strokeWidth={0.6} />
+      <path d={COUNTRIES_PATH} fill={colors.surface} fillOpacity={0.5} stroke={colors.border} strokeWidth={0.6} />
       {departments.locations.map(({ id, path }) => (
-        <path key={id} d={path} fill={colors.surfaceRaised} stroke={colors.mapLine} strokeWidth={0.7} />
+        <path key={id} d={path} fill={colors.surface} stroke={colors.mapLine} strokeWidth={0.7} />
       ))}
     </>
   );

@@ -10,73 +10,64 @@ import {
   test,
   waitForOnboardingStep,
 } from "../support/browser.js";
-import { captureScreen } from "../support/screenshots.js";
-
-const PHONES = [
-  { suffix: "", viewport: { width: 390, height: 844 } },
-  { suffix: "-small", viewport: { width: 320, height: 568 } },
-];
+import { captureBothSizes, captureScreen } from "../support/screenshots.js";
 
 function openTab(page) {
   return page.getByRole("tab", { name: "Croisements" }).click();
 }
 
-for (const { suffix, viewport } of PHONES) {
-  test(`crossings at width ${viewport.width}`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    page.on("dialog", (permissionPrompt) => permissionPrompt.accept());
-    await openAsCamille(page);
-    await openTab(page);
-    await expect(page.getByText(/· Lyon 2e/).first()).toBeVisible();
-    await captureScreen(page, `crossings.permission${suffix}`);
-    await pressButton(page, "Autoriser la position");
-    await captureScreen(page, `crossings.default${suffix}`);
-    await pressButton(page, /passionnés croisés/);
-    await expect(page.getByText("Charger la suite")).toBeHidden();
-    await captureScreen(page, `crossings.expanded${suffix}`);
-    await pressButton(page, "Zone privée");
-    await captureScreen(page, `exclusion-zone.empty${suffix}`);
-    await pressButton(page, "Placer la zone sur ma position");
-    await pressButton(page, "Enregistrer la zone");
-    await pressButton(page, "Zone privée");
-    await expect(page.getByText("Zone privée enregistrée")).toBeHidden();
-    await captureScreen(page, `exclusion-zone.default${suffix}`);
-  });
+test("crossings", async ({ page }) => {
+  page.on("dialog", (permissionPrompt) => permissionPrompt.accept());
+  await openAsCamille(page);
+  await openTab(page);
+  await expect(page.getByText(/· Lyon 2e/).first()).toBeVisible();
+  await captureBothSizes(page, "crossings.permission");
+  await pressButton(page, "Autoriser la position");
+  await captureBothSizes(page, "crossings.default");
+  await pressButton(page, /passionnés croisés/);
+  await expect(page.getByText("Charger la suite")).toBeHidden();
+  await captureBothSizes(page, "crossings.expanded");
+  await pressButton(page, "Zone privée");
+  await captureBothSizes(page, "exclusion-zone.empty");
+  await pressButton(page, "Placer la zone sur ma position");
+  await pressButton(page, "Enregistrer la zone");
+  await pressButton(page, "Zone privée");
+  await expect(page.getByText("Zone privée enregistrée")).toBeHidden();
+  await captureBothSizes(page, "exclusion-zone.default");
+});
 
-  test(`onboarding at width ${viewport.width}`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    await submitSignUp(page, "Alex");
-    await waitForOnboardingStep(page, 1);
-    await captureScreen(page, `onboarding.department${suffix}`);
-    await pressButton(page, "Département");
-    await fillField(page, "Nom ou numéro", "69");
-    await page.getByRole("radio", { name: "Rhône" }).click();
-    await pressButton(page, "Continuer");
-    await pressButton(page, "Ajouter Karim");
-    await expect(page.getByText("Envoyée", { exact: true })).toBeVisible();
-    await captureScreen(page, `onboarding.friends${suffix}`);
-    await pressButton(page, "Continuer");
-    await captureScreen(page, `onboarding.vehicle${suffix}`);
-    await pressButton(page, "Ajouter un véhicule");
-    await fillField(page, "Marque", "Peugeot");
-    await fillField(page, "Modèle", "106 Rallye");
-    await fillField(page, "Année", "1996");
-    await pressButton(page, "Ajouter au garage");
-    await waitForOnboardingStep(page, 3);
-    await expect(page.getByText("Ajouté à ton garage")).toBeHidden();
-    await captureScreen(page, `onboarding.vehicle-added${suffix}`);
-    await pressButton(page, "Continuer");
-    await captureScreen(page, `onboarding.crossings${suffix}`);
-    // Playwright dismisses the preview's permission dialog.
-    await pressButton(page, "Activer les croisements");
-    await captureScreen(page, `onboarding.denied${suffix}`);
-    await pressMenuItem(page, "Annuler");
-    await pressButton(page, "Plus tard");
-    await openTab(page);
-    await expect(page.getByText("Ouvre l’appli quand tu es de sortie")).toBeVisible();
-    await captureScreen(page, `crossings.denied${suffix}`);
-  });
-}
+test("onboarding", async ({ page }) => {
+  await submitSignUp(page, "Alex");
+  await waitForOnboardingStep(page, 1);
+  await captureBothSizes(page, "onboarding.department");
+  await pressButton(page, "Département");
+  await fillField(page, "Nom ou numéro", "69");
+  await page.getByRole("radio", { name: "Rhône" }).click();
+  await pressButton(page, "Continuer");
+  await pressButton(page, "Ajouter Karim");
+  await expect(page.getByText("Envoyée", { exact: true })).toBeVisible();
+  await captureBothSizes(page, "onboarding.friends");
+  await pressButton(page, "Continuer");
+  await captureBothSizes(page, "onboarding.vehicle");
+  await pressButton(page, "Ajouter un véhicule");
+  await fillField(page, "Marque", "Peugeot");
+  await fillField(page, "Modèle", "106 Rallye");
+  await fillField(page, "Année", "1996");
+  await pressButton(page, "Ajouter au garage");
+  await waitForOnboardingStep(page, 3);
+  await expect(page.getByText("Ajouté à ton garage")).toBeHidden();
+  await captureBothSizes(page, "onboarding.vehicle-added");
+  await pressButton(page, "Continuer");
+  await captureBothSizes(page, "onboarding.crossings");
+  // Playwright dismisses the preview's permission dialog.
+  await pressButton(page, "Activer les croisements");
+  await captureBothSizes(page, "onboarding.denied");
+  await pressMenuItem(page, "Annuler");
+  await pressButton(page, "Plus tard");
+  await openTab(page);
+  await expect(page.getByText("Ouvre l’appli quand tu es de sortie")).toBeVisible();
+  await captureBothSizes(page, "crossings.denied");
+});
 
 test("crossings of a new account", async ({ page }) => {
   page.on("dialog", (permissionPrompt) => permissionPrompt.accept());

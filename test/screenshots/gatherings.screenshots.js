@@ -40,10 +40,16 @@ test("home", async ({ page }) => {
 
 test("map", async ({ page }) => {
   await openAsCamille(page);
+  await expect(page.getByText("Balade du Beaujolais")).toBeVisible();
+  await setReadFault(page, "failing");
   await page.getByRole("tab", { name: "Carte" }).click();
+  await expect(page.getByText("Chargement impossible")).toBeVisible();
+  await captureScreen(page, "map.error");
+  await setReadFault(page, null);
+  await pressButton(page, "Réessayer");
   await selectArea(page, "Toute la France");
   await captureScreen(page, "map.default");
-  await selectArea(page, "Occitanie");
+  await selectArea(page, "Hérault");
   await page.getByRole("checkbox", { name: "Moto" }).click();
   await pressButton(page, "Sunset de l’étang de Thau");
   await captureScreen(page, "map.preview");

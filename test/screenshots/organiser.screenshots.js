@@ -1,7 +1,7 @@
 import { getShareSettings } from "../../dev/shareSettings.js";
 import { getTestUserId } from "../../dev/testLogins.js";
 import { expect, openAsCamille, pressButton, pressMenuItem, test } from "../support/browser.js";
-import { captureScreen } from "../support/screenshots.js";
+import { captureBothSizes } from "../support/screenshots.js";
 
 const SHARE_PATHS = {
   gathering: "gatherings/seed-gathering-1",
@@ -18,56 +18,48 @@ function scrollToText(page, text) {
   return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView({ block: "center" }));
 }
 
-for (const [suffix, viewport] of [
-  ["", { width: 390, height: 844 }],
-  ["-small", { width: 320, height: 568 }],
-]) {
-  test(`attendance${suffix}`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    await page.addInitScript(() => localStorage.setItem("preview.locationPermission", "granted"));
-    await openAsCamille(page, "/gatherings/seed-gathering-1");
-    await page.getByRole("checkbox", { name: "J’y vais" }).click();
-    await expect(page.getByText(/dont \d+ amis/)).toBeVisible();
-    await scrollToText(page, "Stories du rasso");
-    await captureScreen(page, `gathering-detail.attending${suffix}`);
-    await page.getByRole("checkbox", { name: "Tu y vas" }).click();
-    await pressButton(page, /dont \d+ amis/);
-    await captureScreen(page, `attendees.friends${suffix}`);
-    await pressButton(page, "Retour");
-    await pressButton(page, "Retour");
-    await captureScreen(page, `home.distances${suffix}`);
-  });
+test("attendance", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("preview.locationPermission", "granted"));
+  await openAsCamille(page, "/gatherings/seed-gathering-1");
+  await page.getByRole("checkbox", { name: "J’y vais" }).click();
+  await expect(page.getByText(/dont \d+ amis/)).toBeVisible();
+  await scrollToText(page, "Stories du rasso");
+  await captureBothSizes(page, "gathering-detail.attending");
+  await page.getByRole("checkbox", { name: "Tu y vas" }).click();
+  await pressButton(page, /dont \d+ amis/);
+  await captureBothSizes(page, "attendees.friends");
+  await pressButton(page, "Retour");
+  await pressButton(page, "Retour");
+  await captureBothSizes(page, "home.distances");
+});
 
-  test(`organiser tools${suffix}`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    async function selectAction(name) {
-      await page.getByRole("button", { name: "Plus d’options" }).first().click();
-      await pressMenuItem(page, name);
-    }
-    await openAsCamille(page, "/my-gatherings");
-    await expect(page.getByText("Participants").first()).toBeVisible();
-    await captureScreen(page, `my-gatherings.default${suffix}`);
-    await selectAction("Voir les participants");
-    await expect(page.getByText("@lea.desmo")).toBeVisible();
-    await captureScreen(page, `attendees.default${suffix}`);
-    await pressButton(page, "Retour");
-    await selectAction("Publier une info");
-    await captureScreen(page, `announcement-form.default${suffix}`);
-    await pressButton(page, "Fermer");
-    await selectAction("Dupliquer le rasso");
-    await page.getByRole("tab", { name: "Mensuel" }).click();
-    await scrollToText(page, "6 dates");
-    await captureScreen(page, `gathering-form.series${suffix}`);
-    await pressButton(page, "Fermer");
-    await page.getByRole("tab", { name: "Passés" }).click();
-    await captureScreen(page, `my-gatherings.empty${suffix}`);
-  });
+test("organiser tools", async ({ page }) => {
+  async function selectAction(name) {
+    await page.getByRole("button", { name: "Plus d’options" }).first().click();
+    await pressMenuItem(page, name);
+  }
+  await openAsCamille(page, "/my-gatherings");
+  await expect(page.getByText("Participants").first()).toBeVisible();
+  await captureBothSizes(page, "my-gatherings.default");
+  await selectAction("Voir les participants");
+  await expect(page.getByText("@lea.desmo")).toBeVisible();
+  await captureBothSizes(page, "attendees.default");
+  await pressButton(page, "Retour");
+  await selectAction("Publier une info");
+  await captureBothSizes(page, "announcement-form.default");
+  await pressButton(page, "Fermer");
+  await selectAction("Dupliquer le rasso");
+  await page.getByRole("tab", { name: "Mensuel" }).click();
+  await scrollToText(page, "6 dates");
+  await captureBothSizes(page, "gathering-form.series");
+  await pressButton(page, "Fermer");
+  await page.getByRole("tab", { name: "Passés" }).click();
+  await captureBothSizes(page, "my-gatherings.empty");
+});
 
-  test(`share pages${suffix}`, async ({ openPhone }) => {
-    const page = await openPhone({ viewport });
-    for (const [state, path] of Object.entries(SHARE_PATHS)) {
-      await page.goto(getShareSettings().baseUrl + path);
-      await captureScreen(page, `share-page.${state}${suffix}`);
-    }
-  });
-}
+test("share pages", async ({ page }) => {
+  for (const [state, path] of Object.entries(SHARE_PATHS)) {
+    await page.goto(getShareSettings().baseUrl + path);
+    await captureBothSizes(page, `share-page.${state}`);
+  }
+});

@@ -16,7 +16,7 @@ export function AreaChip({ area, onChange }) {
       <Chip
         hasMenu
         label={name}
-        aria-label={t("areas.filterLabel", { name })}
+        aria-label={t("areas.filterLabel", { name: area.dept ? `${area.dept} ${name}` : name })}
         leading={
           area.dept ? <DepartmentBadge dept={area.dept} /> : <Icon name="location" size={17} color={colors.accent} />
         }

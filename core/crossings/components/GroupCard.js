@@ -25,17 +25,15 @@ export function GroupCard({ group, onPress }) {
   const slotCount = Math.floor((width - HORIZONTAL_INSET + spacing.sm) / (AVATAR_SIZE + spacing.sm));
   const previewUserIds = group.preview_user_ids.slice(0, slotCount - 1);
   const remainingCount = group.user_count - previewUserIds.length;
-  const title = t("crossings.group.title", { value: group.user_count });
-  const subtitle = formatCrossing(group);
 
   return (
-    <Touchable label={`${title}, ${subtitle}`} aria-expanded={group.isExpanded} onPress={onPress}>
+    <Touchable aria-expanded={group.isExpanded} onPress={onPress}>
       <Card>
         <Row>
           <View style={styles.texts}>
-            <Text variant="title">{title}</Text>
+            <Text variant="title">{t("crossings.group.title", { value: group.user_count })}</Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {subtitle}
+              {formatCrossing(group)}
             </Text>
           </View>
           <Icon name={group.isExpanded ? "chevron-up" : "chevron-down"} size={20} color={colors.textSecondary} />
