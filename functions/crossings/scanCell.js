@@ -1,7 +1,7 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import { CROSSING_WINDOW_MS } from "../domain/crossings.js";
 import { HOUR_MS } from "../domain/durations.js";
-import { findDocument } from "../lib/documents.js";
+import { listExcludedUserIds } from "../friends/relations.js";
 import { removePairCrossings } from "./removeCrossingData.js";
 
 async function listNearbyUserIds({ db, userId, now }, geohash6) {
@@ -19,11 +19,6 @@ async function listNearbyUserIds({ db, userId, now }, geohash6) {
   return pings
     .filter((ping) => ping !== ownPing && !(ping.get("starts_scan") && ping.updateTime > ownPing.updateTime))
     .map((ping) => ping.get("user_id"));
-}
-
-async function listExcludedUserIds({ db, userId }) {
-  const relations = await findDocument(db.doc(`users/${userId}/indexes/relations`));
-  return relations.excluded_user_ids;
 }
 
 function ignoreExistingDocument(error) {
@@ -46,15 +41,16 @@ async function createCrossings({ db, userId, now }, otherUserIds, { day, commune
 
 /** Creates the missing crossings of `day` between the caller and the users with a recent ping in `geohash6`. */
 export async function scanCell(context, { geohash6, day, commune }) {
+  const { db, userId } = context;
   const nearbyUserIds = await listNearbyUserIds(context, geohash6);
   if (nearbyUserIds.length === 0) {
     return;
   }
-  const excludedUserIds = await listExcludedUserIds(context);
+  const excludedUserIds = await listExcludedUserIds(db, userId);
   const crossedUserIds = nearbyUserIds.filter((id) => !excludedUserIds.includes(id));
   await createCrossings(context, crossedUserIds, { day, commune });
 
   // A block made during the scan may have removed the pair's crossings before this one was written.
-  const newlyExcludedUserIds = (await listExcludedUserIds(context)).filter((id) => crossedUserIds.includes(id));
+  const newlyExcludedUserIds = (await listExcludedUserIds(db, userId)).filter((id) => crossedUserIds.includes(id));
   await Promise.all(newlyExcludedUserIds.map((otherUserId) => removePairCrossings(context, otherUserId)));
 }

@@ -5,6 +5,12 @@ export function getRelationsReference(db, userId) {
   return db.doc(`users/${userId}/indexes/relations`);
 }
 
+/** Resolves to the users whom `userId` blocks or is blocked by. */
+export async function listExcludedUserIds(db, userId) {
+  const relations = await findDocument(getRelationsReference(db, userId));
+  return relations?.excluded_user_ids ?? [];
+}
+
 /** Returns `{ isFriend, isBlocked }` between the caller and `otherUserId`. A block counts in both directions. */
 export async function getRelation({ db, userId }, otherUserId, transaction) {
   const relations = await findDocument(getRelationsReference(db, userId), transaction);

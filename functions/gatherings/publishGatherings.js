@@ -1,10 +1,29 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { assertOwner } from "../lib/assertOwner.js";
+import { CommandError } from "../lib/CommandError.js";
 import { parseSnapshot } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { buildGatheringFields } from "./buildGatheringFields.js";
 import { writePin } from "./mapIndex.js";
 import { updateGathering } from "./updateGathering.js";
+
+// Without this limit, one organiser could fill the pin document that every organiser of a region shares.
+const MAX_PUBLISHED_GATHERING_COUNT = 100;
+
+async function countPublishedGatherings(db, userId) {
+  const query = db.collection("gatherings").where("organiser_id", "==", userId).where("status", "==", "published");
+  return (await query.count().get()).data().count;
+}
+
+function assertWithinGatheringLimit(userId, gatheringCount) {
+  if (gatheringCount > MAX_PUBLISHED_GATHERING_COUNT) {
+    throw new CommandError(
+      "gathering_limit_reached",
+      `userId ${userId} would exceed MAX_PUBLISHED_GATHERING_COUNT ${MAX_PUBLISHED_GATHERING_COUNT}`,
+      { maxCount: MAX_PUBLISHED_GATHERING_COUNT },
+    );
+  }
+}
 
 function writeNewGathering({ db, userId, now }, transaction, { gatheringId, gathering: input }) {
   const reference = db.doc(`gatherings/${gatheringId}`);
@@ -32,9 +51,12 @@ export async function publishGatherings(context, drafts) {
   const { db, userId } = context;
   const references = drafts.map(({ gatheringId }) => db.doc(`gatherings/${gatheringId}`));
   const coverUrls = [...new Set(drafts.map(({ gathering }) => gathering.cover_url))];
+  // Counting inside the transaction would lock each of the organiser's gatherings against reactions.
+  const publishedCount = await countPublishedGatherings(db, userId);
 
   const existingDrafts = await db.runTransaction(async (transaction) => {
     const storedGatherings = (await transaction.getAll(...references)).map(parseSnapshot);
+    assertWithinGatheringLimit(userId, publishedCount + storedGatherings.filter((stored) => !stored).length);
     await getOwnMedia(context, transaction, { kind: "cover", urls: coverUrls });
     for (const [index, draft] of drafts.entries()) {
       if (storedGatherings[index]) {

@@ -3,7 +3,15 @@ import { notifySavers } from "../../functions/gatherings/notifySavers";
 import { runMaintenance } from "../../functions/runMaintenance";
 import { BORDEAUX, buildGatheringInput, SAINT_PIERRE } from "../support/builders";
 import { publishGathering } from "../support/gatherings";
-import { context, createUsers, readCollection, readDocument, runCommand, uploadMedia } from "../support/server";
+import {
+  context,
+  createUsers,
+  readCollection,
+  readDocument,
+  runCommand,
+  uploadMedia,
+  writeDocuments,
+} from "../support/server";
 
 jest.mock("firebase-functions/logger");
 
@@ -101,6 +109,24 @@ describe("createGathering", () => {
   });
 });
 
+describe("an organiser with 100 upcoming gatherings", () => {
+  beforeEach(async () => {
+    const fields = { organiser_id: "lea", status: "published" };
+    await writeDocuments(
+      Object.fromEntries(Array.from({ length: 99 }, (value, index) => [`gatherings/${index}`, fields])),
+    );
+    await publishGathering("lea", "ride");
+  });
+
+  test("cannot publish another", async () => {
+    await expect(publishGathering("lea", "other")).rejects.toMatchObject({ reason: "gathering_limit_reached" });
+  });
+
+  test("can retry the last one", async () => {
+    await expect(publishGathering("lea", "ride")).resolves.toBeNull();
+  });
+});
+
 describe("updateGathering", () => {
   beforeEach(() => publishGathering("lea", "ride"));
 
@@ -190,6 +216,17 @@ describe("notifySavers", () => {
       title: 'Annulé\u00a0: <b>Rasso</b> & "café" 🏁',
       body: "Prévu dim. 4 juil., 9\u00a0h (heure de La Réunion). Orage.",
     });
+  });
+
+  test.each([
+    ["gathering_cancelled", 1],
+    ["gathering_announcement", 0],
+  ])("across a block, pushes an event of type %s %i times", async (type, expectedCount) => {
+    await runCommand("max", "blockUser", { otherUserId: "lea" });
+
+    await notifySavers(context, { ...event, type });
+
+    expect(await readCollection("recorded_pushes")).toHaveLength(expectedCount);
   });
 
   test("succeeds when the push fails", async () => {
