@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import * as logger from "firebase-functions/logger";
-import { DEFAULT_LANGUAGE } from "../domain/languages.js";
+import { DEFAULT_LANGUAGE, LANGUAGES } from "../domain/languages.js";
 import { buildLiveActivityProps, LIVE_ACTIVITY_RENEWAL_AGE_MS, selectLiveGathering } from "../domain/liveActivities.js";
 import { isPushEnabled } from "../domain/notifications.js";
 import { getRelationsReference } from "../friends/relations.js";
@@ -28,6 +28,13 @@ function listEvents(device, { props, isStartEnabled, now }) {
   return isDeepStrictEqual(device.live_activity.props, props) ? [] : ["update"];
 }
 
+function isDeviceUpToDate(device, gathering, now) {
+  return LANGUAGES.some((language) => {
+    const props = gathering && buildLiveActivityProps(gathering, { language, now });
+    return listEvents(device, { props, isStartEnabled: true, now }).length === 0;
+  });
+}
+
 async function syncDevice(context, device, { props, isStartEnabled }) {
   try {
     for (const event of listEvents(device, { props, isStartEnabled, now: context.now })) {
@@ -42,7 +49,8 @@ async function syncDevice(context, device, { props, isStartEnabled }) {
 export async function syncUserLiveActivities(context, userId, savedGatherings) {
   const { db, now } = context;
   const devices = await createPushTokenStore(db).listTokens(userId);
-  if (devices.length === 0) {
+  // Most runs change nothing and stop here. A new language or block applies with the next event, or when the app runs.
+  if (devices.every((device) => isDeviceUpToDate(device, selectLiveGathering(savedGatherings, now), now))) {
     return;
   }
   const snapshots = await db.getAll(
