@@ -1,4 +1,5 @@
 import { decodePin } from "../../functions/domain/mapPins";
+import { endGatherings } from "../../functions/gatherings/endGatherings";
 import { notifySavers } from "../../functions/gatherings/notifySavers";
 import { runMaintenance } from "../../functions/runMaintenance";
 import { BORDEAUX, buildGatheringInput, SAINT_PIERRE } from "../support/builders";
@@ -246,4 +247,21 @@ test.each([
 
   expect(await readDocument("gatherings/ride")).toMatchObject({ status: expectedStatus });
   expect(await readPinIds("84")).toEqual(expectedPinIds);
+});
+
+test("maintenance does not end a gathering that is extended between its query and its commit", async () => {
+  await publishGathering("lea", "ride");
+  const batch = context.db.batch();
+  jest.spyOn(context.db, "batch").mockReturnValueOnce(batch);
+  jest.spyOn(batch, "commit").mockImplementationOnce(async () => {
+    await updateGathering("lea", { ends_at: "2027-04-11T16:00:00Z" });
+    return batch.commit();
+  });
+
+  await Promise.allSettled([endGatherings({ ...context, now: new Date("2027-04-11T14:30:00Z") })]);
+
+  expect(await readDocument("gatherings/ride")).toMatchObject({
+    status: "published",
+    ends_at: new Date("2027-04-11T16:00:00Z"),
+  });
 });

@@ -148,3 +148,12 @@ describe("a hidden message", () => {
     expect(await readDocument(CONVERSATION_PATH)).toMatchObject({ last_message: { text: "Tu es là ?" } });
   });
 });
+
+test("hiding a message that was read changes no unread count", async () => {
+  await openCase("message");
+  await runCommand("camille", "markConversationRead", { otherUserId: "lea" });
+
+  await decideCase("message", "hide");
+
+  expect((await readDocument("users/camille/indexes/messages")).unread_counts).toEqual({});
+});

@@ -1,5 +1,7 @@
 import sharp from "sharp";
 import { getRenditionUrl, parseMediaUrl } from "../../functions/domain/media";
+import { deleteMedia } from "../../functions/media/deleteMedia";
+import { getMediaReference } from "../../functions/media/references";
 import { signMediaUrl } from "../../functions/media/signMediaUrl";
 import { runMaintenance } from "../../functions/runMaintenance";
 import { publishGathering } from "../support/gatherings";
@@ -185,6 +187,15 @@ describe("removal", () => {
     await expect(runCommand("lea", "removeUpload", { url: "public/__id__/full.webp" })).rejects.toMatchObject({
       reason: "invalid_input",
     });
+  });
+
+  test("deleteMedia keeps media that was published after its snapshot was read", async () => {
+    const snapshot = await getMediaReference(context.db, url).get();
+    await publishGathering("lea", "ride", { cover_url: url });
+
+    await expect(deleteMedia(context, snapshot)).rejects.toThrow("FAILED_PRECONDITION");
+
+    expect(await fetchStatus(url)).toBe(200);
   });
 
   test("maintenance keeps the recent upload of an open draft", async () => {

@@ -73,6 +73,9 @@ describe("a user", () => {
   test("can choose English", () =>
     assertSucceeds(getClient("owner").doc("users/owner/private/settings").update({ language: "en" })));
 
+  test("cannot write once their account is deleted", () =>
+    assertFails(getClient("deleted").doc("users/deleted/private/discover").set({ swiped_ranges: "{}" })));
+
   test("cannot create their profile", () =>
     assertFails(getClient("newcomer").doc("users/newcomer").set({ handle: "newcomer" })));
 

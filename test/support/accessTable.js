@@ -100,4 +100,5 @@ export const CALLER_DOCUMENTS = [
   ["users/moderator", { ...USER, role: "moderator" }],
   ["users/moderator/indexes/relations", { friend_ids: [] }],
   ["users/revoked", USER],
+  ["users/deleted", { ...USER, ...HIDDEN, deleted_at: new Date(0) }],
 ];

@@ -4,19 +4,11 @@ import { DAY_MS } from "../../functions/domain/durations";
 import { createMemoryDatabase } from "../fakes/memoryDatabase";
 import { buildUser, buildVehicle } from "./builders";
 import { addProgressStore, fetchDeck, saveSwipes } from "./discover";
+import { createRandomPicker } from "./random";
 
 const VISIT_COUNT = 60;
 // Visits take place at midnight UTC, where rounding an expiry up to a whole day changes nothing.
 const START_MS = Date.parse("2027-01-01T00:00:00Z");
-
-/** Returns a function that picks from a list, in a sequence fixed by `seed` (Lehmer generator). */
-function createRandomPicker(seed) {
-  let state = seed;
-  return function pickValue(values) {
-    state = (state * 48_271) % 2_147_483_647;
-    return values[state % values.length];
-  };
-}
 
 function listSortedIds(vehicles) {
   return vehicles.map(({ id }) => id).sort();
