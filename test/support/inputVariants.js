@@ -2,7 +2,7 @@ import { findRowError } from "./commandScenario";
 import { COMMAND_TABLE } from "./commandTable";
 
 const OVERSIZED_LENGTH = 5000;
-const ID_PATH_PATTERN = /(Id|_id|Ids\.0|listGroupMembers\.cursor)$/;
+const ID_PATH_PATTERN = /(Id|[_.]id|Ids\.0|listGroupMembers\.cursor)$/;
 
 function getType(value) {
   if (value === null) {
