@@ -1,7 +1,9 @@
+import { useSavedAccountsStore } from "@core/auth/savedAccounts";
 import { Screen } from "@core/components/layout/Screen";
 import { ToastHost } from "@core/components/layout/ToastHost";
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { i18n } from "@core/i18n";
+import { removeStoredCache } from "@core/lib/queryPersistence";
 import { ServicesContext } from "@core/lib/services";
 import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { colors } from "@themes";
@@ -11,6 +13,11 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+
+// Stored data that caused the crash would cause it again after every restart.
+function discardActiveCache() {
+  removeStoredCache(useSavedAccountsStore.getState().activeUserId).catch(console.error);
+}
 
 function CrashScreen({ resetErrorBoundary }) {
   return (
@@ -33,7 +40,9 @@ export function AppProviders({ services, children }) {
           <KeyboardProvider>
             <StatusBar style="light" />
             <ActionSheetProvider useCustomActionSheet>
-              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardActiveCache}>
+                {children}
+              </ErrorBoundary>
             </ActionSheetProvider>
             <ToastHost />
           </KeyboardProvider>

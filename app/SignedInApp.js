@@ -3,11 +3,11 @@ import { useSavedAccountSync } from "@core/auth/hooks";
 import { usePingLoop } from "@core/crossings/pingHooks";
 import { useRelationsSync } from "@core/friends/hooks";
 import { useSession } from "@core/lib/session";
-import { useAccountStatusSync } from "@core/moderation/hooks";
+import { useRoleClaimRefresh } from "@core/moderation/hooks";
 import { useTappedPushLink } from "@core/notifications/pushTapHooks";
 import { useTokenRegistration } from "@core/notifications/pushTokenHooks";
 import { useOnboardingStatus } from "@core/onboarding/hooks";
-import { useProfile } from "@core/profiles/hooks";
+import { useOwnProfileSync, useProfile } from "@core/profiles/hooks";
 import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
 import { useLanguageSync } from "@core/settings/hooks";
@@ -17,7 +17,8 @@ import { newAccountRoutes, profileCreationRoutes, signedInRoutes, suspendedRoute
 
 // The work that runs for every account with a profile, a suspended one included.
 function AccountTasks({ profile }) {
-  useAccountStatusSync();
+  useOwnProfileSync();
+  useRoleClaimRefresh();
   useSavedAccountSync(profile);
   useDeletedAccountSignOut(profile);
   return null;

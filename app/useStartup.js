@@ -39,17 +39,16 @@ export function useStartup({ network }) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    Promise.all([
+    const tasks = [
       loadFonts(FONT_SOURCES),
       restoreLanguage(),
       useSavedAccountsStore.persist.rehydrate(),
       restoreInitialLink(),
-    ])
-      .catch(console.error)
-      .finally(() => {
-        setIsReady(true);
-        SplashScreen.hide();
-      });
+    ];
+    Promise.all(tasks.map((task) => task.catch(console.error))).then(() => {
+      setIsReady(true);
+      SplashScreen.hide();
+    });
   }, []);
 
   useEffect(() => {

@@ -15,7 +15,7 @@ export function useDataExport() {
 // The command's response and the profile listener both report the deletion, in either order.
 async function signOutDeletedAccount(services, session) {
   if (!session.signal.aborted) {
-    await clearDeletedAccount(services, session.userId);
+    await clearDeletedAccount(services, session);
     showToast(i18n.t("account.deletion.done"));
   }
 }

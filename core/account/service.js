@@ -13,8 +13,8 @@ export async function exportAccountData({ sharing }, session) {
 }
 
 /** Signs a deleted account out, and clears its notifications and the cached pictures. */
-export async function clearDeletedAccount(services, userId) {
-  await signOutLocally(services, userId);
+export async function clearDeletedAccount(services, session) {
+  await signOutLocally(services, session);
   await Promise.all([services.push.dismissNotifications(), Image.clearDiskCache()]);
 }
 

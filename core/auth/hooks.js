@@ -5,12 +5,12 @@ import { showErrorToast } from "@core/lib/toast";
 import { onAuthStateChanged, onIdTokenChanged } from "firebase/auth";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { saveAccount, useSavedAccountsStore } from "./savedAccounts";
+import { findSavedAccount, saveAccount, useSavedAccountsStore } from "./savedAccounts";
 import { signOut, switchAccount } from "./service";
 
 /** Returns the session of the signed-in account, null when signed out, or undefined on the first render. */
 export function useActiveSession() {
-  const { backend } = useServices();
+  const services = useServices();
   const [session, setSession] = useState();
 
   useEffect(() => {
@@ -19,20 +19,30 @@ export function useActiveSession() {
     function activateAccount(userId) {
       if (activeSession?.userId !== userId) {
         activeSession?.close();
-        activeSession = userId ? createSession(backend, userId) : null;
+        activeSession = userId ? createSession(services.backend, userId) : null;
         useSavedAccountsStore.setState({ activeUserId: userId });
         setSession(activeSession);
       }
     }
 
+    function handleUserChange(user) {
+      const previousUserId = activeSession?.userId;
+      activateAccount(user?.uid ?? null);
+      // Auth drops its user after a revocation, but also after a server error at start-up.
+      // switchAccount removes the account in the first case, and restores its session in the second.
+      if (!user && findSavedAccount(previousUserId)) {
+        switchAccount(services, previousUserId).catch(showErrorToast);
+      }
+    }
+
     // Auth reports a restored user only after a network request, which the cached screens must not wait for.
     activateAccount(useSavedAccountsStore.getState().activeUserId);
-    const unsubscribe = onAuthStateChanged(backend.auth, (user) => activateAccount(user?.uid ?? null));
+    const unsubscribe = onAuthStateChanged(services.backend.auth, handleUserChange);
     return () => {
       unsubscribe();
       activeSession?.close();
     };
-  }, [backend]);
+  }, [services]);
 
   return session;
 }

@@ -74,11 +74,12 @@ async function exchangeRefreshToken(backend, refreshToken) {
 export async function switchAccount(services, userId) {
   const { backend } = services;
   try {
-    await sendRequest(async () => {
+    const { customToken } = await sendRequest(async () => {
       const idToken = await exchangeRefreshToken(backend, await getRefreshToken(services, userId));
-      const { customToken } = await backend.callFunction("createSessionToken", { idToken });
-      await sdk.signInWithCustomToken(backend.auth, customToken);
+      return backend.callFunction("createSessionToken", { idToken });
     });
+    // A separate request, so that a customToken that arrives after the timeout switches nothing.
+    await sendRequest(() => sdk.signInWithCustomToken(backend.auth, customToken));
   } catch (error) {
     if (getErrorReason(error) === "session_revoked") {
       await removeSavedAccount(services, userId);
@@ -88,13 +89,14 @@ export async function switchAccount(services, userId) {
 }
 
 /** Removes the active account from the phone without a request to the server. */
-export async function signOutLocally(services, userId) {
-  await sdk.signOut(services.backend.auth);
-  await removeSavedAccount(services, userId);
+export async function signOutLocally(services, session) {
+  session.storage.close();
+  // The removal starts first: useActiveSession signs back in to an account that is still saved.
+  await Promise.all([removeSavedAccount(services, session.userId), sdk.signOut(services.backend.auth)]);
   services.sharing.removeSharedFiles();
 }
 
 export async function signOut(services, session) {
   await unregisterPushToken(services, session);
-  await signOutLocally(services, session.userId);
+  await signOutLocally(services, session);
 }

@@ -1,7 +1,9 @@
 import { DAY_MS } from "@pleins-phares/functions/domain/durations";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { removeOldestQuery } from "@tanstack/react-query-persist-client";
+import { createAccountStorage } from "./accountStorage";
 
+const STORAGE_KEY = "queries";
 // Increment when the shape of cached data changes: a cache of another version is discarded and fetched again.
 const CACHE_VERSION = "1";
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
@@ -30,7 +32,7 @@ export function buildPersistOptions(storage) {
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: "queries",
+      key: STORAGE_KEY,
       serialize: serializeCache,
       retry: removeOldestQuery,
     }),
@@ -41,4 +43,8 @@ export function buildPersistOptions(storage) {
       shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isEphemeral,
     },
   };
+}
+
+export function removeStoredCache(userId) {
+  return createAccountStorage(userId).removeItem(STORAGE_KEY);
 }

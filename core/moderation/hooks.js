@@ -6,7 +6,6 @@ import { useOwnProfile } from "@core/profiles/hooks";
 import { SIGNED_URL_LIFETIME_MS } from "@pleins-phares/functions/domain/media";
 import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
 import * as service from "./service";
 
 const OWN_REQUEST_KEY = ["certification_requests", "own"];
@@ -31,11 +30,10 @@ export function useIsModerator() {
   return Boolean(profile) && hasModeratorRole(profile);
 }
 
-/** Applies a suspension, a deletion, a certification or a change of role as it happens. */
-export function useAccountStatusSync() {
+/** Makes a moderator role usable as soon as it is granted. */
+export function useRoleClaimRefresh() {
   const session = useSession();
   const { backend } = useServices();
-  useEffect(() => service.subscribeToAccountStatus(session), [session]);
   useQuery({
     queryKey: ["claims"],
     queryFn: () => service.refreshRoleClaim(session, backend.auth),

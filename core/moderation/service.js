@@ -1,6 +1,4 @@
-import { updateCachedDocument } from "@core/lib/queryClient";
-import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
-import { buildProfileQuery, fetchProfiles } from "@core/profiles/service";
+import { fetchProfiles } from "@core/profiles/service";
 import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
 
 const PAGE_SIZE = 20;
@@ -50,22 +48,6 @@ export function fetchOwnRequest({ database, userId }) {
 
 export function fetchSuspension({ database, userId }) {
   return database.getDocument(`users/${userId}/private/suspension`);
-}
-
-/** Keeps the status fields of the user's cached profile current. Returns the function that unsubscribes. */
-export function subscribeToAccountStatus(session) {
-  const { database, queryClient, userId } = session;
-  function storeStatus(profile) {
-    if (profile) {
-      const { certified, role, is_suspended, is_hidden, deleted_at } = profile;
-      updateCachedDocument(queryClient, "users", userId, { certified, role, is_suspended, is_hidden, deleted_at });
-    }
-  }
-  return subscribeWithRetry(
-    (onData, onError) => database.subscribeToDocument(`users/${userId}`, onData, onError),
-    storeStatus,
-    () => queryClient.invalidateQueries({ queryKey: buildProfileQuery(session, userId).queryKey }),
-  );
 }
 
 /** Replaces an ID token issued before the moderator role was granted. Resolves to the token's claims. */

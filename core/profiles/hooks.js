@@ -4,8 +4,9 @@ import { useSession } from "@core/lib/session";
 import { showErrorToast } from "@core/lib/toast";
 import { useWrite } from "@core/lib/useWrite";
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { buildProfileQuery, createProfile, updateProfile } from "./service";
+import { buildProfileQuery, createProfile, subscribeToOwnProfile, updateProfile } from "./service";
 
 export function useProfile(userId, queryOptions) {
   return useQuery({ ...buildProfileQuery(useSession(), userId), ...queryOptions });
@@ -14,6 +15,12 @@ export function useProfile(userId, queryOptions) {
 /** Returns the signed-in user's profile, which is loaded before any signed-in screen is shown. */
 export function useOwnProfile() {
   return useProfile(useSession().userId).data;
+}
+
+/** Applies an edit, a suspension, a deletion, a certification or a change of role as it happens. */
+export function useOwnProfileSync() {
+  const session = useSession();
+  useEffect(() => subscribeToOwnProfile(session), [session]);
 }
 
 export function useCreateProfile() {

@@ -1,4 +1,5 @@
-import { buildDocumentQuery } from "@core/lib/queryClient";
+import { buildDocumentQuery, updateCachedDocument } from "@core/lib/queryClient";
+import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 
 const PAGE_SIZE = 20;
@@ -8,6 +9,19 @@ const PROFILE_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function buildProfileQuery(session, userId) {
   return { ...buildDocumentQuery(session, "users", userId), staleTime: PROFILE_STALE_TIME_MS };
+}
+
+/**
+ * Keeps the user's cached profile current. While the listener is open, the SDK answers a read of that document from
+ * its last snapshot, so a refetch alone can miss a write. Returns the function that unsubscribes.
+ */
+export function subscribeToOwnProfile(session) {
+  const { database, queryClient, userId } = session;
+  return subscribeWithRetry(
+    (onData, onError) => database.subscribeToDocument(`users/${userId}`, onData, onError),
+    (profile) => updateCachedDocument(queryClient, "users", userId, profile ?? {}),
+    () => queryClient.invalidateQueries({ queryKey: buildProfileQuery(session, userId).queryKey }),
+  );
 }
 
 /**

@@ -1,7 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
-import { createAccount, launchApp, readDocument, saveAccountOnPhone } from "../support/acceptance";
+import { createAccount, launchApp, readDocument, readStorageAsText, saveAccountOnPhone } from "../support/acceptance";
 import { openLink, pressButton, typeText } from "../support/interactions";
 
 let lea;
@@ -43,7 +42,7 @@ test("an account opened from the switcher is purged and leaves nothing on the ph
 
   await screen.findByText("Your account was deleted. Safe travels!");
   await waitUntilPurged();
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(lea.userId);
+  expect(await readStorageAsText()).not.toContain(lea.userId);
   expect(await getItemAsync(`refresh_token.${lea.userId}`)).toBeNull();
 });
 

@@ -4,6 +4,7 @@ import { saveAccount } from "@core/auth/savedAccounts";
 import { signIn } from "@core/auth/service";
 import { createDeviceServices } from "@core/device/createDeviceServices";
 import * as secureStorage from "@core/device/secureStorage";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, render } from "@testing-library/react-native";
 import { deleteApp, getApps } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
@@ -92,6 +93,11 @@ export function readDocument(path) {
 
 export function readCollection(path) {
   return restClient.readEmulatorCollection(LOOPBACK_HOST, path);
+}
+
+/** Resolves to every key and value of the phone's AsyncStorage, as one string. */
+export async function readStorageAsText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 /** Puts `account` among the phone's saved accounts, as an earlier sign-in would have. */
