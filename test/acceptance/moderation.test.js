@@ -31,7 +31,7 @@ test("a user suspended from the queue sees the reason and can reach account dele
   await runRoleScript(PROJECT_ID, moderator.email, "moderator");
 
   await openQueueAs(moderator);
-  await pressButton(/^Profile, lea/);
+  await pressButton(/^Profile, .*lea/);
   await pressButton("Suspend");
   await typeText("Reason", "Fake listings");
   await pressButton("Suspend account");

@@ -20,7 +20,7 @@ test("a new user publishes a gathering with a photo, and a second account finds 
   await fillField(organiser, "Titre", "Rasso du Cantal");
   await fillField(organiser, "Adresse", "Place Gerbert");
   await fillField(organiser, "Code postal", "15 000");
-  await organiser.getByRole("radio", { name: "Aurillac", exact: true }).click();
+  await organiser.getByRole("radio").getByText("Aurillac", { exact: true }).click();
   await pressButton(organiser, "Publier");
   await expect(organiser.getByText("Ton rasso est publié")).toBeVisible();
 

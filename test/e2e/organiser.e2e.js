@@ -25,7 +25,7 @@ test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and 
   await organiser.getByRole("tab", { name: "Mensuel" }).click();
   await fillField(organiser, "Adresse", "Place Bonnyaud");
   await fillField(organiser, "Code postal", "23000");
-  await organiser.getByRole("radio", { name: "Guéret", exact: true }).click();
+  await organiser.getByRole("radio").getByText("Guéret", { exact: true }).click();
   await pressButton(organiser, "Publier les 6 dates");
   await expect(organiser.getByText("Tes 6 dates sont publiées")).toBeVisible();
 

@@ -73,7 +73,7 @@ test("a moderator opens the queue from their profile, with reports grouped by ta
   await pressButton("Moderation");
 
   expect(
-    await screen.findByLabelText("Listing, Audi R8, @lea.desmo, 3 reports, Scam or fraud · Spam or advertising"),
+    await screen.findByLabelText("Listing, 3, Audi R8, Scam or fraud · Spam or advertising, @lea.desmo · Just now"),
   ).toBeOnTheScreen();
 });
 

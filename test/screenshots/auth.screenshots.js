@@ -10,7 +10,7 @@ test("accounts, sign-in and password reset", async ({ page }) => {
   await fillField(page, "E-mail", getTestEmail("lea.desmo"));
   await fillField(page, "Mot de passe", "incorrect");
   await pressButton(page, "Se connecter");
-  await captureBothSizes(page, "sign-in.invalid");
+  await captureScreen(page, "sign-in.invalid");
   await pressButton(page, /^Mot de passe oublié/);
   await captureScreen(page, "reset-password.default");
   await pressButton(page, "Envoyer le lien");
@@ -20,7 +20,7 @@ test("accounts, sign-in and password reset", async ({ page }) => {
 test("sign-up", async ({ page }) => {
   await page.goto("/");
   await pressButton(page, "Créer un compte");
-  await captureScreen(page, "sign-up.default");
+  await captureBothSizes(page, "sign-up.default");
   await fillField(page, "E-mail", getTestEmail(`pilote${Date.now()}`));
   await fillField(page, "Mot de passe", TEST_PASSWORD);
   await pressButton(page, "Continuer");
@@ -29,7 +29,7 @@ test("sign-up", async ({ page }) => {
   await page.getByRole("checkbox").click();
   await pressButton(page, "Créer mon compte");
   await expect(page.getByText("Ce pseudo est déjà pris.")).toBeVisible();
-  await captureBothSizes(page, "create-profile.invalid");
+  await captureScreen(page, "create-profile.invalid");
   await pressButton(page, "Conditions d’utilisation");
   await captureScreen(page, "terms.default");
 });

@@ -22,7 +22,7 @@ function waitForCard(page) {
 
 async function selectCategory(page, name) {
   await pressButton(page, /^Type de véhicule/);
-  await page.getByRole("radio", { name, exact: true }).click();
+  await page.getByRole("radio").getByText(name, { exact: true }).click();
 }
 
 async function captureSwipe(page, name, translationX) {

@@ -95,7 +95,7 @@ test("gathering form", async ({ page }) => {
   await captureScreen(page, "gathering-form.invalid");
   await fillField(page, "Code postal", "69399");
   await pressButton(page, "Département");
-  await page.getByRole("radio", { name: "Ain", exact: true }).click();
+  await page.getByRole("radio").getByText("Ain", { exact: true }).click();
   await page.getByLabel("Description").scrollIntoViewIfNeeded();
   await captureScreen(page, "gathering-form.manual-location");
   await pressButton(page, "Fermer");

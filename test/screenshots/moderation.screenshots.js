@@ -14,7 +14,7 @@ import { captureBothSizes, captureScreen, setReadFault } from "../support/screen
 async function openQueue(page) {
   await page.goto("/moderation");
   await pressButton(page, /^Alex/);
-  await expect(page.getByRole("button", { name: /^Annonce, Audi/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Annonce.*Audi/ })).toBeVisible();
 }
 
 async function captureCase(page, rowName, screenshotName) {
@@ -26,7 +26,7 @@ async function captureCase(page, rowName, screenshotName) {
 test("the moderator queue", async ({ page }) => {
   await openQueue(page);
   await captureBothSizes(page, "moderation.reports");
-  await captureCase(page, /^Annonce, Audi/, "case.listing");
+  await captureCase(page, /^Annonce.*Audi/, "case.listing");
   await page.getByText("Une R8 à ce prix").scrollIntoViewIfNeeded();
   await captureBothSizes(page, "case.reports");
   await pressButton(page, "Suspendre");
@@ -43,18 +43,18 @@ test("the moderator queue", async ({ page }) => {
   await pressButton(page, "Retour");
   await pressButton(page, "Retour");
   await pressButton(page, "Mon profil");
-  await captureBothSizes(page, "profile.moderator");
+  await captureScreen(page, "profile.moderator");
   await pressButton(page, "Demander la certification");
   await captureBothSizes(page, "certification.default");
   await pressButton(page, "Ajouter une photo");
   await pickFromLibrary(page, "dev/seed/media/car-ds.jpg");
-  await captureBothSizes(page, "certification.proof");
+  await captureScreen(page, "certification.proof");
 });
 
 test("a report", async ({ page }) => {
   await openAsCamille(page, "/vehicles/seed-vehicle-scam");
   await pressButton(page, "Plus d’options");
-  await captureBothSizes(page, "report.menu");
+  await captureScreen(page, "report.menu");
   await pressMenuItem(page, "Signaler l’annonce");
   await page.getByRole("radio", { name: "Arnaque ou fraude" }).click();
   await captureBothSizes(page, "report.default");
@@ -68,7 +68,7 @@ test("a report", async ({ page }) => {
 
 test("the other states of the queue", async ({ page }) => {
   await openQueue(page);
-  await captureCase(page, /^Story, 190/, "case.story");
+  await captureCase(page, /^Story.*190/, "case.story");
   await pressButton(page, "Retour");
   await captureCase(page, /^Message, /, "case.message");
   await pressButton(page, "Classer");

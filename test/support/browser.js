@@ -2,7 +2,8 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
 
-const MENU_PRESS_DURATION_MS = 100;
+const MENU_CLOSE_TIMEOUT_MS = 2000;
+const MENU_PRESS_TIMEOUT_MS = 20_000;
 const PHONE_INSETS = { top: 47, bottom: 20 };
 // Chromium itself logs every refused command and every request made while offline.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|ERR_INTERNET_DISCONNECTED/;
@@ -47,9 +48,15 @@ export function pressButton(page, name) {
 
 /** Presses an item of the action sheet, which ignores presses until it has finished fading in. */
 export async function pressMenuItem(page, name) {
-  const item = page.getByRole("button", { name, exact: true }).last();
-  await expect(item.locator("xpath=ancestor::div[contains(@style, 'opacity')][1]")).toHaveCSS("opacity", "1");
-  await item.click({ delay: MENU_PRESS_DURATION_MS });
+  // The sheet is the only element that fades and slides: a button of the screen under it can have the same name.
+  const sheet = page.locator("div[style*='opacity'][style*='translateY']");
+  const item = await sheet.getByRole("button", { name, exact: true }).last().elementHandle();
+  await expect(async () => {
+    if (await item.isVisible()) {
+      await item.click();
+    }
+    await item.waitForElementState("hidden", { timeout: MENU_CLOSE_TIMEOUT_MS });
+  }).toPass({ timeout: MENU_PRESS_TIMEOUT_MS });
 }
 
 export function fillField(page, label, text) {
@@ -120,5 +127,5 @@ export async function pickFromLibrary(page, filePaths) {
 export async function selectArea(page, name) {
   await pressButton(page, /^Zone/);
   await fillField(page, "Département, numéro ou région", name);
-  await page.getByRole("radio", { name, exact: true }).click();
+  await page.getByRole("radio").getByText(name, { exact: true }).click();
 }

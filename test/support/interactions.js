@@ -1,16 +1,22 @@
 import { setTimeout as waitForDuration } from "node:timers/promises";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
 
+// Lets the queries and stores of a screen that has just opened deliver their results.
+const RENDER_DELAY_MS = 20;
+
 // The action sheet ignores presses until its opening animation has ended.
-const MOCK_ANIMATION_DURATION_MS = 20;
+function isInAnimatingSheet(element) {
+  return Boolean(element) && (element.instance?.state?.isAnimating || isInAnimatingSheet(element.parent));
+}
 
 /** Waits for the control with this `role` and accessible `name`, and presses it. */
 export async function pressControl(role, name) {
   await screen.findByRole(role, { name });
-  await act(() => waitForDuration(MOCK_ANIMATION_DURATION_MS));
+  await act(() => waitForDuration(RENDER_DELAY_MS));
+  await waitFor(() => expect(isInAnimatingSheet(screen.getByRole(role, { name }))).toBe(false));
   await act(async () => {
     fireEvent.press(screen.getByRole(role, { name }));
   });

@@ -4,6 +4,8 @@ import axe from "axe-core";
 const ANIMATION_DURATION_MS = 700;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
+// Expo shows this indicator whenever a file of the project changes, a screenshot included.
+const HIDDEN_INDICATOR_CSS = ".__expo_fast_refresh { display: none !important; }";
 // A phone scrolls by touch or by screen reader, not by keyboard focus.
 const AXE_OPTIONS = { resultTypes: ["violations"], rules: { "scrollable-region-focusable": { enabled: false } } };
 
@@ -24,7 +26,7 @@ async function listSeriousViolations(page) {
  */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: `.screenshots/${name}.png` });
+  await page.screenshot({ path: `.screenshots/${name}.png`, style: HIDDEN_INDICATOR_CSS });
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
 

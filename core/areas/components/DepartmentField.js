@@ -26,6 +26,7 @@ export function DepartmentField({ control, name, label, onSelect }) {
         ref={ref}
         label={label ?? t("areas.department")}
         text={findDepartment(dept)?.name}
+        accessibleText={dept && `${dept} ${findDepartment(dept).name}`}
         placeholder={t("common.choose")}
         leading={dept && <DepartmentBadge dept={dept} />}
         error={error}

@@ -54,7 +54,7 @@ export function FieldPair({ children: [firstField, secondField] }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
-  header: { justifyContent: "space-between" },
+  header: { flexWrap: "wrap", rowGap: 0, justifyContent: "space-between" },
   error: { alignItems: "flex-start" },
   errorText: { flex: 1 },
   pair: { alignItems: "flex-start" },

@@ -11,6 +11,7 @@ export function SelectField({
   ref,
   label,
   text,
+  accessibleText = text,
   placeholder,
   leading,
   error,
@@ -26,7 +27,7 @@ export function SelectField({
   return (
     <ScrollTarget ref={ref}>
       <Field label={label} error={error}>
-        <Touchable label={text ? `${label}, ${text}` : label} disabled={disabled} onPress={openPicker}>
+        <Touchable label={text ? `${label}, ${accessibleText}` : label} disabled={disabled} onPress={openPicker}>
           <InputFrame isInvalid={isInvalid}>
             {leading}
             <Text color={text ? colors.textPrimary : colors.textSecondary} numberOfLines={2} style={styles.text}>

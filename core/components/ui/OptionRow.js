@@ -6,7 +6,7 @@ import { Touchable } from "./Touchable";
 
 export function OptionRow({ label, leading, isSelected, onPress }) {
   return (
-    <Touchable role="radio" label={label} aria-checked={isSelected} onPress={onPress} style={styles.row}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
       {leading}
       <Text variant="strong" color={isSelected ? colors.accent : colors.textPrimary} style={styles.label}>
         {label}

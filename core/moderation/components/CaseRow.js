@@ -34,10 +34,12 @@ export function CaseRow({ moderationCase, now }) {
   const typeName = t(`moderation.targetTypes.${targetType}`);
   const title = content.title || content.text || t(`messages.kinds.${content.voice_note ? "voice" : "photo"}`);
   const summary = moderationCase.status === "hidden" ? moderationCase.decision_reason : reasons;
+  const attribution = `${handle} · ${formatElapsedTime(moderationCase.updated_at, now)}`;
 
   return (
     <Touchable
-      label={[typeName, title, handle, t("moderation.case.reportCount", { count: reportCount }), summary].join(", ")}
+      label={[typeName, reportCount, title, summary, attribution].filter(Boolean).join(", ")}
+      accessibilityHint={t("moderation.case.reportCount", { count: reportCount })}
       onPress={() => navigation.push("ModerationCase", { caseId })}
     >
       <Card style={styles.card}>
@@ -63,7 +65,7 @@ export function CaseRow({ moderationCase, now }) {
             {summary}
           </Text>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
-            {`${handle} · ${formatElapsedTime(moderationCase.updated_at, now)}`}
+            {attribution}
           </Text>
         </View>
       </Card>
