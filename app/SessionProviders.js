@@ -1,21 +1,23 @@
-import { buildPersistOptions } from "@core/lib/queryPersistence";
+import { buildPersistOptions, subscribeToCacheChanges } from "@core/lib/queryPersistence";
 import { SessionContext } from "@core/lib/session";
-import { useIsRestoring } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { useState } from "react";
-
-function RestoredContent({ children }) {
-  return useIsRestoring() ? null : children;
-}
+import { QueryClientProvider } from "@tanstack/react-query";
+import { persistQueryClientRestore } from "@tanstack/react-query-persist-client";
+import { useEffect, useState } from "react";
 
 /** Provides `session` and its query cache, and renders `children` once the stored cache is restored. */
 export function SessionProviders({ session, children }) {
-  const [persistOptions] = useState(() => buildPersistOptions(session.storage));
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    const persistOptions = buildPersistOptions(session);
+    // A restore that fails has removed the unreadable cache, and the app starts without one.
+    Promise.allSettled([persistQueryClientRestore(persistOptions)]).then(() => setIsRestored(true));
+    return subscribeToCacheChanges(persistOptions);
+  }, [session]);
+
   return (
     <SessionContext value={session}>
-      <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
-        <RestoredContent>{children}</RestoredContent>
-      </PersistQueryClientProvider>
+      <QueryClientProvider client={session.queryClient}>{isRestored && children}</QueryClientProvider>
     </SessionContext>
   );
 }

@@ -12,7 +12,7 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 // The keys of the queries whose results change with the user's relations.
 function listDependentKeys(session) {
-  return [["friendships"], ["stories"], ["story_summaries"], buildProfileQuery(session, session.userId).queryKey];
+  return [["friendships"], ["stories"], buildProfileQuery(session, session.userId).queryKey];
 }
 
 /** Applies the requests, acceptances and blocks of other users as they happen. */

@@ -3,9 +3,9 @@ import pTimeout from "p-timeout";
 import { useSyncExternalStore } from "react";
 import { AppError } from "./errors";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
-export function isOnline() {
+function isOnline() {
   return onlineManager.isOnline();
 }
 

@@ -40,10 +40,12 @@ function mapDocuments(data, transform) {
   return Array.isArray(data) ? data.map(transform) : transform(data);
 }
 
+// Runs for each new row over a cache of thousands of queries, where findAll's key matching is too slow.
 function findCachedCopies(queryClient, collection, id) {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: [collection] })
+    .getAll()
+    .filter(({ queryKey }) => queryKey[0] === collection && (queryKey[1] !== "document" || queryKey[2] === id))
     .map(({ queryKey, state }) => ({
       queryKey,
       state,

@@ -1,6 +1,6 @@
-import { DAY_MS } from "@pleins-phares/functions/domain/durations";
+import { DAY_MS, SECOND_MS } from "@pleins-phares/functions/domain/durations";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { removeOldestQuery } from "@tanstack/react-query-persist-client";
+import { persistQueryClientSave, removeOldestQuery } from "@tanstack/react-query-persist-client";
 import { createAccountStorage } from "./accountStorage";
 
 const STORAGE_KEY = "queries";
@@ -9,9 +9,18 @@ const CACHE_VERSION = "1";
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 // Android cannot read back an AsyncStorage value of more than about 2 MB.
 const MAX_CACHE_LENGTH = 1_600_000;
+// A paged query refetches all of its pages, one after another, so each stored page is read again at every launch.
+const MAX_STORED_PAGE_COUNT = 3;
+const SAVE_DELAY_MS = SECOND_MS;
+
+function truncatePages(data) {
+  return data?.pages
+    ? { pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT) }
+    : data;
+}
 
 /** Serializes the most recently fetched queries that fit in MAX_CACHE_LENGTH. */
-export function serializeCache({ clientState, ...metadata }) {
+function serializeCache({ clientState, ...metadata }) {
   const newestFirst = [...clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
@@ -28,8 +37,9 @@ export function serializeCache({ clientState, ...metadata }) {
 }
 
 /** A query opts out of the stored cache with `meta: { isEphemeral: true }`. */
-export function buildPersistOptions(storage) {
+export function buildPersistOptions({ queryClient, storage }) {
   return {
+    queryClient,
     persister: createAsyncStoragePersister({
       storage,
       key: STORAGE_KEY,
@@ -41,10 +51,32 @@ export function buildPersistOptions(storage) {
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, although it still holds data.
       shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isEphemeral,
+      serializeData: truncatePages,
     },
   };
 }
 
 export function removeStoredCache(userId) {
   return createAccountStorage(userId).removeItem(STORAGE_KEY);
+}
+
+/**
+ * Saves the cache SAVE_DELAY_MS after a change, and returns the function that unsubscribes. The library's own
+ * subscription throttles the write only, and dehydrates every query on each change.
+ */
+export function subscribeToCacheChanges(persistOptions) {
+  let timer = null;
+  function saveCache() {
+    timer = null;
+    persistQueryClientSave(persistOptions);
+  }
+  const unsubscribe = persistOptions.queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === "updated" || type === "removed") {
+      timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

@@ -20,7 +20,6 @@ const KEYS_CHANGED_BY_DECISION = [
   ["gatherings"],
   ["map_regions"],
   ["stories"],
-  ["story_summaries"],
   ["vehicles"],
   ["listings"],
 ];

@@ -30,7 +30,7 @@ export function useCreateProfile() {
 /** Returns the function that saves a partial change of the signed-in user's profile. */
 export function useUpdateProfile() {
   // Story summaries hold a copy of their author's name and avatar.
-  return useWrite(updateProfile, [["users"], ["story_summaries"]]);
+  return useWrite(updateProfile, [["users"], ["stories", "summaries"]]);
 }
 
 /** Returns the function that opens the share sheet with the link of `user`'s profile. */
