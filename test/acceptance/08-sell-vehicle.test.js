@@ -19,7 +19,7 @@ test("a listing at 15,000 € shows its price and Message seller until it is mar
   await pressButton("Put up for sale");
   await typeText("Price", "15 000 €");
   await typeText("Mileage", "18200");
-  await pressButton("Département");
+  await pressButton(/^Département, /);
   await pressControl("radio", "Ain");
   await pressButton("Publish");
   await screen.findByText("15,000 €");

@@ -12,7 +12,7 @@ test("a new user goes from sign-up through the four onboarding steps", async ({ 
   page.on("dialog", (permissionPrompt) => permissionPrompt.accept());
   await submitSignUp(page, "Noémie");
 
-  await pressButton(page, "Département");
+  await pressButton(page, /^Département, /);
   await fillField(page, "Nom ou numéro", "974");
   await page.getByRole("radio", { name: "La Réunion" }).click();
   await pressButton(page, "Continuer");

@@ -172,7 +172,7 @@ describe("the first onboarding step", () => {
   test("saves the chosen département", async () => {
     const { runCommand } = await renderScreen("OnboardingStep", { params: { stepIndex: 0 } });
 
-    await pressButton("Département");
+    await pressButton(/^Département, /);
     await pressControl("radio", "Ain");
     await pressButton("Continue");
     await screen.findByRole("progressbar", { name: "Step 2 of 4" });

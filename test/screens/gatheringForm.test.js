@@ -68,7 +68,7 @@ describe("location", () => {
     await renderFilledForm("01959");
 
     await typeText("Commune", "Bourg Cedex");
-    await pressButton("Département");
+    await pressButton(/^Département, /);
     await pressControl("radio", "Ain");
 
     expect(await publishForm()).toMatchObject({ postal_code: "01959", commune: "Bourg Cedex", dept: "01" });

@@ -40,7 +40,7 @@ test("onboarding", async ({ page }) => {
   await submitSignUp(page, "Alex");
   await waitForOnboardingStep(page, 1);
   await captureBothSizes(page, "onboarding.department");
-  await pressButton(page, "Département");
+  await pressButton(page, /^Département, /);
   await fillField(page, "Nom ou numéro", "69");
   await page.getByRole("radio", { name: "Rhône" }).click();
   await pressButton(page, "Continuer");

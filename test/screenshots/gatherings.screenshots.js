@@ -94,7 +94,7 @@ test("gathering form", async ({ page }) => {
   await pickDateTime(page, "Fin", "2027-01-01T09:00");
   await captureScreen(page, "gathering-form.invalid");
   await fillField(page, "Code postal", "69399");
-  await pressButton(page, "Département");
+  await pressButton(page, /^Département, /);
   await page.getByRole("radio").getByText("Ain", { exact: true }).click();
   await page.getByLabel("Description").scrollIntoViewIfNeeded();
   await captureScreen(page, "gathering-form.manual-location");

@@ -19,6 +19,8 @@ export function SelectField({
   disabled,
   onPress,
 }) {
+  const accessibleName = [label, accessibleText || placeholder].filter(Boolean).join(", ");
+
   function openPicker() {
     Keyboard.dismiss();
     onPress();
@@ -27,7 +29,7 @@ export function SelectField({
   return (
     <ScrollTarget ref={ref}>
       <Field label={label} error={error}>
-        <Touchable label={text ? `${label}, ${accessibleText}` : label} disabled={disabled} onPress={openPicker}>
+        <Touchable label={accessibleName} disabled={disabled} onPress={openPicker}>
           <InputFrame isInvalid={isInvalid}>
             {leading}
             <Text color={text ? colors.textPrimary : colors.textSecondary} numberOfLines={2} style={styles.text}>
