@@ -33,9 +33,7 @@ const TEXTS = {
 export const registerLiveActivitySchema = z.strictObject({
   deviceToken: pushTokenSchema,
   startToken: pushTokenSchema.nullable(),
-  activity: z
-    .strictObject({ id: z.string().min(1).max(64), gatheringId: idSchema, updateToken: pushTokenSchema.nullable() })
-    .nullable(),
+  activity: z.strictObject({ id: idSchema, gatheringId: idSchema, updateToken: pushTokenSchema.nullable() }).nullable(),
 });
 
 /** A phone shows one activity: of the due `gatherings`, the next to start, or else the last that started, or null. */
