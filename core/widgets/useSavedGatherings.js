@@ -2,22 +2,28 @@ import { useUnblockedItems } from "@core/friends/relations";
 import { buildDocumentQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { buildReactionIndexQuery, getTargetIds } from "@core/reactions/service";
+import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 const FINAL_STATUSES = ["cancelled", "ended"];
+// A cancellation or a change is fetched at once, by useChangedGatheringRefresh.
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
-// The ids of the saved gatherings with a final status, which are never read again. Null until the stored list is read.
+// The ids of the saved gatherings with a final status, which are never read again.
 function createFinishedIdStore(session) {
-  return createStore(
-    persist(() => ({ finishedIds: null }), {
+  const store = createStore(
+    persist(() => ({ isRestored: false, finishedIds: [] }), {
       name: "finishedGatherings",
       storage: createJSONStorage(() => session.storage),
-      merge: (storedState) => ({ finishedIds: storedState?.finishedIds ?? [] }),
+      partialize: ({ finishedIds }) => ({ finishedIds }),
+      // The returned function also runs after a failed read.
+      onRehydrateStorage: () => () => store.setState({ isRestored: true }),
     }),
   );
+  return store;
 }
 
 function combineResults(results) {
@@ -35,12 +41,12 @@ function combineResults(results) {
 export function useSavedGatherings() {
   const session = useSession();
   const store = session.getStore(createFinishedIdStore);
-  const { finishedIds } = useStore(store);
+  const { isRestored, finishedIds } = useStore(store);
   const { data: reactionIndex, isFetching: isIndexFetching } = useQuery(buildReactionIndexQuery(session));
-  const hasIds = reactionIndex !== undefined && finishedIds !== null;
+  const hasIds = reactionIndex !== undefined && isRestored;
   const ids = hasIds ? getTargetIds(reactionIndex, "gathering_save").filter((id) => !finishedIds.includes(id)) : [];
   const { gatherings, isLoading, isFetching } = useQueries({
-    queries: ids.map((id) => buildDocumentQuery(session, "gatherings", id)),
+    queries: ids.map((id) => ({ ...buildDocumentQuery(session, "gatherings", id), staleTime: STALE_TIME_MS })),
     combine: combineResults,
   });
 

@@ -122,6 +122,15 @@ test("the car chip keeps mixed gatherings", async () => {
   expect(screen.getByTestId("marker")).toHaveAccessibleName("Rasso des quais");
 });
 
+test("hides the pins of a blocked organiser", async () => {
+  await renderMap(
+    { ride: buildGathering() },
+    { "users/camille/indexes/relations": { friend_ids: [], excluded_user_ids: ["lea"] } },
+  );
+
+  expect(await screen.findByText("No meet here yet — create one")).toBeOnTheScreen();
+});
+
 test("invites to create a gathering when there is no pin", async () => {
   await renderMap({});
 

@@ -5,6 +5,7 @@ import { ServicesContext } from "@core/lib/services";
 import { createSession, SessionContext } from "@core/lib/session";
 import { applyReactionToCache } from "@core/reactions/service";
 import { useWidgetReset, useWidgetSync } from "@core/widgets/hooks";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
@@ -53,7 +54,7 @@ async function quitApp() {
 }
 
 function setSaved(targetId, isActive) {
-  applyReactionToCache(session, { type: "gathering_save", targetId, isActive }, Number(isActive));
+  applyReactionToCache(session, { type: "gathering_save", targetId, isActive }, { count: Number(isActive) });
 }
 
 function getLastRegistration() {
@@ -93,6 +94,14 @@ test.each([
   applyChange();
 
   await waitFor(() => expect(getWidgetSummary()).toContain(expectedText));
+});
+
+test("the widget is filled despite a corrupt stored list of finished gatherings", async () => {
+  await AsyncStorage.setItem("account:camille:finishedGatherings", "{");
+
+  await launchApp();
+
+  expect(getWidgetSummary()).toContain("Balade du Beaujolais");
 });
 
 test("the notification of a cancellation removes the gathering from the widget", async () => {

@@ -28,6 +28,7 @@ export function CommuneField({ control, communes, isPickerOpen, onPickerToggle, 
         ref={ref}
         label={t("gatherings.form.commune")}
         text={name}
+        accessibleText={dept && `${dept} ${name}`}
         placeholder={hasCommunes ? t("common.choose") : null}
         leading={dept && <DepartmentBadge dept={dept} />}
         error={hasCommunes ? error : undefined}
