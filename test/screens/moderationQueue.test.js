@@ -77,6 +77,14 @@ test("a moderator opens the queue from their profile, with reports grouped by ta
   ).toBeOnTheScreen();
 });
 
+test("the queue leaves out a case about the moderator", async () => {
+  const documents = { ...DOCUMENTS, "moderation_cases/sale": { ...CASE, owner_id: "camille" } };
+
+  await renderScreen("ModerationQueue", { documents });
+
+  expect(await screen.findByText("All clear")).toBeOnTheScreen();
+});
+
 describe("a case", () => {
   test("is hidden with a reason", async () => {
     const { runCommand } = await renderCase();

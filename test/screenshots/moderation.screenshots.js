@@ -78,7 +78,7 @@ test("the other states of the queue", async ({ page }) => {
   await page.getByRole("radio", { name: "Masqués et suspendus" }).click();
   await expect(page.getByText("Promo Jantes")).toBeVisible();
   await captureScreen(page, "moderation.hidden");
-  await captureCase(page, /^Profil, Promo/, "case.suspended");
+  await captureCase(page, /^Profil.*Promo/, "case.suspended");
   await pressButton(page, "Retour");
   await setReadFault(page, "pending");
   await page.getByRole("tab", { name: "Certifications" }).click();
