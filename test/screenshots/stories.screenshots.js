@@ -54,7 +54,7 @@ test("story stats and grid", async ({ page }) => {
 });
 
 test("stories in English, with large text", async ({ openPhone }) => {
-  const page = await openPhone({ ...SMALL_PHONE, locale: "en-GB" });
+  const page = await openPhone({ locale: "en-GB" });
   await openAsCamille(page);
   await pressButton(page, /^Your story/);
   await pressButton(page, "Pause");

@@ -153,6 +153,7 @@ test("small phone", async ({ openPhone }) => {
   await captureScreen(page, "vehicle-editor.large-text");
   await pressButton(page, "Ajouter au garage");
   await expect(page.getByRole("button", { name: /^Bugatti Veyron/ })).toBeVisible();
+  await expect(page.getByText("Ajouté à ton garage")).toBeHidden();
   await captureScreen(page, "garage.small");
   await pressButton(page, /^Bugatti Veyron/);
   await enlargeText(page);

@@ -42,6 +42,7 @@ export function MaskEditor({ item, onApply, onClose }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      aria-label={t("photos.mask.title")}
       backdropColor={colors.background}
       onRequestClose={onClose}
     >

@@ -1,6 +1,7 @@
 import { Figures } from "@core/components/ui/Figures";
 import { formatNumber } from "@core/i18n/format";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 const FIELDS_IN_DISPLAY_ORDER = ["power_hp", "torque_nm", "zero_to_100_s", "top_speed_kmh"];
 const FIELDS_BY_PRIORITY = ["power_hp", "zero_to_100_s", "top_speed_kmh", "torque_nm"];
@@ -18,5 +19,9 @@ export function VehicleFigures({ vehicle, maxCount }) {
     unit: t(`vehicles.units.${field}`),
     label: t(`vehicles.figures.${field}`),
   }));
-  return figures.length > 0 ? <Figures figures={figures} align="left" /> : null;
+  return figures.length > 0 ? <Figures figures={figures} align="left" style={styles.figures} /> : null;
 }
+
+const styles = StyleSheet.create({
+  figures: { flexWrap: "wrap" },
+});
