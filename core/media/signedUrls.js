@@ -1,5 +1,5 @@
 // Private media is read through short-lived signed URLs, which are kept in memory only.
-// `documents` are the `{ id, media_url }` that show it, and `signUrls(ids)` resolves to their `{ [id]: urls }`.
+// `documents` are the `{ id, media_url }` that show it, and `signUrls(documents)` resolves to their `{ [id]: urls }`.
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { SIGNED_URL_LIFETIME_MS } from "@pleins-phares/functions/domain/media";
 
@@ -24,7 +24,7 @@ export async function fetchSignedUrls(session, documents, signUrls) {
     return cachedUrlsById;
   }
   const renewsAt = Date.now() + RENEWAL_AGE_MS;
-  const newUrlsById = await signUrls(unsignedDocuments.map(({ id }) => id));
+  const newUrlsById = await signUrls(unsignedDocuments);
   for (const { id, media_url: mediaUrl } of unsignedDocuments) {
     session.getStore(createSignatureCache).set(mediaUrl, { urls: newUrlsById[id], renewsAt });
   }

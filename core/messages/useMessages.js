@@ -29,7 +29,7 @@ export function useMessages(otherUserId) {
   const storedMessages = query.data?.items ?? NO_MESSAGES;
   const { data: signedMedia } = useSignedUrls(
     storedMessages.filter((message) => message.media_url),
-    (messageIds) => fetchSignedMedia(session, otherUserId, messageIds),
+    (messages) => fetchSignedMedia(session, otherUserId, messages),
   );
   const { entries, fileUris, removeEntry } = useStore(session.getStore(createOutbox));
   const ownEntries = entries.filter(({ recipientId }) => recipientId === otherUserId);

@@ -3,6 +3,7 @@ import { buildPagedQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
 import { useWrite } from "@core/lib/useWrite";
+import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -21,6 +22,8 @@ import { createViewerStore } from "./store";
 import { fetchStorySummaries } from "./stripService";
 
 const INVALIDATED_KEYS = [["stories"]];
+// The strip reads one summary per friend with a story, too many for each return to the foreground.
+const STRIP_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function useViewerStore() {
   return useStore(useSession().getStore(createViewerStore));
@@ -38,6 +41,7 @@ export function useStoryStrip() {
     buildPagedQuery({
       queryKey: ["stories", "summaries"],
       fetchPage: (cursor) => fetchStorySummaries(session, { now, cursor }),
+      staleTime: STRIP_STALE_TIME_MS,
       // The stored cache shows at once, but may predate a story published just before the app closed.
       refetchOnMount: "always",
     }),

@@ -19,8 +19,8 @@ function getPublicUrls(story) {
  */
 export function useStoryMedia(story) {
   const session = useSession();
-  const signingQuery = useSignedUrls(story?.audience === "friends" ? [story] : [], async ([storyId]) => ({
-    [storyId]: await signStoryMedia(session, storyId),
+  const signingQuery = useSignedUrls(story?.audience === "friends" ? [story] : [], async () => ({
+    [story.id]: await signStoryMedia(session, story.id),
   }));
   const urls = story?.audience === "public" ? getPublicUrls(story) : signingQuery.data[story?.id];
   return { signingQuery, urls: urls ?? {} };

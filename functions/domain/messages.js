@@ -3,7 +3,8 @@ import { mediaUrlSchema } from "./media.js";
 import { buildTextSchema, idSchema } from "./schemas.js";
 
 export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_SIGNED_MESSAGE_COUNT = 50;
+// signMessageMedia uses one disjunction per message, and Firestore limits their number in a query.
+export const MAX_SIGNED_MESSAGE_COUNT = 20;
 export const WAVEFORM_BAR_COUNT = 28;
 export const MAX_WAVEFORM_LEVEL = 100;
 
@@ -64,5 +65,8 @@ export const markConversationReadSchema = z.strictObject({ otherUserId: idSchema
 
 export const signMessageMediaSchema = z.strictObject({
   otherUserId: idSchema,
-  messageIds: z.array(idSchema).min(1).max(MAX_SIGNED_MESSAGE_COUNT),
+  messages: z
+    .array(z.strictObject({ id: idSchema, media_url: mediaUrlSchema }))
+    .min(1)
+    .max(MAX_SIGNED_MESSAGE_COUNT),
 });

@@ -63,13 +63,13 @@ describe("buildMessageRows", () => {
   });
 });
 
-test("60 messages are signed in batches that the command accepts", async () => {
+test("30 messages are signed in batches that the command accepts", async () => {
   const runCommand = jest.fn().mockResolvedValue([]);
-  const messageIds = Array.from({ length: 60 }, (value, index) => `message${index}`);
+  const messages = Array.from({ length: 30 }, (value, index) => buildMessage({ id: `message${index}` }));
 
-  await fetchSignedMedia({ runCommand }, "lea", messageIds);
+  await fetchSignedMedia({ runCommand }, "lea", messages);
 
-  expect(runCommand.mock.calls.map(([, input]) => input.messageIds.length)).toEqual([50, 10]);
+  expect(runCommand.mock.calls.map(([, input]) => input.messages.length)).toEqual([20, 10]);
 });
 
 test.each([

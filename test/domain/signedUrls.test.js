@@ -10,7 +10,9 @@ beforeEach(async () => {
   jest.useFakeTimers();
   const cache = new Map();
   session = { getStore: () => cache };
-  signUrls = jest.fn(async (ids) => Object.fromEntries(ids.map((id) => [id, { url: `${id}?signature` }])));
+  signUrls = jest.fn(async (documents) =>
+    Object.fromEntries(documents.map(({ id }) => [id, { url: `${id}?signature` }])),
+  );
   await fetchSignedUrls(session, [PHOTO], signUrls);
 });
 
@@ -19,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 test("requests only the documents that are not signed yet", async () => {
   await fetchSignedUrls(session, [VOICE_NOTE, PHOTO], signUrls);
 
-  expect(signUrls).toHaveBeenLastCalledWith(["voice"]);
+  expect(signUrls).toHaveBeenLastCalledWith([VOICE_NOTE]);
 });
 
 test("resolves to both the cached and the new URLs", async () => {
@@ -34,7 +36,7 @@ test("renews a URL after 10 of its 15 minutes", async () => {
 
   await fetchSignedUrls(session, [PHOTO], signUrls);
 
-  expect(signUrls.mock.calls).toEqual([[["photo"]], [["photo"]]]);
+  expect(signUrls.mock.calls).toEqual([[[PHOTO]], [[PHOTO]]]);
 });
 
 test("does not return an expired URL", () => {

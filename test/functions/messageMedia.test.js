@@ -9,8 +9,8 @@ function sendToLea(message) {
   return runCommand("camille", "sendMessage", buildMessageInput("lea", { message }));
 }
 
-function signFirstMessageAs(userId) {
-  return runCommand(userId, "signMessageMedia", { otherUserId: "camille", messageIds: ["first"] });
+function signMessagesAs(userId, messages) {
+  return runCommand(userId, "signMessageMedia", { otherUserId: "camille", messages });
 }
 
 beforeEach(async () => {
@@ -20,6 +20,10 @@ beforeEach(async () => {
 
 describe("a sent photo", () => {
   let mediaUrl;
+
+  function signFirstMessageAs(userId) {
+    return signMessagesAs(userId, [{ id: "first", media_url: mediaUrl }]);
+  }
 
   beforeEach(async () => {
     mediaUrl = (await uploadMedia("camille", "chat_photo")).url;
@@ -52,6 +56,17 @@ describe("a sent photo", () => {
 
   test("is not signed for a third user", async () => {
     expect(await signFirstMessageAs("max")).toEqual([]);
+  });
+
+  test("does not authorize another media_url under its message id", async () => {
+    const { url: otherUrl } = await uploadMedia("max", "chat_photo");
+
+    const signedMessages = await signMessagesAs("lea", [
+      { id: "first", media_url: otherUrl },
+      { id: "first", media_url: mediaUrl },
+    ]);
+
+    expect(signedMessages).toMatchObject([{ url: expect.stringContaining(mediaUrl) }]);
   });
 
   test("is not signed once its message is hidden", async () => {

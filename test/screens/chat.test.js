@@ -223,7 +223,13 @@ describe("reading", () => {
 
     await waitFor(() =>
       expect(listCommandInputs(runCommand, "signMessageMedia")).toEqual([
-        { otherUserId: "lea", messageIds: ["photo2", "photo1"] },
+        {
+          otherUserId: "lea",
+          messages: [
+            { id: "photo2", media_url: expect.any(String) },
+            { id: "photo1", media_url: expect.any(String) },
+          ],
+        },
       ]),
     );
   });

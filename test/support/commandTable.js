@@ -78,7 +78,7 @@ export const COMMAND_TABLE = [
 
   ["sendMessage", "lea", { messageId: "first", recipientId: "camille", listingId: "sale", message }],
   ["markConversationRead", "camille", { otherUserId: "lea" }],
-  ["signMessageMedia", "camille", { otherUserId: "lea", messageIds: ["first"] }],
+  ["signMessageMedia", "camille", { otherUserId: "lea", messages: [{ id: "first", media_url: message.media_url }] }],
 
   ["setCrossingsEnabled", "lea", { isEnabled: true }],
   ["sendPing", "lea", { geohash6: "u05kmc" }],

@@ -13,8 +13,8 @@ export const CHAT_DOCUMENTS = {
   [`${MESSAGES_PATH}/first`]: buildMessage(),
 };
 
-function signMessageMedia({ messageIds }) {
-  return messageIds.map((messageId) => ({
+function signMessageMedia({ messages }) {
+  return messages.map(({ id: messageId }) => ({
     messageId,
     url: `https://media.example/${messageId}/full?signature=1`,
     previewUrl: `https://media.example/${messageId}/medium?signature=1`,
