@@ -31,7 +31,7 @@ test("a new user goes from sign-up through the four onboarding steps", async ({ 
   await waitForOnboardingStep(page, 4);
   await pressButton(page, "Activer les croisements");
 
-  await expect(page.getByRole("button", { name: /^Zone\s: La Réunion/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Zone\s: 974 La Réunion/ })).toBeVisible();
   await page.getByRole("tab", { name: "Garage" }).click();
   await expect(page.getByText("Peugeot 106 Rallye")).toBeVisible();
   await page.getByRole("tab", { name: "Croisements" }).click();
