@@ -28,6 +28,17 @@ function buildLinkPath(routes, { name, params }) {
   return pattern?.replace(/:(\w+)/g, (placeholder, paramName) => params?.[paramName]) ?? null;
 }
 
+// A form left during a slow save still asks to close when the save ends, which would close the screen under it.
+function ignoreClosedScreens(router) {
+  return {
+    getStateForAction(state, action, options) {
+      const isClosing = action.type === "GO_BACK" || action.type === "REPLACE";
+      const isSourceClosed = action.source && !state.routes.some(({ key }) => key === action.source);
+      return isClosing && isSourceClosed ? state : router.getStateForAction(state, action, options);
+    },
+  };
+}
+
 /**
  * A stack of `routes`, each `{ name, component, path?, isModal?, options? }`, that starts at the first one.
  * With `opensLinks`, it opens the pending link, which may have arrived before sign-in, unless it is already open.
@@ -64,7 +75,7 @@ export function Navigator({ routes, opensLinks = false }) {
       onReady={handleReady}
       onStateChange={storeCurrentLink}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={ignoreClosedScreens}>
         {routes.map(({ name, component, isModal, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={isModal ? MODAL_OPTIONS : options} />
         ))}

@@ -198,6 +198,24 @@ describe("for the organiser", () => {
     expect(screen.queryByRole("checkbox", { name: /^Like/ })).not.toBeOnTheScreen();
   });
 
+  test("stays open when a form that was left finishes saving", async () => {
+    let finishCommand;
+    const cancelGathering = () => new Promise((resolve) => (finishCommand = resolve));
+    await renderDetail({ organiser_id: "camille" }, { cancelGathering });
+    await pressButton("More options");
+    await pressButton("Cancel meet");
+    await typeText("Reason", "Orage.");
+    await pressButton("Confirm cancellation");
+    await pressButton("Close");
+    await pressButton("Discard");
+    await screen.findByText("Place Guichard");
+
+    finishCommand();
+
+    await screen.findByText("Your meet is cancelled");
+    expect(screen.getByText("Place Guichard")).toBeOnTheScreen();
+  });
+
   test("cancels with a reason", async () => {
     const { runCommand } = await renderDetail({ organiser_id: "camille" });
 
