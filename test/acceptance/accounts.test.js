@@ -250,6 +250,15 @@ describe("settings", () => {
     expect(await screen.findByText("Wrong password.")).toBeOnTheScreen();
   });
 
+  test("a password change fails offline and keeps what was typed", async () => {
+    onlineManager.setOnline(false);
+
+    await submitPasswordChange(lea.password);
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.getByLabelText("New password")).toHaveDisplayValue("feux-de-route");
+  });
+
   test("a changed password signs in", async () => {
     await submitPasswordChange(lea.password);
     await screen.findByText("Password changed");
@@ -307,4 +316,22 @@ describe("after a restart without a connection", () => {
 
     await waitFor(async () => expect(await readDocument("gatherings/ride")).toMatchObject({ like_count: 1 }));
   });
+});
+
+test("a profile that could not be created offline is created by the next press", async () => {
+  const credentials = { email: "tom@pleinsphares.example", password: lea.password };
+  const { localId: userId } = await callAuthEmulator(LOOPBACK_HOST, "signUp", credentials);
+  await launchApp(credentials);
+  await typeText("Display name", "Tom");
+  await typeText("Handle", "tom.trail");
+  await pressControl("checkbox", /^I am 15/);
+  onlineManager.setOnline(false);
+  await pressButton("Create my account");
+  await screen.findByText("No connection");
+  onlineManager.setOnline(true);
+
+  await pressButton("Create my account");
+
+  await screen.findByRole("button", { name: "Skip" });
+  expect(await readDocument(`users/${userId}`)).toMatchObject({ handle: "tom.trail" });
 });

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { createAccount, launchApp, readDocument, readStorageAsText, saveAccountOnPhone } from "../support/acceptance";
@@ -30,6 +31,17 @@ test("a wrong password deletes nothing", async () => {
   await submitDeletion("feux-de-route");
 
   expect(await screen.findByText("Wrong password.")).toBeOnTheScreen();
+  expect(await readDocument(`users/${lea.userId}`)).toMatchObject({ deleted_at: null });
+});
+
+test("a deletion fails offline and deletes nothing", async () => {
+  await launchApp(lea);
+  await screen.findByRole("button", { name: "My profile" });
+  onlineManager.setOnline(false);
+
+  await submitDeletion(lea.password);
+
+  expect(await screen.findByText("No connection")).toBeOnTheScreen();
   expect(await readDocument(`users/${lea.userId}`)).toMatchObject({ deleted_at: null });
 });
 

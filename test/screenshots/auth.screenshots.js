@@ -1,6 +1,6 @@
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
-import { expect, fillField, pressButton, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen } from "../support/screenshots.js";
+import { expect, fillField, openAsCamille, pressButton, test } from "../support/browser.js";
+import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
 
 test("accounts, sign-in and password reset", async ({ page }) => {
   await page.goto("/");
@@ -32,4 +32,31 @@ test("sign-up", async ({ page }) => {
   await captureScreen(page, "create-profile.invalid");
   await pressButton(page, "Conditions d’utilisation");
   await captureScreen(page, "terms.default");
+});
+
+test("first load of an account", async ({ page }) => {
+  await page.goto("/");
+  await setReadFault(page, "failing");
+  await pressButton(page, /^Camille/);
+  await expect(page.getByText("Chargement impossible")).toBeVisible();
+  await captureScreen(page, "profile-loading.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "profile-loading.default");
+});
+
+test("crash", async ({ page }) => {
+  const cacheKey = "account:seed-camille-flat:queries";
+  await openAsCamille(page);
+  await page.waitForFunction((key) => localStorage.getItem(key)?.includes('"gatherings"'), cacheKey);
+  await page.addInitScript(
+    (key) => localStorage.setItem(key, localStorage.getItem(key).replaceAll('"type":"car"', '"type":"unknown"')),
+    cacheKey,
+  );
+  // The crash is logged, which would otherwise fail the test.
+  page.removeAllListeners("console");
+  await page.reload();
+  await expect(page.getByText("L’appli a calé")).toBeVisible();
+  await page.addStyleTag({ content: "#error-toast, #error-overlay { display: none !important }" });
+  await captureScreen(page, "crash.default");
 });

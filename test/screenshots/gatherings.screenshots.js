@@ -118,6 +118,29 @@ test("favourites", async ({ page }) => {
   await openAsCamille(page, "/favourites");
   await expect(page.getByText("Annulé", { exact: true })).toBeVisible();
   await captureScreen(page, "favourites.default");
+  await setReadFault(page, "failing");
+  await page.getByRole("tab", { name: "Aimés" }).click();
+  await expect(page.getByText("Chargement impossible")).toBeVisible();
+  await captureScreen(page, "favourites.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "favourites.loading");
+  await page.getByRole("tab", { name: "Enregistrés" }).click();
   await setOffline(page);
   await captureScreen(page, "favourites.offline");
+});
+
+test("loading map and empty favourites", async ({ page }) => {
+  await page.goto("/");
+  await pressButton(page, /@alex\.modo$/);
+  await expect(page.getByText("Prochains rassos")).toBeVisible();
+  await setReadFault(page, "pending");
+  await page.getByRole("tab", { name: "Carte" }).click();
+  await captureScreen(page, "map.loading");
+  await setReadFault(page, null);
+  await page.getByRole("tab", { name: "Accueil" }).click();
+  await pressButton(page, /^Mon profil/);
+  await pressButton(page, "Favoris");
+  await expect(page.getByText("Aucun rasso enregistré")).toBeVisible();
+  await captureScreen(page, "favourites.empty");
 });
