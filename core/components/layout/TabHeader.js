@@ -7,7 +7,7 @@ import { Text } from "../ui/Text";
 export function TabHeader({ title, children }) {
   return (
     <Row style={styles.header}>
-      <Text variant="display" role="heading" numberOfLines={1} style={styles.title}>
+      <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
         {title}
       </Text>
       {children}

@@ -48,7 +48,6 @@ export function GatheringDetail({ query }) {
           <View style={styles.content}>
             <PhaseNotice gathering={gathering} />
             <GatheringFacts gathering={gathering} />
-            {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <AttendanceSummary gathering={gathering} isActive={isActive} />
             {isEditable && (
               <Button
@@ -66,6 +65,7 @@ export function GatheringDetail({ query }) {
                 </Text>
               </Section>
             )}
+            {isActive && <SavedGatheringPushPrompt gathering={gathering} />}
             <LinkedStories gatheringId={gathering.id} />
           </View>
         </ScrollView>
