@@ -75,6 +75,7 @@ for (const [state, gatheringId] of [
   test(`gathering detail, ${state}`, async ({ page }) => {
     await openAsCamille(page, `/gatherings/seed-gathering-${gatheringId}`);
     await expect(page.getByRole("button", { name: "Retour" })).toBeVisible();
+    await expect(page.getByText(/Organise ce rasso|plus disponible/)).toBeVisible();
     await captureScreen(page, `gathering-detail.${state}`);
   });
 }
@@ -137,6 +138,10 @@ test("loading map and empty favourites", async ({ page }) => {
   await setReadFault(page, "pending");
   await page.getByRole("tab", { name: "Carte" }).click();
   await captureScreen(page, "map.loading");
+  // Playwright dismisses the preview's permission prompt.
+  await pressButton(page, "Centrer sur ma position");
+  await captureScreen(page, "map.denied");
+  await pressMenuItem(page, "Plus tard");
   await setReadFault(page, null);
   await page.getByRole("tab", { name: "Accueil" }).click();
   await pressButton(page, /^Mon profil/);

@@ -105,3 +105,15 @@ test("chat without messages", async ({ page }) => {
   await expect(page.getByText("Compte supprimé")).toBeVisible();
   await captureScreen(page, "chat.deleted");
 });
+
+test("conversations, loading and offline", async ({ page }) => {
+  await openAsCamille(page);
+  await expect(page.getByText("Prochains rassos")).toBeVisible();
+  await setReadFault(page, "pending");
+  await pressButton(page, /^Messages/);
+  await captureScreen(page, "conversations.loading");
+  await page.goto("/chats");
+  await expect(page.getByText("Léa Desmo")).toBeVisible();
+  await setOffline(page);
+  await captureScreen(page, "conversations.offline");
+});

@@ -57,7 +57,9 @@ test("organiser tools", async ({ page }) => {
   await captureBothSizes(page, "my-gatherings.empty");
 });
 
-test("share pages", async ({ page }) => {
+test("share pages", async ({ openPhone }) => {
+  // The pages' Content Security Policy refuses the style that axe-core injects.
+  const page = await openPhone({ bypassCSP: true });
   for (const [state, path] of Object.entries(SHARE_PATHS)) {
     await page.goto(getShareSettings().baseUrl + path);
     await captureBothSizes(page, `share-page.${state}`);

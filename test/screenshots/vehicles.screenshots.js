@@ -164,3 +164,15 @@ test("small phone", async ({ openPhone }) => {
   await pressMenuItem(page, "Supprimer");
   await expect(page.getByText("Véhicule supprimé")).toBeVisible();
 });
+
+test("vehicle detail before it loads", async ({ page }) => {
+  await openAsCamille(page);
+  await page.waitForFunction(() => localStorage.getItem("account:seed-camille-flat:queries")?.includes('"users"'));
+  await page.addInitScript(() => (window.readFault = "failing"));
+  await page.goto("/vehicles/seed-vehicle-v10-max");
+  await expect(page.getByText("Chargement impossible").last()).toBeVisible();
+  await captureScreen(page, "vehicle-detail.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "vehicle-detail.loading");
+});
