@@ -31,7 +31,7 @@ console.log("Starting the emulators…");
 const backend = startBackend({ lanHost });
 await backend.ready;
 
-console.log("Seeding…");
+console.log("Seeding, for about half a minute…");
 const context = createServerContext(PROJECT_ID);
 await Promise.all([seedDatabase({ ...context, now: new Date() }), warmUpFunctions()]);
 setInterval(() => runMaintenance({ ...context, now: new Date() }).catch(console.error), MINUTE_MS);

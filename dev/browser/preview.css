@@ -1,4 +1,4 @@
-body {
+html {
   background: #03090d;
   color-scheme: dark;
 }
@@ -15,10 +15,13 @@ div:has(+ [role="switch"]:checked) {
 }
 .phone-frame {
   width: 390px;
-  height: min(844px, 100vh - 48px);
+  height: min(780px, 100vh - 96px);
   margin: auto;
   border: 1px solid #21485c;
   border-radius: 32px;
+  /* Keeps the page clear of the rounded corners, whose clipping breaks the tab bar's blur in Chromium. */
+  padding: 32px 0;
+  background: #081923;
 }
 .date-input {
   padding: 14px;
