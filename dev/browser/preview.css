@@ -19,9 +19,14 @@ div:has(+ [role="switch"]:checked) {
   margin: auto;
   border: 1px solid #21485c;
   border-radius: 32px;
-  /* Keeps the page clear of the rounded corners, whose clipping breaks the tab bar's blur in Chromium. */
+  /* The iframe itself stays square: rounding it breaks the tab bar's blur in Chromium. */
   padding: 32px 0;
   background: #081923;
+}
+.phone-frame iframe {
+  width: 100%;
+  height: 100%;
+  border: 0;
 }
 .date-input {
   padding: 14px;
