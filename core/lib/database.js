@@ -3,24 +3,13 @@
 //
 // A query is `{ path, filters: [[field, operator, value]], order: [[field, direction]], limit, cursor }`.
 // Pass a Date to filter on a timestamp. The name of every timestamp field ends in "_at".
+import { convertTimestamps } from "@pleins-phares/functions/domain/convertTimestamps";
 import * as sdk from "firebase/firestore";
 import { sendRequest } from "./network";
 
-function convertTimestamps(value) {
-  if (value instanceof sdk.Timestamp) {
-    return value.toMillis();
-  }
-  if (Array.isArray(value)) {
-    return value.map(convertTimestamps);
-  }
-  if (value !== null && typeof value === "object") {
-    return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]));
-  }
-  return value;
-}
-
 function parseSnapshot(snapshot) {
-  return snapshot.exists() ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
+  const fields = convertTimestamps(snapshot.data(), sdk.Timestamp, (timestamp) => timestamp.toMillis());
+  return snapshot.exists() ? { id: snapshot.id, ...fields } : null;
 }
 
 function buildQuery(firestore, { path, filters = [], order = [], limit, cursor }) {

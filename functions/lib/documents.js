@@ -1,24 +1,13 @@
 import { Timestamp } from "firebase-admin/firestore";
+import { convertTimestamps } from "../domain/convertTimestamps.js";
 import { CommandError } from "./CommandError.js";
 
 const PAGE_SIZE = 200;
 
-function convertTimestamps(value) {
-  if (value instanceof Timestamp) {
-    return value.toDate();
-  }
-  if (Array.isArray(value)) {
-    return value.map(convertTimestamps);
-  }
-  if (value !== null && typeof value === "object") {
-    return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]));
-  }
-  return value;
-}
-
 /** Returns `{ id, ...fields }` with timestamps as Dates, or null when the document does not exist. */
 export function parseSnapshot(snapshot) {
-  return snapshot.exists ? { id: snapshot.id, ...convertTimestamps(snapshot.data()) } : null;
+  const fields = convertTimestamps(snapshot.data(), Timestamp, (timestamp) => timestamp.toDate());
+  return snapshot.exists ? { id: snapshot.id, ...fields } : null;
 }
 
 /** Reads `reference`, inside `transaction` when one is given. Returns null when the document does not exist. */
