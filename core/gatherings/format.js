@@ -15,20 +15,23 @@ import { getWeekdayOrdinal } from "@pleins-phares/functions/domain/recurrence";
 import { getTimeZoneName } from "@pleins-phares/functions/domain/timeZoneNames";
 
 /** Returns "heure de La Réunion", or null when the phone shows the same time at `instant`. */
-export function formatTimeZoneLabel(instant, timeZone) {
+export function formatTimeZoneLabel(instant, timeZone, language = i18n.language) {
   const isPhoneTime = toLocalDateTime(instant, timeZone) === toLocalDateTime(instant);
-  return isPhoneTime ? null : getTimeZoneName(timeZone, i18n.language);
+  return isPhoneTime ? null : getTimeZoneName(timeZone, language);
 }
 
-function appendTimeZoneLabel(text, instant, timeZone) {
-  const label = formatTimeZoneLabel(instant, timeZone);
+function appendLabel(text, label) {
   return label ? `${text} (${label})` : text;
 }
 
-/** "dim. 11 avr. · 9 h" */
+/** "dim. 11 avr. · 9 h", followed by "(heure de La Réunion)" when the phone shows another time. */
+export function formatZonedDateTime(instant, timeZone, language = i18n.language) {
+  const text = formatDateTime(instant, { language, timeZone, separator: " · " });
+  return appendLabel(text, formatTimeZoneLabel(instant, timeZone, language));
+}
+
 export function formatStart({ starts_at, dept }) {
-  const timeZone = getTimeZone(dept);
-  return appendTimeZoneLabel(formatDateTime(starts_at, { timeZone, separator: " · " }), starts_at, timeZone);
+  return formatZonedDateTime(starts_at, getTimeZone(dept));
 }
 
 /** "11 avr." */
@@ -73,10 +76,9 @@ export function formatSchedule({ starts_at, ends_at, status, time_zone: timeZone
   const days = isSingleDay
     ? formatDate(starts_at, { timeZone, style: "long" })
     : `${formatDate(starts_at, { timeZone })} – ${formatDate(ends_at, { timeZone })}`;
-  const hours = appendTimeZoneLabel(
+  const hours = appendLabel(
     `${formatTime(starts_at, { timeZone })} – ${formatTime(ends_at, { timeZone })}`,
-    starts_at,
-    timeZone,
+    formatTimeZoneLabel(starts_at, timeZone),
   );
   const hasCountdown = status === "published" && starts_at > now;
   return {
