@@ -77,7 +77,7 @@ export const decideCaseSchema = z.discriminatedUnion("action", [
   caseIdSchema.extend({ action: z.enum(["dismiss", "restore"]) }),
 ]);
 
-export const suspendUserSchema = decisionReasonSchema.extend({ otherUserId: idSchema });
+export const userDecisionSchema = decisionReasonSchema.extend({ otherUserId: idSchema });
 
 export const setRoleSchema = z.strictObject({ otherUserId: idSchema, role: z.enum(ROLES) });
 

@@ -30,6 +30,10 @@ export const ENGLISH_TEMPLATES = {
     title: `Removed: ${title}`,
     body: `Planned for ${start}. A moderator removed this meet.`,
   }),
+  gathering_restored: ({ title, start }) => ({
+    title: `Restored: ${title}`,
+    body: `Planned for ${start}. A moderator restored this meet.`,
+  }),
   gathering_announcement: ({ title, text }) => ({ title: `Update: ${title}`, body: text }),
   gathering_reminder: ({ title, start, address, commune }) => ({
     title: `Reminder: ${title}`,
@@ -49,6 +53,7 @@ export const ENGLISH_TEMPLATES = {
   story_like: (params) => buildLikeText(params, CONTENT_NAMES.story),
   certification_approved: () => ({ title: "Your profile is certified", body: "The badge now shows beside your name." }),
   certification_refused: ({ reason }) => ({ title: "Certification refused", body: reason }),
+  certification_revoked: ({ reason }) => ({ title: "Certification removed", body: reason }),
   content_hidden: ({ target_type, label, reason }) => ({
     title: `A moderator hid ${CONTENT_NAMES[target_type]}`,
     body: label ? `${label}: ${reason}` : reason,

@@ -33,6 +33,10 @@ export const FRENCH_TEMPLATES = {
     title: `Retiré\u00a0: ${title}`,
     body: `Prévu ${start}. La modération a retiré ce rasso.`,
   }),
+  gathering_restored: ({ title, start }) => ({
+    title: `Rétabli\u00a0: ${title}`,
+    body: `Prévu ${start}. La modération a rétabli ce rasso.`,
+  }),
   gathering_announcement: ({ title, text }) => ({ title: `Info\u00a0: ${title}`, body: text }),
   gathering_reminder: ({ title, start, address, commune }) => ({
     title: `Rappel\u00a0: ${title}`,
@@ -52,6 +56,7 @@ export const FRENCH_TEMPLATES = {
   story_like: (params) => buildLikeText(params, CONTENT_NAMES.story),
   certification_approved: () => ({ title: "Ton profil est certifié", body: "Le badge s’affiche à côté de ton nom." }),
   certification_refused: ({ reason }) => ({ title: "Certification refusée", body: reason }),
+  certification_revoked: ({ reason }) => ({ title: "Certification retirée", body: reason }),
   content_hidden: ({ target_type, label, reason }) => ({
     title: `La modération a masqué ${CONTENT_NAMES[target_type]}`,
     body: label ? `${label}\u00a0: ${reason}` : reason,

@@ -7,7 +7,7 @@ import {
   decideCertificationSchema,
   requestCertificationSchema,
   setRoleSchema,
-  suspendUserSchema,
+  userDecisionSchema,
 } from "../domain/moderation.js";
 import { createReport } from "./createReport.js";
 import { decideCase } from "./decideCase.js";
@@ -15,6 +15,7 @@ import { decideCertification } from "./decideCertification.js";
 import { getCaseDetail } from "./getCaseDetail.js";
 import { assertModerator } from "./permissions.js";
 import { requestCertification } from "./requestCertification.js";
+import { revokeCertification } from "./revokeCertification.js";
 import { setRole } from "./setRole.js";
 import { signCertificationProof } from "./signCertificationProof.js";
 import { suspendUser } from "./suspendUser.js";
@@ -37,8 +38,9 @@ export const moderationCommands = {
   requestCertification: { handler: requestCertification, schema: requestCertificationSchema, rateLimit },
   getCaseDetail: buildModeratorCommand(getCaseDetail, caseIdSchema),
   decideCase: buildModeratorCommand(decideCase, decideCaseSchema),
-  suspendUser: buildModeratorCommand(suspendUser, suspendUserSchema),
+  suspendUser: buildModeratorCommand(suspendUser, userDecisionSchema),
   signCertificationProof: buildModeratorCommand(signCertificationProof, applicantIdSchema),
   decideCertification: buildModeratorCommand(decideCertification, decideCertificationSchema),
+  revokeCertification: buildModeratorCommand(revokeCertification, userDecisionSchema),
   setRole: buildModeratorCommand(setRole, setRoleSchema),
 };

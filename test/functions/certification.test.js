@@ -76,6 +76,33 @@ describe("a refusal", () => {
     expect(requestCertification({ now: new Date("2027-05-08T08:00:00Z") })).resolves.toBeNull());
 });
 
+describe("a revocation", () => {
+  beforeEach(async () => {
+    await requestCertification();
+    await runAsModerator("decideCertification", APPROVAL);
+    await runAsModerator("revokeCertification", { otherUserId: "lea", reason: "Club dissous" });
+  });
+
+  test("removes the badge", async () => {
+    expect(await readDocument("users/lea")).toMatchObject({ certified: false });
+  });
+
+  test("gives the user the reason", async () => {
+    expect(await readCollection("users/lea/notifications")).toContainEqual(
+      expect.objectContaining({ type: "certification_revoked", params: { reason: "Club dissous" } }),
+    );
+  });
+
+  test("is logged", async () => {
+    expect(await readCollection("moderation_decisions")).toContainEqual(
+      expect.objectContaining({ action: "revoke_certification", subject_id: "lea", reason: "Club dissous" }),
+    );
+  });
+
+  test("starts the cooldown of a refusal", () =>
+    expect(requestCertification({ requestId: "second" })).rejects.toMatchObject({ reason: "certification_too_soon" }));
+});
+
 describe("a proof", () => {
   let proofUrl;
 

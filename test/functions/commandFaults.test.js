@@ -45,6 +45,7 @@ test("while Push fails, every command succeeds and stores its notification", asy
   const { docs: notifications } = await context.db.collectionGroup("notifications").get();
   expect(notifications.map((notification) => notification.get("type")).sort()).toEqual([
     "certification_refused",
+    "certification_revoked",
     "content_hidden",
     "content_hidden",
     "gathering_like",

@@ -91,6 +91,7 @@ test("a stranger who sends the same input is refused wherever it names another u
     requestCertification: "media_not_found",
     signCertificationProof: "forbidden",
     decideCertification: "forbidden",
+    revokeCertification: "forbidden",
     createReport: "not_found",
     getCaseDetail: "forbidden",
     decideCase: "forbidden",

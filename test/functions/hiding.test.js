@@ -27,6 +27,13 @@ describe("a hidden gathering", () => {
     expect(await readCollection("gatherings/ride/events")).toMatchObject([{ type: "gathering_hidden" }]);
   });
 
+  test("records another event for its savers when restored", async () => {
+    await decideCase("gathering", "restore");
+
+    const events = await readCollection("gatherings/ride/events");
+    expect(events.map(({ type }) => type).sort()).toEqual(["gathering_hidden", "gathering_restored"]);
+  });
+
   test("returns to the map and the count when restored", async () => {
     await decideCase("gathering", "restore");
 

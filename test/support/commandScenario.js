@@ -32,6 +32,7 @@ export async function prepareScenario() {
     ...Object.fromEntries(mediaEntries),
     "media/pending": buildMedia({ kind: "cover", upload_key: UPLOAD_KEY, result: null }),
     "users/alex": { role: "moderator" },
+    "users/nina": { certified: true },
     "users/tom/indexes/relations": { friend_ids: ["camille"] },
   });
   await runCommand("camille", "sendFriendRequest", { otherUserId: "lea" });

@@ -88,6 +88,7 @@ export const COMMAND_TABLE = [
   ["requestCertification", "lea", { requestId: "first", reason: "Club", proofUrl: buildMediaUrl("proof") }],
   ["signCertificationProof", "alex", { applicantId: "lea" }],
   ["decideCertification", "alex", { applicantId: "lea", status: "refused", reason: "Illisible" }],
+  ["revokeCertification", "alex", { otherUserId: "nina", reason: "Club dissous" }],
   ["createReport", "camille", report],
   ["getCaseDetail", "alex", { caseId }],
   ["decideCase", "alex", { caseId, action: "hide", reason: "Arnaque" }],

@@ -26,6 +26,7 @@ export const gatheringTarget = {
       writeGatheringEvent(context, transaction, { gathering, type: "gathering_hidden" });
     } else {
       writePin(db, transaction, gathering);
+      writeGatheringEvent(context, transaction, { gathering, type: "gathering_restored" });
     }
   },
 };
