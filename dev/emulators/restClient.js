@@ -37,11 +37,16 @@ function decodeDocument(document) {
   return { id: document.name.split("/").at(-1), ...decodeValue({ mapValue: document }) };
 }
 
+function getDocumentsUrl(host) {
+  return `http://${host}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+}
+
+export function callFirestoreEmulator(host, operation, body) {
+  return requestJson(`${getDocumentsUrl(host)}:${operation}`, { method: "POST", token: ADMIN_TOKEN, body });
+}
+
 function requestFirestorePath(host, path) {
-  return requestJson(
-    `http://${host}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/${path}`,
-    { token: ADMIN_TOKEN },
-  );
+  return requestJson(`${getDocumentsUrl(host)}/${path}`, { token: ADMIN_TOKEN });
 }
 
 export async function readEmulatorDocument(host, path) {

@@ -1,6 +1,7 @@
 // Playwright fixtures for the browser preview, in French, over the seeded data.
 import { test as baseTest, expect } from "@playwright/test";
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
+import { captureDocuments, restoreDocuments } from "./seededData.js";
 
 const MENU_CLOSE_TIMEOUT_MS = 2000;
 const MENU_PRESS_TIMEOUT_MS = 20_000;
@@ -10,9 +11,13 @@ const NETWORK_LOG_PATTERN = /^Failed to load resource|ERR_INTERNET_DISCONNECTED/
 
 export { expect };
 
-/** `openPhone()` returns the page of another phone, with its own storage. A console error on any phone fails the test. */
+/**
+ * `openPhone()` returns the page of another phone, with its own storage. A console error on any phone fails the test.
+ * Each test starts from the seeded Firestore data: its writes are reverted once its phones are closed.
+ */
 export const test = baseTest.extend({
   async openPhone({ browser }, provideFixture) {
+    const seededDocuments = await captureDocuments();
     const contexts = [];
     const errors = [];
     await provideFixture(async (contextOptions) => {
@@ -28,6 +33,7 @@ export const test = baseTest.extend({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    await restoreDocuments(seededDocuments);
     expect(errors.filter((error) => !NETWORK_LOG_PATTERN.test(error))).toEqual([]);
   },
 

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 import axe from "axe-core";
 
-const ANIMATION_DURATION_MS = 700;
+const ANIMATION_DURATION_MS = 500;
+const IMAGE_FADE_DURATION_MS = 300;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
 // Expo shows this indicator whenever a file of the project changes, a screenshot included.
@@ -20,12 +21,24 @@ async function listSeriousViolations(page) {
     );
 }
 
+// An image outside the viewport loads lazily, so it is not awaited.
+function waitForVisibleImages(page) {
+  return page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, right, bottom, left } = image.getBoundingClientRect();
+      return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+    }),
+  );
+}
+
 /**
  * Saves the page as `.screenshots/<name>.png`, where `name` is `<screen>.<state>`, once it has settled.
  * A serious axe-core finding fails the test without stopping it.
  */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForVisibleImages(page);
+  await page.waitForTimeout(IMAGE_FADE_DURATION_MS);
   await page.screenshot({ path: `.screenshots/${name}.png`, style: HIDDEN_INDICATOR_CSS });
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
