@@ -2,7 +2,7 @@
 // milliseconds, so that the query cache can store it as JSON.
 //
 // A query is `{ path, filters: [[field, operator, value]], order: [[field, direction]], limit, cursor }`.
-// Pass a Date to filter on a timestamp. The name of every timestamp field ends in "_at".
+// A filter on "id" applies to the document id. Pass a Date to filter on a timestamp, whose name always ends in "_at".
 import { convertTimestamps } from "@pleins-phares/functions/domain/convertTimestamps";
 import * as sdk from "firebase/firestore";
 import { sendRequest } from "./network";
@@ -14,7 +14,7 @@ function parseSnapshot(snapshot) {
 
 function buildQuery(firestore, { path, filters = [], order = [], limit, cursor }) {
   const constraints = [
-    ...filters.map(([field, operator, value]) => sdk.where(field, operator, value)),
+    ...filters.map(([field, operator, value]) => sdk.where(field === "id" ? sdk.documentId() : field, operator, value)),
     ...order.map(([field, direction]) => sdk.orderBy(field, direction)),
     sdk.limit(limit),
   ];

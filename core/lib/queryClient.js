@@ -1,6 +1,7 @@
 // A query key starts with the collection of the documents that it holds: ["gatherings", "list", filters].
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { QueryClient } from "@tanstack/react-query";
+import { readDocuments } from "./batchReads";
 
 export function createQueryClient() {
   return new QueryClient({
@@ -41,45 +42,75 @@ function mapDocuments(data, transform) {
 }
 
 // Runs for each new row over a cache of thousands of queries, where findAll's key matching is too slow.
-function findCachedCopies(queryClient, collection, id) {
+function listCandidateQueries(queryClient, collection, id) {
   return queryClient
     .getQueryCache()
     .getAll()
-    .filter(({ queryKey }) => queryKey[0] === collection && (queryKey[1] !== "document" || queryKey[2] === id))
-    .map(({ queryKey, state }) => ({
-      queryKey,
-      state,
-      document: listDocuments(state.data).find((item) => item?.id === id),
-    }))
-    .filter(({ document }) => document);
+    .filter(({ queryKey }) => queryKey[0] === collection && (queryKey[1] !== "document" || queryKey[2] === id));
+}
+
+function findDocument(query, id) {
+  return listDocuments(query?.state.data).find((document) => document?.id === id);
+}
+
+function getDocumentKey(collection, id) {
+  return [collection, "document", id];
 }
 
 /** Builds useQuery options for one document. It shows at once when a cached list already holds it. */
 export function buildDocumentQuery({ database, queryClient }, collection, id) {
-  function findNewestCopy() {
-    const copies = findCachedCopies(queryClient, collection, id);
-    return copies.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)[0];
+  function findNewestQuery() {
+    return listCandidateQueries(queryClient, collection, id)
+      .filter((query) => findDocument(query, id))
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)[0];
   }
   return {
-    queryKey: [collection, "document", id],
+    queryKey: getDocumentKey(collection, id),
     queryFn: () => database.getDocument(`${collection}/${id}`),
     enabled: Boolean(id),
-    initialData: () => findNewestCopy()?.document,
+    initialData: () => findDocument(findNewestQuery(), id),
     initialDataUpdatedAt() {
-      const { isInvalidated, dataUpdatedAt } = findNewestCopy().state;
+      const { isInvalidated, dataUpdatedAt } = findNewestQuery().state;
       return isInvalidated ? 0 : dataUpdatedAt;
     },
   };
 }
 
+/**
+ * Resolves to the documents of `ids`, in that order, with null for a removed one. One request reads those that were
+ * not cached within `staleTimeMs`, and caches each for buildDocumentQuery.
+ */
+export async function fetchDocuments({ database, queryClient }, collection, ids, staleTimeMs = 0) {
+  function isFresh(id) {
+    const state = queryClient.getQueryState(getDocumentKey(collection, id));
+    return state && !state.isInvalidated && Date.now() - state.dataUpdatedAt < staleTimeMs;
+  }
+  const staleIds = [...new Set(ids)].filter((id) => !isFresh(id));
+  const documents = await readDocuments(database, collection, staleIds);
+  staleIds.forEach((id, index) => queryClient.setQueryData(getDocumentKey(collection, id), documents[index]));
+  return ids.map((id) => queryClient.getQueryData(getDocumentKey(collection, id)));
+}
+
+function mergeIntoQuery(queryClient, query, id, fields) {
+  if (!findDocument(query, id)) {
+    return;
+  }
+  const { queryKey, state } = query;
+  const data = mapDocuments(state.data, (document) => (document?.id === id ? { ...document, ...fields } : document));
+  queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+  // setQueryData clears a pending invalidation.
+  if (state.isInvalidated) {
+    queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+  }
+}
+
 /** Merges `fields` into every cached copy of a document. Other documents keep their identity, so their rows do not render. */
 export function updateCachedDocument(queryClient, collection, id, fields) {
-  for (const { queryKey, state } of findCachedCopies(queryClient, collection, id)) {
-    const data = mapDocuments(state.data, (document) => (document.id === id ? { ...document, ...fields } : document));
-    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
-    // setQueryData clears a pending invalidation.
-    if (state.isInvalidated) {
-      queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+  for (const query of listCandidateQueries(queryClient, collection, id)) {
+    mergeIntoQuery(queryClient, query, id, fields);
+    // A fetch in flight ends by storing data that can predate `fields`.
+    if (query.state.fetchStatus === "fetching") {
+      Promise.allSettled([query.promise]).then(() => mergeIntoQuery(queryClient, query, id, fields));
     }
   }
 }

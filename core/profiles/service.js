@@ -1,4 +1,4 @@
-import { buildDocumentQuery, updateCachedDocument } from "@core/lib/queryClient";
+import { buildDocumentQuery, fetchDocuments, updateCachedDocument } from "@core/lib/queryClient";
 import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 
@@ -25,11 +25,11 @@ export function subscribeToOwnProfile(session) {
 }
 
 /**
- * Fetches in parallel the profiles of a page that the cache lacks, so that the useProfile of its rows reads nothing.
+ * Fetches the profiles of a page that the cache lacks, so that the useProfile of its rows reads nothing.
  * Resolves to the profiles in order, with null for a removed user.
  */
 export function fetchProfiles(session, userIds) {
-  return Promise.all(userIds.map((userId) => session.queryClient.fetchQuery(buildProfileQuery(session, userId))));
+  return fetchDocuments(session, "users", userIds, PROFILE_STALE_TIME_MS);
 }
 
 export function searchProfiles({ database }, { handlePrefix, cursor }) {

@@ -1,3 +1,4 @@
+import { readDocuments } from "@core/lib/batchReads";
 import { assertOnline } from "@core/lib/network";
 import { buildPagedQuery, updateCachedDocument } from "@core/lib/queryClient";
 import { findLinkedType, REACTIONS } from "@pleins-phares/functions/domain/reactions";
@@ -27,9 +28,7 @@ export function buildFavouritesQuery(session, type) {
       const ids =
         cursor ??
         [...getTargetIds(await session.queryClient.fetchQuery(buildReactionIndexQuery(session)), type)].reverse();
-      const documents = await Promise.all(
-        ids.slice(0, FAVOURITES_PAGE_SIZE).map((id) => session.database.getDocument(`${collection}/${id}`)),
-      );
+      const documents = await readDocuments(session.database, collection, ids.slice(0, FAVOURITES_PAGE_SIZE));
       return {
         items: documents.filter(Boolean),
         nextCursor: ids.length > FAVOURITES_PAGE_SIZE ? ids.slice(FAVOURITES_PAGE_SIZE) : null,
