@@ -56,7 +56,10 @@ function cacheReaction(session, { type, targetId, isActive }, count) {
     return { ...reactionIndex, [indexField]: isActive ? [...otherIds, targetId] : otherIds };
   });
   updateCachedDocument(queryClient, collection, targetId, { [countField]: count });
-  queryClient.invalidateQueries({ queryKey: buildFavouritesQuery(session, type).queryKey });
+  // useFavourites filters a removed target out of the cached pages.
+  if (isActive) {
+    queryClient.invalidateQueries({ queryKey: buildFavouritesQuery(session, type).queryKey });
+  }
 }
 
 /**
