@@ -1,4 +1,5 @@
 jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
