@@ -1,43 +1,28 @@
 import { useUnblockedItems } from "@core/friends/relations";
-import { buildDocumentQuery, buildPagedQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useWrite } from "@core/lib/useWrite";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { closeListing, createListing, fetchListings, updateListing } from "./service";
+import { buildListingQuery, buildListingsQuery, closeListing, createListing, updateListing } from "./service";
 
-const INVALIDATED_KEYS = [["listings"], ["vehicles"]];
-
-/** Returns the paged `query` of active listings, and its `items` without those of excluded users. */
+/** Returns the paged `query` of active listings, and its `items` without those closed since or of excluded users. */
 export function useListings(filters) {
-  const session = useSession();
-  const query = useInfiniteQuery(
-    buildPagedQuery({
-      queryKey: ["listings", "active", filters],
-      fetchPage: (cursor) => fetchListings(session, { filters, cursor }),
-    }),
-  );
-  return { query, items: useUnblockedItems(query.data, "seller_id") };
+  const query = useInfiniteQuery(buildListingsQuery(useSession(), filters));
+  return { query, items: useUnblockedItems(query.data, "seller_id").filter(({ status }) => status === "active") };
 }
 
 export function useListing(listingId) {
   // The cached copy shows at once, but may predate a sale or a change of price.
-  return useQuery({ ...buildDocumentQuery(useSession(), "listings", listingId), refetchOnMount: "always" });
-}
-
-/** Trusts `vehicle` until its listing is loaded, which may turn out to be sold or hidden. */
-export function useIsForSale({ active_listing_id: listingId }) {
-  const { data: listing } = useListing(listingId);
-  return Boolean(listingId) && (listing === undefined || listing?.status === "active");
+  return useQuery({ ...buildListingQuery(useSession(), listingId), refetchOnMount: "always" });
 }
 
 export function useCreateListing() {
-  return useWrite(createListing, INVALIDATED_KEYS);
+  return useWrite(createListing);
 }
 
 export function useUpdateListing() {
-  return useWrite(updateListing, [["listings"]]);
+  return useWrite(updateListing);
 }
 
 export function useCloseListing() {
-  return useWrite(closeListing, INVALIDATED_KEYS);
+  return useWrite(closeListing);
 }

@@ -1,7 +1,9 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
+import { buildDocumentQuery, buildPagedQuery, updateCachedDocument } from "@core/lib/queryClient";
 import { hasPriceRange } from "./filters";
 
 const PAGE_SIZE = 20;
+const LIST_KEY = ["listings", "active"];
 
 /** Fetches a page of active listings: the newest first, or the cheapest first when a price bound is set. */
 export function fetchListings({ database }, { filters, cursor }) {
@@ -22,14 +24,46 @@ export function fetchListings({ database }, { filters, cursor }) {
   });
 }
 
-export function createListing(session, { listingId, vehicleId, listing }) {
-  return session.runCommand("createListing", { listingId, vehicleId, listing });
+export function buildListingsQuery(session, filters) {
+  return buildPagedQuery({
+    queryKey: [...LIST_KEY, filters],
+    fetchPage: (cursor) => fetchListings(session, { filters, cursor }),
+  });
 }
 
-export function updateListing(session, { listingId, listing }) {
-  return session.runCommand("updateListing", { listingId, listing });
+/** Each read also updates the listing's rows, so that a list drops a listing that turns out to be closed. */
+export function buildListingQuery(session, listingId) {
+  const query = buildDocumentQuery(session, "listings", listingId);
+  return {
+    ...query,
+    async queryFn(context) {
+      const listing = await query.queryFn(context);
+      updateCachedDocument(session.queryClient, "listings", listingId, listing ?? {});
+      return listing;
+    },
+  };
 }
 
-export function closeListing(session, { listingId, status }) {
-  return session.runCommand("closeListing", { listingId, status });
+/** Fetches a listing again, and restarts the lists at their first page, since it may now match other filters. */
+export function reloadListing({ queryClient }, listingId) {
+  queryClient.invalidateQueries({ queryKey: ["listings", "document", listingId] });
+  queryClient.resetQueries({ queryKey: LIST_KEY });
+}
+
+export async function createListing(session, { listingId, vehicleId, listing }) {
+  await session.runCommand("createListing", { listingId, vehicleId, listing });
+  updateCachedDocument(session.queryClient, "vehicles", vehicleId, { active_listing_id: listingId });
+  reloadListing(session, listingId);
+}
+
+export async function updateListing(session, { listingId, listing }) {
+  await session.runCommand("updateListing", { listingId, listing });
+  updateCachedDocument(session.queryClient, "listings", listingId, listing);
+}
+
+/** `status` is "sold" or "withdrawn". */
+export async function closeListing(session, { listingId, vehicleId, status }) {
+  await session.runCommand("closeListing", { listingId, status });
+  updateCachedDocument(session.queryClient, "listings", listingId, { status });
+  updateCachedDocument(session.queryClient, "vehicles", vehicleId, { active_listing_id: null });
 }

@@ -5,14 +5,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useCloseListing } from "./hooks";
 
-/** Returns `showListingMenu`, which offers the seller's actions, and whether the listing `isClosing`. */
-export function useListingMenu(listingId) {
+/** Returns `showListingMenu`, which offers the seller's actions on a vehicle, and whether its listing `isClosing`. */
+export function useListingMenu({ id: vehicleId, active_listing_id: listingId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showMenu, confirmAction } = useActionMenu();
   const closeListing = useCloseListing();
   const { runAction: closeWithStatus, isPending: isClosing } = useAction(async (status) => {
-    await closeListing({ listingId, status });
+    await closeListing({ listingId, vehicleId, status });
     showToast(t(`listings.close.${status}.done`));
   });
 

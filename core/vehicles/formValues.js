@@ -42,7 +42,7 @@ function parseFormValues(values) {
 
 const { vehicle: vehicleSchema, plate: plateSchema } = writeVehicleSchema.shape;
 
-export const formSchema = z.preprocess(parseFormValues, vehicleSchema.extend({ plate: plateSchema }));
+export const vehicleFormSchema = z.preprocess(parseFormValues, vehicleSchema.extend({ plate: plateSchema }));
 
 export function convertToFormValues(vehicle) {
   return {

@@ -5,45 +5,52 @@ import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { showErrorToast } from "@core/lib/toast";
 import { useAction, useWrite } from "@core/lib/useWrite";
+import { buildVehicleCopy } from "@core/listings/vehicleCopy";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { formatVehicleName } from "./format";
 import { createVehicle, deleteVehicle, fetchGarage, lookUpPlate, updateVehicle } from "./service";
 
-const DOCUMENT_KEY = ["vehicles", "document"];
-const INVALIDATED_KEYS = [["vehicles", "garage"], ["listings"], ["users"]];
+function getGarageKey(userId) {
+  return ["vehicles", "garage", userId];
+}
 
-export function useVehicle(vehicleId) {
-  // The cached copy shows at once, but may predate a sale or reference deleted photos.
-  return useQuery({ ...buildDocumentQuery(useSession(), "vehicles", vehicleId), refetchOnMount: "always" });
+/** Until the vehicle is loaded, the query's placeholder data is the copy that its `listing` holds. */
+export function useVehicle(vehicleId, listing) {
+  return useQuery({
+    ...buildDocumentQuery(useSession(), "vehicles", vehicleId),
+    placeholderData: listing ? buildVehicleCopy(listing) : undefined,
+    // The cached copy shows at once, but may predate a sale or reference deleted photos.
+    refetchOnMount: "always",
+  });
 }
 
 /** Returns the query whose `data` is the vehicles of `userId`. */
 export function useGarage(userId, isEnabled = true) {
   const session = useSession();
   return useQuery({
-    queryKey: ["vehicles", "garage", userId],
+    queryKey: getGarageKey(userId),
     queryFn: () => fetchGarage(session, userId),
     enabled: isEnabled,
   });
 }
 
 export function useCreateVehicle() {
-  return useWrite(createVehicle, INVALIDATED_KEYS);
+  return useWrite(createVehicle, [getGarageKey(useSession().userId)]);
 }
 
 export function useUpdateVehicle() {
-  return useWrite(updateVehicle, [...INVALIDATED_KEYS, DOCUMENT_KEY]);
+  return useWrite(updateVehicle);
 }
 
 /** `onDeleted` runs before the cached document is cleared, so that its screen closes without showing it as removed. */
 export function useDeleteVehicle(onDeleted) {
-  const { queryClient } = useSession();
-  const runDelete = useWrite(deleteVehicle, INVALIDATED_KEYS);
-  return useAction(async (vehicleId) => {
-    await runDelete(vehicleId);
+  const { queryClient, userId } = useSession();
+  const runDelete = useWrite(deleteVehicle, [getGarageKey(userId)]);
+  return useAction(async (vehicle) => {
+    await runDelete(vehicle);
     onDeleted();
-    queryClient.setQueryData([...DOCUMENT_KEY, vehicleId], null);
+    queryClient.setQueryData(["vehicles", "document", vehicle.id], null);
   });
 }
 

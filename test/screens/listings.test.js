@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Platform, RefreshControl } from "react-native";
 import { buildListing, buildListingInput, buildUser, buildVehicle, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { PREVIOUS_SCREEN_TEXT, renderScreen, setOnline } from "../support/renderScreen";
@@ -24,11 +24,12 @@ async function pickCondition(condition) {
 
 describe("the For sale list", () => {
   async function renderList(documents) {
-    await renderScreen("Tabs", {
+    const result = await renderScreen("Tabs", {
       params: { screen: "Discover" },
       documents: { "listings/sale": buildListing(), ...documents },
     });
     await pressControl("tab", "For sale");
+    return result;
   }
 
   test("leaves out a listing over the maximum price", async () => {
@@ -54,6 +55,51 @@ describe("the For sale list", () => {
     await renderList({ "users/camille/indexes/relations": { friend_ids: [], excluded_user_ids: ["lea"] } });
 
     expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
+  });
+
+  test("opens a listing without waiting for its vehicle", async () => {
+    await renderList();
+    await screen.findByText("9,400 €");
+    setOnline(false);
+
+    await pressButton("Ducati SuperSport S");
+
+    expect(await screen.findByText("Excellent condition")).toBeOnTheScreen();
+  });
+
+  describe("after a sale made since it loaded", () => {
+    beforeEach(async () => {
+      const { database } = await renderList();
+      await screen.findByText("9,400 €");
+      database.setDocument("listings/sale", { status: "sold" });
+      database.setDocument("vehicles/ducati", buildVehicle());
+      await pressButton("Ducati SuperSport S");
+    });
+
+    test("tells the buyer who opens the listing", async () => {
+      expect(await screen.findByText("This vehicle has been sold")).toBeOnTheScreen();
+    });
+
+    test("drops the listing once it has been opened", async () => {
+      await pressButton("Back");
+
+      expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
+    });
+  });
+
+  test("drops the seller's withdrawn listing without reading a page", async () => {
+    const { database } = await renderList(buildSaleDocuments("camille"));
+    await pressButton("Ducati SuperSport S");
+    await pressButton("Manage listing");
+    await pressButton("Withdraw listing");
+    database.getPage.mockClear();
+
+    await pressButton("Withdraw");
+    await screen.findByText("Listing withdrawn");
+    await pressButton("Back");
+
+    expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
+    expect(database.getPage).not.toHaveBeenCalled();
   });
 });
 
@@ -142,6 +188,16 @@ describe("Vehicle detail", () => {
     await renderDetail(buildSaleDocuments("lea", { status: "sold" }));
 
     expect(await screen.findByRole("button", { name: "Visit the garage" })).toBeOnTheScreen();
+  });
+
+  test("shows a new price on pull to refresh", async () => {
+    const { database } = await renderDetail(buildSaleDocuments("lea"));
+    await screen.findByText("9,400 €");
+    database.setDocument("listings/sale", { price_eur: 8900 });
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
+
+    expect(await screen.findByText("8,900 €")).toBeOnTheScreen();
   });
 
   test("lets the seller change the price", async () => {

@@ -52,6 +52,21 @@ describe("Garage", () => {
     expect(await screen.findByText("Facel Vega HK500")).toBeOnTheScreen();
   });
 
+  test("shows an edit without reading the garage again", async () => {
+    const { database } = await renderGarage({ "vehicles/ducati": OWN_VEHICLE });
+    await pressButton("Ducati SuperSport S");
+    await pressButton("More options");
+    await pressButton("Edit vehicle");
+    await typeText("Model", "Monster");
+    database.getPage.mockClear();
+
+    await pressButton("Save changes");
+    await pressButton("Back");
+
+    expect(await screen.findByRole("button", { name: "Ducati Monster" })).toBeOnTheScreen();
+    expect(database.getPage).not.toHaveBeenCalled();
+  });
+
   test("is empty once its last vehicle is deleted", async () => {
     await renderGarage({ "vehicles/ducati": OWN_VEHICLE });
     await pressButton("Ducati SuperSport S");

@@ -15,7 +15,7 @@ export const ListingRow = memo(function ListingRow({ listing }) {
   const { vehicle } = listing;
   return (
     <Touchable
-      onPress={() => navigation.navigate("VehicleDetail", { vehicleId: listing.vehicle_id })}
+      onPress={() => navigation.navigate("VehicleDetail", { vehicleId: listing.vehicle_id, listingId: listing.id })}
       style={styles.card}
     >
       <VehiclePhoto url={vehicle.photo_url} category={listing.category} style={styles.photo} />

@@ -3,6 +3,7 @@ import { DepartmentBadge } from "@core/areas/components/DepartmentBadge";
 import { QueryFallback } from "@core/components/layout/QueryFallback";
 import { Badge } from "@core/components/ui/Badge";
 import { Card } from "@core/components/ui/Card";
+import { Notice } from "@core/components/ui/Notice";
 import { Row } from "@core/components/ui/Row";
 import { Skeleton, SkeletonBlock } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
@@ -11,7 +12,6 @@ import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatMileage, formatPrice } from "../format";
-import { useListing } from "../hooks";
 import { ListingPhotos } from "./ListingPhotos";
 
 function Tag({ label, leading }) {
@@ -52,12 +52,9 @@ function ListingCard({ listing }) {
   );
 }
 
-/** The active listing of `vehicle`, if it has one. */
-export function ListingSection({ vehicle }) {
-  const query = useListing(vehicle.active_listing_id);
-  if (!vehicle.active_listing_id) {
-    return null;
-  }
+/** The listing that `query` loads, or a notice once it is closed. */
+export function ListingSection({ query }) {
+  const { t } = useTranslation();
   if (query.data?.status === "active") {
     return <ListingCard listing={query.data} />;
   }
@@ -65,7 +62,12 @@ export function ListingSection({ vehicle }) {
     <QueryFallback
       isCompact
       query={query}
-      empty={null}
+      empty={
+        <Notice
+          icon="pricetag-outline"
+          title={t(query.data?.status === "sold" ? "listings.sold" : "listings.removed")}
+        />
+      }
       skeleton={
         <Skeleton>
           <SkeletonBlock height={148} borderRadius={radius.card} />

@@ -21,8 +21,6 @@ export default function GarageScreen() {
         <Button isCompact icon="add" label={t("vehicles.add")} onPress={addVehicle} />
       </TabHeader>
       <QueryList
-        // FlashList 2.0.2 throws when a removed cell reports its layout, which happens on returning from a deletion.
-        key={vehicles.length}
         {...VEHICLE_GRID_PROPS}
         query={query}
         items={hasVehicles ? [...vehicles, ADD_TILE_ITEM] : vehicles}

@@ -3,38 +3,38 @@ import { OFFLINE_BANNER_HEIGHT, OfflineBanner } from "@core/components/layout/Of
 import { OverlayHeader, useOverlayScroll } from "@core/components/layout/OverlayHeader";
 import { Screen } from "@core/components/layout/Screen";
 import { useRefreshControl } from "@core/components/layout/useRefreshControl";
-import { Button } from "@core/components/ui/Button";
 import { Card } from "@core/components/ui/Card";
 import { IconButton } from "@core/components/ui/IconButton";
 import { Section } from "@core/components/ui/Section";
+import { Skeleton, SkeletonBlock } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { useSession } from "@core/lib/session";
-import { ListingAction } from "@core/listings/components/ListingAction";
 import { ListingSection } from "@core/listings/components/ListingSection";
-import { useIsForSale } from "@core/listings/hooks";
+import { useListing } from "@core/listings/hooks";
 import { ReactionButton } from "@core/reactions/components/ReactionButton";
-import { useNavigation } from "@react-navigation/native";
-import { colors, spacing } from "@themes";
+import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { formatVehicleName } from "../format";
 import { useShareVehicle } from "../hooks";
+import { VehicleActionButton } from "./VehicleActionButton";
 import { hasFigures, VehicleFigures } from "./VehicleFigures";
 import { VehicleGallery } from "./VehicleGallery";
 import { VehicleMenuButton } from "./VehicleMenuButton";
 import { VehicleOwner } from "./VehicleOwner";
 import { VehicleReportButton } from "./VehicleReportButton";
 
-/** The page of the vehicle that `query` has loaded. */
-export function VehicleDetail({ query }) {
+const FIGURES_CARD_HEIGHT = 69;
+
+/** The page of the vehicle that `query` has loaded, with the listing `listingId` if there is one. */
+export function VehicleDetail({ query, listingId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const vehicle = query.data;
   const isOwn = useSession().userId === vehicle.owner_id;
-  const isForSale = useIsForSale(vehicle);
+  const listingQuery = useListing(listingId);
   const shareVehicle = useShareVehicle(vehicle);
   const { scrollOffset, scrollProps } = useOverlayScroll();
-  const refreshControl = useRefreshControl(query);
+  const refreshControl = useRefreshControl(query, () => listingId && listingQuery.refetch());
   const name = formatVehicleName(vehicle);
 
   return (
@@ -51,12 +51,17 @@ export function VehicleDetail({ query }) {
                 {name}
               </Text>
             </View>
+            {query.isPlaceholderData && query.isFetching && (
+              <Skeleton>
+                <SkeletonBlock height={FIGURES_CARD_HEIGHT} borderRadius={radius.card} />
+              </Skeleton>
+            )}
             {hasFigures(vehicle) && (
               <Card>
                 <VehicleFigures vehicle={vehicle} />
               </Card>
             )}
-            <ListingSection vehicle={vehicle} />
+            {listingId && <ListingSection query={listingQuery} />}
             {vehicle.description !== "" && (
               <Section title={t("vehicles.detail.description")}>
                 <Text color={colors.textSecondary} selectable>
@@ -67,24 +72,15 @@ export function VehicleDetail({ query }) {
             <VehicleOwner vehicle={vehicle} />
           </View>
         </ScrollView>
-        <OfflineBanner updatedAt={query.dataUpdatedAt} style={styles.banner} />
+        <OfflineBanner updatedAt={query.dataUpdatedAt || listingQuery.dataUpdatedAt} style={styles.banner} />
       </View>
       <OverlayHeader title={name} scrollOffset={scrollOffset}>
         <IconButton isFilled icon="share-outline" label={t("common.share")} onPress={shareVehicle} />
         {isOwn ? <VehicleMenuButton vehicle={vehicle} /> : <VehicleReportButton vehicle={vehicle} />}
       </OverlayHeader>
       <BottomBar>
-        <ReactionButton type="vehicle_like" target={vehicle} layout="tile" />
-        {isOwn || isForSale ? (
-          <ListingAction vehicle={vehicle} isOwn={isOwn} isForSale={isForSale} />
-        ) : (
-          <Button
-            icon="mdi:garage-variant"
-            label={t("vehicles.detail.openGarage")}
-            onPress={() => navigation.push("Profile", { userId: vehicle.owner_id })}
-            style={styles.flexible}
-          />
-        )}
+        <ReactionButton type="vehicle_like" target={vehicle} layout="tile" hasCount={!query.isPlaceholderData} />
+        <VehicleActionButton vehicle={vehicle} listing={listingQuery.data} isOwn={isOwn} />
       </BottomBar>
     </Screen>
   );

@@ -4,29 +4,33 @@ import { useDiscardGuard } from "@core/components/form/useDiscardGuard";
 import { useSubmit } from "@core/components/form/useSubmit";
 import { Card } from "@core/components/ui/Card";
 import { SegmentedControl } from "@core/components/ui/SegmentedControl";
+import { showToast } from "@core/lib/toast";
 import { PhotoListField } from "@core/media/components/PhotoListField";
 import { useUploads } from "@core/media/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_DESCRIPTION_LENGTH, MAX_PHOTO_COUNT, VEHICLE_CATEGORIES } from "@pleins-phares/functions/domain/vehicles";
+import { useNavigation } from "@react-navigation/native";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { CATEGORY_APPEARANCES } from "../appearance";
-import { formSchema } from "../formValues";
+import { vehicleFormSchema } from "../formValues";
 import { PlateLookupCard } from "./PlateLookupCard";
 import { VehicleFields } from "./VehicleFields";
 
-/** The create and edit screen. `saveVehicle({ vehicleId, vehicle, plate })` sends the command, then `onSaved` navigates. */
-export function VehicleForm({ title, submitLabel, vehicleId, defaultValues, saveVehicle, onSaved }) {
+/** The create and edit screen. `saveVehicle({ vehicle, plate })` sends the command; it then closes with `savedMessage`. */
+export function VehicleForm({ title, submitLabel, savedMessage, defaultValues, saveVehicle }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues, resolver: zodResolver(formSchema) });
+  const navigation = useNavigation();
+  const form = useForm({ defaultValues, resolver: zodResolver(vehicleFormSchema) });
   const { control, formState } = form;
   const uploads = useUploads("vehicle_photo", defaultValues.photo_urls);
   const markSaved = useDiscardGuard(formState.isDirty || uploads.isDirty);
   const submitProps = useSubmit(form, async ({ plate, ...vehicle }) => {
     const photoUrls = await uploads.resolveUrls();
-    await saveVehicle({ vehicleId, vehicle: { ...vehicle, photo_urls: photoUrls }, plate });
+    await saveVehicle({ vehicle: { ...vehicle, photo_urls: photoUrls }, plate });
     markSaved();
-    onSaved();
+    showToast(savedMessage);
+    navigation.goBack();
   });
   const categoryOptions = VEHICLE_CATEGORIES.map((value) => ({
     value,

@@ -24,7 +24,7 @@ export function VehicleMenuButton({ vehicle }) {
       label: t("common.delete"),
     });
     if (isConfirmed) {
-      deleteVehicle(vehicle.id);
+      deleteVehicle(vehicle);
     }
   }
 
