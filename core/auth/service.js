@@ -59,7 +59,12 @@ async function exchangeRefreshToken(backend, refreshToken) {
   }).catch((error) => {
     throw new AppError("offline", "the token endpoint is unreachable", { cause: error });
   });
-  const body = await response.json();
+  // A gateway error or a captive portal answers with HTML.
+  const body = await response.json().catch((error) => {
+    throw new AppError("server_unreachable", `the response with status ${response.status} is not JSON`, {
+      cause: error,
+    });
+  });
   if (!response.ok) {
     const reason = REVOCATION_CODES.includes(body.error.message) ? "session_revoked" : "server_unreachable";
     throw new AppError(

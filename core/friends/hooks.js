@@ -1,40 +1,23 @@
 import { useIsOnline } from "@core/lib/network";
-import { buildPagedQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useWrite } from "@core/lib/useWrite";
-import { buildProfileQuery, fetchPopularProfiles, searchProfiles } from "@core/profiles/service";
+import { buildProfileQuery } from "@core/profiles/service";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { RELATIONS_KEY, subscribeToRelations, useRelations, useUnblockedItems } from "./relations";
-import { buildRelatedUsersQuery, changeRelation } from "./service";
+import { buildRelatedUsersQuery, buildSuggestionsQuery, buildUserSearchQuery, changeRelation } from "./service";
 
 const SEARCH_DEBOUNCE_MS = 250;
-
-// The keys of the queries whose results change with the user's relations.
-function listDependentKeys(session) {
-  return [["friendships"], ["stories"], buildProfileQuery(session, session.userId).queryKey];
-}
 
 /** Applies the requests, acceptances and blocks of other users as they happen. */
 export function useRelationsSync() {
   const session = useSession();
-  useEffect(
-    () =>
-      subscribeToRelations(session, () =>
-        listDependentKeys(session).forEach((queryKey) => session.queryClient.invalidateQueries({ queryKey })),
-      ),
-    [session],
-  );
+  useEffect(() => subscribeToRelations(session), [session]);
 }
 
 /** Returns the function that runs the friendship or block command `commandName` on `otherUserId`. */
 export function useChangeRelation(otherUserId) {
-  const session = useSession();
-  const runWrite = useWrite(changeRelation, [
-    RELATIONS_KEY,
-    buildProfileQuery(session, otherUserId).queryKey,
-    ...listDependentKeys(session),
-  ]);
+  const runWrite = useWrite(changeRelation, [RELATIONS_KEY, buildProfileQuery(useSession(), otherUserId).queryKey]);
   return (commandName) => runWrite({ commandName, otherUserId });
 }
 
@@ -56,17 +39,16 @@ export function useIncomingRequestCount() {
 export function useFriendSuggestions(dept) {
   const session = useSession();
   const { friend_ids: friendIds } = useRelations();
-  const query = useInfiniteQuery(
-    buildPagedQuery({
-      queryKey: ["users", "popular", dept],
-      fetchPage: (cursor) => fetchPopularProfiles(session, { dept, cursor }),
-    }),
-  );
+  const query = useInfiniteQuery(buildSuggestionsQuery(session, dept));
   const users = useUnblockedItems(query.data, "id");
   return { query, items: users.filter(({ id }) => id !== session.userId && !friendIds.includes(id)) };
 }
 
-/** Returns the paged `query` and the `items` of the users whose handle starts with `typedPrefix`. */
+function removeAccents(text) {
+  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
+}
+
+/** Returns the paged `query` and the `items` of the users whose handle starts with `typedPrefix`, accents aside. */
 export function useUserSearch(typedPrefix) {
   const session = useSession();
   const isOnline = useIsOnline();
@@ -77,14 +59,10 @@ export function useUserSearch(typedPrefix) {
     return () => clearTimeout(timer);
   }, [typedPrefix]);
 
-  const query = useInfiniteQuery(
-    buildPagedQuery({
-      queryKey: ["users", "search", handlePrefix],
-      fetchPage: (cursor) => searchProfiles(session, { handlePrefix, cursor }),
-      // Offline, the results of the previous prefix would never be replaced.
-      placeholderData: isOnline ? keepPreviousData : undefined,
-      meta: { isEphemeral: true },
-    }),
-  );
+  const query = useInfiniteQuery({
+    ...buildUserSearchQuery(session, removeAccents(handlePrefix)),
+    // Offline, the results of the previous prefix would never be replaced.
+    placeholderData: isOnline ? keepPreviousData : undefined,
+  });
   return { query, items: useUnblockedItems(query.data, "id") };
 }

@@ -10,26 +10,38 @@ function getRelationsPath(userId) {
   return `users/${userId}/indexes/relations`;
 }
 
-export function buildRelationsQuery({ database, userId }) {
+/** Returns the key of the query that lists the users in `indexField` of the relations. */
+export function getRelatedUsersKey(indexField) {
+  return ["friendships", indexField];
+}
+
+/** Caches the relations `document`, invalidates the queries that depend on its changed fields, and returns it. */
+function storeRelations(queryClient, document) {
+  const previousRelations = queryClient.getQueryData(RELATIONS_KEY);
+  // setQueryData keeps the identity of each array whose content is unchanged.
+  const relations = queryClient.setQueryData(RELATIONS_KEY, { ...EMPTY_RELATIONS, ...document });
+  const changedFields = Object.keys(EMPTY_RELATIONS).filter(
+    (field) => previousRelations && relations[field] !== previousRelations[field],
+  );
+  changedFields.forEach((field) => queryClient.invalidateQueries({ queryKey: getRelatedUsersKey(field) }));
+  if (changedFields.includes("friend_ids")) {
+    queryClient.invalidateQueries({ queryKey: ["stories"] });
+  }
+  return relations;
+}
+
+export function buildRelationsQuery({ database, queryClient, userId }) {
   return {
     queryKey: RELATIONS_KEY,
-    queryFn: async () => ({ ...EMPTY_RELATIONS, ...(await database.getDocument(getRelationsPath(userId))) }),
+    queryFn: async () => storeRelations(queryClient, await database.getDocument(getRelationsPath(userId))),
   };
 }
 
-/** Keeps the cached relations current, and calls `onChange` when they differ. Returns the function that unsubscribes. */
-export function subscribeToRelations({ database, queryClient, userId }, onChange) {
-  function storeRelations(relations) {
-    const previousRelations = queryClient.getQueryData(RELATIONS_KEY);
-    // setQueryData returns the cached object itself when the new one is equal to it.
-    const nextRelations = queryClient.setQueryData(RELATIONS_KEY, { ...EMPTY_RELATIONS, ...relations });
-    if (previousRelations && nextRelations !== previousRelations) {
-      onChange();
-    }
-  }
+/** Keeps the cached relations current. Returns the function that unsubscribes. */
+export function subscribeToRelations({ database, queryClient, userId }) {
   return subscribeWithRetry(
     (onData, onError) => database.subscribeToDocument(getRelationsPath(userId), onData, onError),
-    storeRelations,
+    (document) => storeRelations(queryClient, document),
     () => queryClient.invalidateQueries({ queryKey: RELATIONS_KEY }),
   );
 }

@@ -1,6 +1,6 @@
 import { buildPagedQuery } from "@core/lib/queryClient";
-import { fetchProfiles } from "@core/profiles/service";
-import { buildRelationsQuery } from "./relations";
+import { buildProfileQuery, fetchPopularProfiles, fetchProfiles, searchProfiles } from "@core/profiles/service";
+import { buildRelationsQuery, getRelatedUsersKey } from "./relations";
 
 const PAGE_SIZE = 20;
 
@@ -12,7 +12,7 @@ export function buildRelatedUsersQuery(session, indexField) {
   }
 
   return buildPagedQuery({
-    queryKey: ["friendships", indexField],
+    queryKey: getRelatedUsersKey(indexField),
     // The cursor is the list of ids still to fetch.
     async fetchPage(cursor) {
       const userIds = cursor ?? (await fetchUserIds());
@@ -22,6 +22,27 @@ export function buildRelatedUsersQuery(session, indexField) {
         nextCursor: userIds.length > PAGE_SIZE ? userIds.slice(PAGE_SIZE) : null,
       };
     },
+  });
+}
+
+// A row shows the cached profile of its user, which may be older than the one in `page`.
+function storeProfiles(session, page) {
+  page.items.forEach((user) => session.queryClient.setQueryData(buildProfileQuery(session, user.id).queryKey, user));
+  return page;
+}
+
+export function buildSuggestionsQuery(session, dept) {
+  return buildPagedQuery({
+    queryKey: ["users", "popular", dept],
+    fetchPage: async (cursor) => storeProfiles(session, await fetchPopularProfiles(session, { dept, cursor })),
+  });
+}
+
+export function buildUserSearchQuery(session, handlePrefix) {
+  return buildPagedQuery({
+    queryKey: ["users", "search", handlePrefix],
+    fetchPage: async (cursor) => storeProfiles(session, await searchProfiles(session, { handlePrefix, cursor })),
+    meta: { isEphemeral: true },
   });
 }
 

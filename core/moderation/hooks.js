@@ -1,3 +1,4 @@
+import { useIsOnline } from "@core/lib/network";
 import { buildPagedQuery } from "@core/lib/queryClient";
 import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
@@ -12,17 +13,6 @@ const OWN_REQUEST_KEY = ["certification_requests", "own"];
 // What a moderator reads is never stored on the phone, and another moderator can change it at any time.
 const MODERATOR_QUERY_OPTIONS = { staleTime: 0, meta: { isEphemeral: true } };
 const SIGNATURE_RENEWAL_INTERVAL_MS = SIGNED_URL_LIFETIME_MS / 2;
-const KEYS_CHANGED_BY_DECISION = [
-  ["moderation_cases"],
-  ["moderation_decisions"],
-  ["certification_requests"],
-  ["users"],
-  ["gatherings"],
-  ["map_regions"],
-  ["stories"],
-  ["vehicles"],
-  ["listings"],
-];
 
 export function useIsModerator() {
   const profile = useOwnProfile();
@@ -66,28 +56,25 @@ export function useDecisions() {
 
 export function useCaseDetail(caseId) {
   const session = useSession();
+  const isOnline = useIsOnline();
   return useQuery({
     queryKey: ["moderation_cases", "detail", caseId],
     queryFn: () => service.fetchCaseDetail(session, caseId),
+    placeholderData: isOnline ? () => service.findListedCase(session, caseId) : undefined,
     refetchInterval: SIGNATURE_RENEWAL_INTERVAL_MS,
     ...MODERATOR_QUERY_OPTIONS,
   });
 }
 
-export function useProofUrl({ user_id: applicantId, proof_url: proofUrl }) {
-  const session = useSession();
-  return useQuery({
-    queryKey: ["media", "proof", applicantId, proofUrl],
-    queryFn: () => service.fetchProofUrl(session, applicantId),
-    staleTime: SIGNATURE_RENEWAL_INTERVAL_MS,
-    refetchInterval: SIGNATURE_RENEWAL_INTERVAL_MS,
-    meta: { isEphemeral: true },
-  });
+/** Returns the function that resolves to the signed URL of an applicant's proof. */
+export function useSignProof() {
+  return useWrite(service.signProof);
 }
 
-/** Returns the function that runs a moderator's command, given as `{ commandName, ...input }`. */
-export function useSendDecision() {
-  return useWrite(service.sendDecision, KEYS_CHANGED_BY_DECISION);
+/** Returns the function that sends `decision`, and takes `{ reason }` when the decision needs one. */
+export function useSendDecision({ commandName, input, invalidatedKeys }) {
+  const runWrite = useWrite(service.sendDecision, [["moderation_decisions"], ...invalidatedKeys]);
+  return (fields) => runWrite({ commandName, ...input, ...fields });
 }
 
 export function useOwnRequest() {

@@ -1,5 +1,6 @@
+import { buildDocumentQuery } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
-import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
+import { hasModeratorRole, isPrivateMediaUrl } from "@pleins-phares/functions/domain/moderation";
 
 const PAGE_SIZE = 20;
 
@@ -33,11 +34,23 @@ export function fetchDecisions(session, { cursor }) {
   );
 }
 
-export function fetchCaseDetail(session, caseId) {
-  return session.runCommand("getCaseDetail", { caseId });
+export async function fetchCaseDetail(session, caseId) {
+  const moderationCase = await session.runCommand("getCaseDetail", { caseId });
+  await fetchProfiles(session, moderationCase.reports.map((report) => report.reporter_id).filter(Boolean));
+  return moderationCase;
 }
 
-export async function fetchProofUrl(session, applicantId) {
+function hasPrivateMedia(content) {
+  return [...content.image_urls, content.video_url, content.voice_note?.url].filter(Boolean).some(isPrivateMediaUrl);
+}
+
+/** Returns the queue's copy of a case, without reports. A case with private media needs the server's signatures. */
+export function findListedCase(session, caseId) {
+  const moderationCase = buildDocumentQuery(session, "moderation_cases", caseId).initialData();
+  return moderationCase && !hasPrivateMedia(moderationCase.content) ? { ...moderationCase, reports: [] } : undefined;
+}
+
+export async function signProof(session, applicantId) {
   const { url } = await session.runCommand("signCertificationProof", { applicantId });
   return url;
 }

@@ -5,25 +5,31 @@ import { useTranslation } from "react-i18next";
 import { DECISION_APPEARANCES } from "./appearance";
 import { useSendDecision } from "./hooks";
 
-/** For a decision of `kind` that needs no reason: returns the props of the Button that confirms and sends `command`. */
-export function useConfirmedDecision(kind, command) {
+/** For a `decision` that needs no reason: returns the props of the Button that confirms and sends it. */
+export function useConfirmedDecision(decision) {
+  const { kind } = decision;
   const { t } = useTranslation();
-  const { showMenu } = useActionMenu();
-  const sendDecision = useSendDecision();
-  const { runAction, isPending } = useAction(async (confirmed) => {
-    await sendDecision(confirmed.command);
-    showToast(t(`moderation.decisions.${confirmed.kind}.done`));
+  const { confirmAction } = useActionMenu();
+  const sendDecision = useSendDecision(decision);
+  // The function is an argument, because a list can recycle this row for another decision while the menu is open.
+  const { runAction, isPending } = useAction(async (sendConfirmedDecision) => {
+    await sendConfirmedDecision();
+    showToast(t(`moderation.decisions.${kind}.done`));
   });
-  const appearance = { label: t(`moderation.decisions.${kind}.action`), icon: DECISION_APPEARANCES[kind].icon };
+  const { icon } = DECISION_APPEARANCES[kind];
 
-  function confirmDecision() {
-    showMenu({
+  async function confirmDecision() {
+    const isConfirmed = await confirmAction({
       title: t(`moderation.decisions.${kind}.title`),
       message: t(`moderation.decisions.${kind}.consequence`),
-      // The arguments are fixed now, because a list can recycle this row for another item while the menu is open.
-      actions: [{ ...appearance, label: t("common.confirm"), onPress: () => runAction({ kind, command }) }],
+      label: t("common.confirm"),
+      icon,
+      isDestructive: false,
     });
+    if (isConfirmed) {
+      runAction(sendDecision);
+    }
   }
 
-  return { ...appearance, isLoading: isPending, onPress: confirmDecision };
+  return { label: t(`moderation.decisions.${kind}.action`), icon, isLoading: isPending, onPress: confirmDecision };
 }

@@ -1,4 +1,5 @@
 import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
+import { buildRoleChange, buildSuspension } from "./decisions";
 import { useIsModerator } from "./hooks";
 import { useConfirmedDecision } from "./useConfirmedDecision";
 import { useReasonedDecision } from "./useReasonedDecision";
@@ -6,8 +7,7 @@ import { useReasonedDecision } from "./useReasonedDecision";
 /** Returns the menu actions that a moderator has on the profile of `user`; none for anyone else. */
 export function useModeratorActions(user) {
   const isModerator = useIsModerator();
-  const [kind, role] = hasModeratorRole(user) ? ["revoke_role", "user"] : ["grant_role", "moderator"];
-  const roleAction = useConfirmedDecision(kind, { commandName: "setRole", otherUserId: user.id, role });
-  const suspendAction = useReasonedDecision("suspend", { commandName: "suspendUser", otherUserId: user.id });
+  const roleAction = useConfirmedDecision(buildRoleChange(user.id, hasModeratorRole(user) ? "user" : "moderator"));
+  const suspendAction = useReasonedDecision(buildSuspension(user.id));
   return isModerator ? [roleAction, !user.is_suspended && { ...suspendAction, isDestructive: true }] : [];
 }

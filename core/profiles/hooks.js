@@ -12,6 +12,11 @@ export function useProfile(userId, queryOptions) {
   return useQuery({ ...buildProfileQuery(useSession(), userId), ...queryOptions });
 }
 
+/** Returns the profile of a row whose list fetches the profiles of each page. The row itself never refetches it. */
+export function useListedProfile(userId) {
+  return useProfile(userId, { staleTime: Infinity }).data;
+}
+
 /** Returns the signed-in user's profile, which is loaded before any signed-in screen is shown. */
 export function useOwnProfile() {
   return useProfile(useSession().userId).data;
@@ -23,14 +28,24 @@ export function useOwnProfileSync() {
   useEffect(() => subscribeToOwnProfile(session), [session]);
 }
 
+function useOwnProfileWrite(write) {
+  const session = useSession();
+  return useWrite(write, [buildProfileQuery(session, session.userId).queryKey]);
+}
+
 export function useCreateProfile() {
-  return useWrite(createProfile, [["users"]]);
+  return useOwnProfileWrite(createProfile);
 }
 
 /** Returns the function that saves a partial change of the signed-in user's profile. */
 export function useUpdateProfile() {
-  // Story summaries hold a copy of their author's name and avatar.
-  return useWrite(updateProfile, [["users"], ["stories", "summaries"]]);
+  return useOwnProfileWrite(async (session, changes) => {
+    await updateProfile(session, changes);
+    // Story summaries hold a copy of their author's name and avatar.
+    if ("display_name" in changes || "avatar_url" in changes) {
+      session.queryClient.invalidateQueries({ queryKey: ["stories", "summaries"] });
+    }
+  });
 }
 
 /** Returns the function that opens the share sheet with the link of `user`'s profile. */

@@ -6,7 +6,12 @@ const ACCEPTED_REQUESTERS_BY_ADDRESSEE = {
   "odile.deuche": ["camille.flat"],
   "cc.lyon": ["karim_sti", "lea.desmo", "v10.max", "antoine.r5"],
   "lea.desmo": ["ines.mt", "paul.thruxton"],
-  "v10.max": ["clara.r8", "e30.julien", "tom.trail"],
+  "v10.max": ["clara.r8", "e30.julien", "tom.trail", "theo.m3", "petru.corsa", "azur.classic", "amelie.rally"],
+  "gti.nico": ["bastien44", "yann.turbo", "antoine.r5", "e30.julien"],
+  "helene.ds": ["gerard.ds", "odile.deuche", "azur.classic", "clara.r8"],
+  "manon.gs": ["maite.eh", "tom.trail", "sofiane13", "maeva974"],
+  "hugo.racer": ["paul.thruxton", "lucie.z", "ines.mt"],
+  "nina.roadster": ["miata.zoe", "theo.m3", "amelie.rally"],
 };
 const PENDING_REQUESTERS = ["gti.nico", "miata.zoe"];
 

@@ -152,6 +152,17 @@ describe("saved accounts", () => {
     expect(screen.getByText("@lea")).toBeOnTheScreen();
   });
 
+  test("a switch answered with an HTML page reports the server as unreachable", async () => {
+    await saveAccountOnPhone(lea);
+    await launchApp();
+    await screen.findByText("@lea");
+    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(new Response("<html></html>", { status: 502 }));
+
+    await pressButton("@lea");
+
+    expect(await screen.findByText("No connection to the server. Try again in a moment.")).toBeOnTheScreen();
+  });
+
   test("signing out deletes the refresh token and the cache", async () => {
     await launchApp(lea);
     await waitForStoredCache(lea.userId, "users");

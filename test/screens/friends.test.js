@@ -111,13 +111,37 @@ test("a request resent too soon shows the refusal", async () => {
   expect(await screen.findByText(/Try again in a few days/)).toBeOnTheScreen();
 });
 
+test.each([
+  [{ outgoing_request_ids: ["karim"] }, false],
+  [{ friend_ids: ["karim"] }, true],
+])("the relations change %j leaves the stories with isInvalidated %s", async (relations, expectedIsInvalidated) => {
+  const commands = { sendFriendRequest: (input, database) => database.setDocument(RELATIONS_PATH, relations) };
+  const { session } = await renderFriends("suggestions", {}, commands);
+  session.queryClient.setQueryData(["stories"], []);
+
+  await pressButton("Add Karim");
+  await waitFor(() => expect(session.queryClient.isMutating()).toBe(0));
+
+  expect(session.queryClient.getQueryState(["stories"]).isInvalidated).toBe(expectedIsInvalidated);
+});
+
 describe("search", () => {
-  test("ignores the @ and the case", async () => {
+  test("ignores the @, the case and accents", async () => {
     await renderFriends("friends");
 
-    await typeText("Search by handle", "@LE");
+    await typeText("Search by handle", "@LÉ");
 
     expect(await findHandles()).toEqual(["@lea.desmo", "@leo"]);
+  });
+
+  test("shows the current name of a user whose cached profile is older", async () => {
+    const { database } = await renderFriends("friends", { friend_ids: ["lea"] });
+    await screen.findByText("Léa");
+    database.setDocument("users/lea", { display_name: "Léa Desmo" });
+
+    await typeText("Search by handle", "lea");
+
+    expect(await screen.findByText("Léa Desmo")).toBeOnTheScreen();
   });
 
   test("leaves out blocked users", async () => {

@@ -25,7 +25,13 @@ const DOCUMENTS = {
   "users/camille": buildUser({ role: "moderator" }),
   "users/lea": buildUser({ handle: "lea.desmo", display_name: "Léa" }),
   "moderation_cases/sale": CASE,
-  "certification_requests/lea": { user_id: "lea", status: "pending", reason: "Mon club", created_at: NOW.getTime() },
+  "certification_requests/lea": {
+    user_id: "lea",
+    status: "pending",
+    reason: "Mon club",
+    proof_url: "private/proof",
+    created_at: NOW.getTime(),
+  },
   "moderation_decisions/first": {
     action: "hide",
     target_type: "user",
@@ -45,8 +51,14 @@ function renderCase(overrides, commands) {
   });
 }
 
+function renderProfileOfLea(overrides) {
+  const documents = { ...DOCUMENTS, "users/lea": { ...DOCUMENTS["users/lea"], ...overrides } };
+  return renderScreen("Profile", { params: { userId: "lea" }, documents });
+}
+
 async function renderRequests() {
-  const result = await renderScreen("ModerationQueue", { documents: DOCUMENTS });
+  const commands = { signCertificationProof: () => ({ url: PHOTO_URL }) };
+  const result = await renderScreen("ModerationQueue", { documents: DOCUMENTS, commands });
   await pressControl("tab", "Certifications");
   return result;
 }
@@ -86,6 +98,32 @@ test("the queue leaves out a case about the moderator", async () => {
 });
 
 describe("a case", () => {
+  test("shows the queue's copy before its reports have loaded", async () => {
+    await renderScreen("ModerationQueue", {
+      documents: DOCUMENTS,
+      commands: { getCaseDetail: () => new Promise(() => {}) },
+    });
+
+    await pressButton(/^Listing/);
+
+    expect(await screen.findByText("Acompte exigé")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Dismiss", "open", "listings", false],
+    ["Restore", "hidden", "listings", true],
+    ["Restore", "hidden", "gatherings", false],
+  ])("%s on a listing in status %s leaves %s with isInvalidated %s", async (label, status, collection, expected) => {
+    const { session } = await renderCase({ status });
+    session.queryClient.setQueryData([collection], []);
+
+    await pressButton(label);
+    await pressButton("Confirm");
+    await screen.findByText(/^(Reports dismissed|Content restored)$/);
+
+    expect(session.queryClient.getQueryState([collection]).isInvalidated).toBe(expected);
+  });
+
   test("is hidden with a reason", async () => {
     const { runCommand } = await renderCase();
 
@@ -159,6 +197,22 @@ describe("a case", () => {
 });
 
 describe("a certification request", () => {
+  test("is listed without signing its proof", async () => {
+    const { runCommand } = await renderRequests();
+
+    await screen.findByText("View proof");
+
+    expect(runCommand).not.toHaveBeenCalled();
+  });
+
+  test("opens its proof", async () => {
+    await renderRequests();
+
+    await pressButton("View proof");
+
+    expect(await screen.findByRole("button", { name: "Close" })).toBeOnTheScreen();
+  });
+
   test("is approved after a confirmation", async () => {
     const { runCommand } = await renderRequests();
 
@@ -192,8 +246,30 @@ test("the log names each decision and its moderator", async () => {
   expect(screen.getByText("8 Apr, 10:00 · by @camille.flat")).toBeOnTheScreen();
 });
 
+describe("an account whose deletion is in progress", () => {
+  const blankProfile = buildUser({ handle: "", display_name: "", is_hidden: true, deleted_at: NOW.getTime() });
+
+  test("is named as deleted in the log", async () => {
+    await renderScreen("DecisionLog", { documents: { ...DOCUMENTS, "users/lea": blankProfile } });
+
+    expect(await screen.findByText(/^Deleted account/)).toBeOnTheScreen();
+  });
+
+  test("has no profile page", async () => {
+    await renderProfileOfLea(blankProfile);
+
+    expect(await screen.findByText("This profile is not available")).toBeOnTheScreen();
+  });
+});
+
+test("a suspended profile says so to a moderator", async () => {
+  await renderProfileOfLea({ is_hidden: true, is_suspended: true });
+
+  expect(await screen.findByText("Account suspended")).toBeOnTheScreen();
+});
+
 test("a moderator grants the role from a profile", async () => {
-  const { runCommand } = await renderScreen("Profile", { params: { userId: "lea" }, documents: DOCUMENTS });
+  const { runCommand } = await renderProfileOfLea();
 
   await pressButton("More options");
   await pressButton("Make moderator");

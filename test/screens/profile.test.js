@@ -107,6 +107,30 @@ describe("editing", () => {
     expect(await screen.findByRole("heading", { name: "Camille Flat" })).toBeOnTheScreen();
   });
 
+  test("sends only the changed fields", async () => {
+    const { runCommand } = await renderScreen("EditProfile");
+    await typeText("Bio", "Flat-six");
+
+    await pressButton("Save changes");
+
+    await waitFor(() => expect(runCommand).toHaveBeenCalledWith("updateProfile", { bio: "Flat-six" }));
+  });
+
+  test.each([
+    ["Bio", ["users", "document", "lea"], false],
+    ["Bio", ["stories", "summaries"], false],
+    ["Display name", ["stories", "summaries"], true],
+  ])("a change of %s leaves the query %j with isInvalidated %s", async (label, queryKey, expectedIsInvalidated) => {
+    const { session } = await renderScreen("EditProfile");
+    session.queryClient.setQueryData(queryKey, null);
+    await typeText(label, "Flat-six");
+
+    await pressButton("Save changes");
+    await screen.findByText(PREVIOUS_SCREEN_TEXT);
+
+    expect(session.queryClient.getQueryState(queryKey).isInvalidated).toBe(expectedIsInvalidated);
+  });
+
   test("a GIF becomes the avatar without being converted", async () => {
     const { runCommand } = await renderScreen("EditProfile");
     await pickGifAvatar();

@@ -56,6 +56,7 @@ describe("a form", () => {
 
   test("closes after a save although the refetch never ends", async () => {
     const { database } = await renderScreen("EditProfile");
+    await typeText("Bio", "Flat-six");
     database.getDocument.mockReturnValue(new Promise(() => {}));
 
     await pressButton("Save changes");

@@ -14,6 +14,8 @@ export function PasswordField({ isNewPassword = false, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNewPassword ? "new-password" : "current-password"}
+      hint={isNewPassword && t("form.newPasswordHint")}
+      enterKeyHint="done"
       trailing={
         <IconButton
           icon={isVisible ? "eye-off-outline" : "eye-outline"}

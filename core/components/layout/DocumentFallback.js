@@ -8,8 +8,20 @@ import { QueryFallback } from "./QueryFallback";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 
+function DocumentSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={210} borderRadius={radius.card} />
+      <SkeletonBlock width="70%" height={30} />
+      <SkeletonBlock height={170} borderRadius={radius.card} />
+      <SkeletonBlock />
+      <SkeletonBlock width="60%" />
+    </Skeleton>
+  );
+}
+
 /** The whole screen of a document that is loading, failed to load or was removed. */
-export function DocumentFallback({ query, removedTitle, removedMessage }) {
+export function DocumentFallback({ query, skeleton = <DocumentSkeleton />, removedTitle, removedMessage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -17,15 +29,7 @@ export function DocumentFallback({ query, removedTitle, removedMessage }) {
       <ScreenHeader />
       <QueryFallback
         query={query}
-        skeleton={
-          <Skeleton style={styles.skeleton}>
-            <SkeletonBlock height={210} borderRadius={radius.card} />
-            <SkeletonBlock width="70%" height={30} />
-            <SkeletonBlock height={170} borderRadius={radius.card} />
-            <SkeletonBlock />
-            <SkeletonBlock width="60%" />
-          </Skeleton>
-        }
+        skeleton={skeleton}
         empty={
           <EmptyState
             icon="eye-off-outline"

@@ -4,7 +4,7 @@ import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { useSession } from "@core/lib/session";
 import { UserRow } from "@core/profiles/components/UserRow";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@themes";
 import { FriendRowActions } from "./FriendRowActions";
@@ -22,7 +22,7 @@ function DetailLine({ color, children }) {
 function UserCard({ userId, RowActions }) {
   const navigation = useNavigation();
   const session = useSession();
-  const { data: user } = useProfile(userId);
+  const user = useListedProfile(userId);
   if (!user) {
     return null;
   }

@@ -7,13 +7,14 @@ import { useNavigation } from "@react-navigation/native";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { buildSuspension } from "../decisions";
 import { useReasonedDecision } from "../useReasonedDecision";
 
 export function AuthorCard({ userId, hasSuspendButton }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: author } = useProfile(userId);
-  const suspendProps = useReasonedDecision("suspend", { commandName: "suspendUser", otherUserId: userId });
+  const suspendProps = useReasonedDecision(buildSuspension(userId));
   if (!author) {
     return null;
   }

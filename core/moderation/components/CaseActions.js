@@ -3,19 +3,17 @@ import { Button } from "@core/components/ui/Button";
 import { CASE_TRANSITIONS } from "@pleins-phares/functions/domain/moderation";
 import { spacing } from "@themes";
 import { StyleSheet } from "react-native";
-import { getDecisionKind } from "../format";
+import { buildCaseDecision } from "../decisions";
 import { useConfirmedDecision } from "../useConfirmedDecision";
 import { useReasonedDecision } from "../useReasonedDecision";
 
 export function CaseActions({ moderationCase }) {
-  const { id: caseId, target_type: targetType, status } = moderationCase;
-  const command = { commandName: "decideCase", caseId };
-  const dismissProps = useConfirmedDecision("dismiss", { ...command, action: "dismiss" });
-  const hideProps = useReasonedDecision(getDecisionKind("hide", targetType), { ...command, action: "hide" });
-  const restoreProps = useConfirmedDecision(getDecisionKind("restore", targetType), { ...command, action: "restore" });
+  const dismissProps = useConfirmedDecision(buildCaseDecision(moderationCase, "dismiss"));
+  const hideProps = useReasonedDecision(buildCaseDecision(moderationCase, "hide"));
+  const restoreProps = useConfirmedDecision(buildCaseDecision(moderationCase, "restore"));
 
   function isAllowed(action) {
-    return CASE_TRANSITIONS[action].fromStatuses.includes(status);
+    return CASE_TRANSITIONS[action].fromStatuses.includes(moderationCase.status);
   }
 
   return (

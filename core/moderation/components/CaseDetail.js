@@ -2,13 +2,14 @@ import { useRefreshControl } from "@core/components/layout/useRefreshControl";
 import { Card } from "@core/components/ui/Card";
 import { Notice } from "@core/components/ui/Notice";
 import { Section } from "@core/components/ui/Section";
+import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { useNow } from "@core/lib/useNow";
-import { colors, spacing } from "@themes";
+import { colors, sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { DECISION_APPEARANCES } from "../appearance";
-import { getDecisionKind } from "../format";
+import { getDecisionKind } from "../decisions";
 import { AuthorCard } from "./AuthorCard";
 import { CaseActions } from "./CaseActions";
 import { ContentCopy } from "./ContentCopy";
@@ -35,6 +36,7 @@ export function CaseDetail({ query }) {
   const refreshControl = useRefreshControl(query);
   const moderationCase = query.data;
   const { target_type: targetType, reports } = moderationCase;
+  const isDecidable = moderationCase.status === "open" || !moderationCase.is_target_deleted;
 
   return (
     <>
@@ -54,6 +56,7 @@ export function CaseDetail({ query }) {
           <ContentCopy content={moderationCase.content} />
         </Card>
         <AuthorCard userId={moderationCase.owner_id} hasSuspendButton={targetType !== "user"} />
+        {query.isPlaceholderData && <ListSkeleton rowCount={2} pictureSize={sizes.touchTarget} />}
         {reports.length > 0 && (
           <Section title={t("moderation.case.reportCount", { count: reports.length })}>
             {reports.map((report) => (
@@ -62,9 +65,7 @@ export function CaseDetail({ query }) {
           </Section>
         )}
       </ScrollView>
-      {(moderationCase.status === "open" || !moderationCase.is_target_deleted) && (
-        <CaseActions moderationCase={moderationCase} />
-      )}
+      {isDecidable && !query.isPlaceholderData && <CaseActions moderationCase={moderationCase} />}
     </>
   );
 }

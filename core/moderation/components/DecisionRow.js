@@ -7,7 +7,7 @@ import { useNavigation } from "@react-navigation/native";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { DECISION_APPEARANCES } from "../appearance";
-import { getDecisionKind } from "../format";
+import { getDecisionKind } from "../decisions";
 import { useHandle } from "../useHandle";
 
 export function DecisionRow({ decision }) {

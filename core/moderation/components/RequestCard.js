@@ -1,41 +1,43 @@
 import { Button } from "@core/components/ui/Button";
 import { Card } from "@core/components/ui/Card";
-import { ListRow } from "@core/components/ui/ListRow";
-import { Photo } from "@core/components/ui/Photo";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { formatElapsedTime } from "@core/i18n/format";
-import { translateError } from "@core/lib/toast";
+import { useAction } from "@core/lib/useWrite";
 import { UserRow } from "@core/profiles/components/UserRow";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
+import { SettingsRow } from "@core/settings/components/SettingsRow";
 import { useNavigation } from "@react-navigation/native";
-import { radius } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useProofUrl } from "../hooks";
+import { buildCertificationDecision } from "../decisions";
+import { useSignProof } from "../hooks";
 import { useConfirmedDecision } from "../useConfirmedDecision";
 import { useReasonedDecision } from "../useReasonedDecision";
 
-function ProofRow({ request }) {
+// The proof is signed on request, so that the list sends no command per row.
+function ProofRow({ applicantId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: url, error, refetch } = useProofUrl(request);
+  const signProof = useSignProof();
+  const { runAction: openProof, isPending } = useAction(async () =>
+    navigation.navigate("PhotoViewer", { urls: [await signProof(applicantId)] }),
+  );
   return (
-    <ListRow
-      leading={<Photo url={url} style={styles.proof} />}
+    <SettingsRow
+      icon="document-attach-outline"
       title={t("moderation.queue.openProof")}
-      subtitle={error && translateError(error)}
-      onPress={() => (url ? navigation.navigate("PhotoViewer", { urls: [url] }) : refetch())}
+      isLoading={isPending}
+      onPress={openProof}
     />
   );
 }
 
 export function RequestCard({ request, now }) {
   const navigation = useNavigation();
-  const { data: applicant } = useProfile(request.user_id);
-  const command = { commandName: "decideCertification", applicantId: request.user_id };
-  const refuseProps = useReasonedDecision("refuse_certification", { ...command, status: "refused" });
-  const approveProps = useConfirmedDecision("approve_certification", { ...command, status: "approved" });
+  const applicant = useListedProfile(request.user_id);
+  const refuseProps = useReasonedDecision(buildCertificationDecision(request.user_id, "refused"));
+  const approveProps = useConfirmedDecision(buildCertificationDecision(request.user_id, "approved"));
   return (
     <Card>
       {applicant && (
@@ -46,7 +48,7 @@ export function RequestCard({ request, now }) {
         />
       )}
       <Text selectable>{request.reason}</Text>
-      {request.proof_url && <ProofRow request={request} />}
+      {request.proof_url && <ProofRow applicantId={request.user_id} />}
       <Row>
         <Button isCompact variant="secondary" style={styles.button} {...refuseProps} />
         <Button isCompact style={styles.button} {...approveProps} />
@@ -56,6 +58,5 @@ export function RequestCard({ request, now }) {
 }
 
 const styles = StyleSheet.create({
-  proof: { width: 72, height: 48, borderRadius: radius.field },
   button: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { Button } from "@core/components/ui/Button";
 import { Card } from "@core/components/ui/Card";
+import { Notice } from "@core/components/ui/Notice";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { FriendButton } from "@core/friends/components/FriendButton";
 import { useFriendship } from "@core/friends/useFriendship";
+import { DECISION_APPEARANCES } from "@core/moderation/appearance";
 import { useNavigation } from "@react-navigation/native";
 import { sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -14,6 +16,16 @@ export function OtherProfileActions({ user }) {
   const navigation = useNavigation();
   const { status, isPending, declineRequest } = useFriendship(user);
 
+  // Only a moderator can read a suspended profile.
+  if (user.is_suspended) {
+    return (
+      <Notice
+        title={t("moderation.decisions.suspend.done")}
+        message={t("moderation.suspended.moderatorHint")}
+        {...DECISION_APPEARANCES.suspend}
+      />
+    );
+  }
   if (status === "incoming") {
     return (
       <Card>

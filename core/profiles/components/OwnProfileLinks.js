@@ -1,21 +1,15 @@
 import { Card } from "@core/components/ui/Card";
 import { ModerationRows } from "@core/moderation/components/ModerationRows";
-import { SettingsRow } from "@core/settings/components/SettingsRow";
-import { useNavigation } from "@react-navigation/native";
+import { RouteRow } from "@core/settings/components/SettingsRow";
 import { spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 export function OwnProfileLinks() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Card style={styles.card}>
-      <SettingsRow
-        icon="calendar-outline"
-        title={t("gatherings.mine.title")}
-        onPress={() => navigation.navigate("MyGatherings")}
-      />
+      <RouteRow icon="calendar-outline" title={t("gatherings.mine.title")} routeName="MyGatherings" />
       <ModerationRows />
     </Card>
   );

@@ -61,9 +61,8 @@ export default function DeleteAccountScreen() {
         <PasswordField
           control={form.control}
           name="password"
-          label={t("account.deletion.password")}
+          label={t("auth.password")}
           hint={t("account.deletion.passwordHint")}
-          enterKeyHint="done"
           onSubmitEditing={submitProps.onSubmit}
         />
       </Card>

@@ -13,13 +13,14 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 export default function DecisionReasonScreen({ navigation, route }) {
-  const { kind, command } = route.params;
+  const { decision } = route.params;
+  const { kind } = decision;
   const { t } = useTranslation();
-  const sendDecision = useSendDecision();
+  const sendDecision = useSendDecision(decision);
   const form = useForm({ defaultValues: { reason: "" }, resolver: zodResolver(decisionReasonSchema) });
   const markSaved = useDiscardGuard(form.formState.isDirty);
   const submitProps = useSubmit(form, async ({ reason }) => {
-    await sendDecision({ ...command, reason });
+    await sendDecision({ reason });
     markSaved();
     showToast(t(`moderation.decisions.${kind}.done`));
     navigation.goBack();

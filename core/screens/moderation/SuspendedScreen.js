@@ -9,7 +9,7 @@ import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { useSuspension } from "@core/moderation/hooks";
 import { useOwnProfile } from "@core/profiles/hooks";
 import { ContactRow } from "@core/settings/components/ContactRow";
-import { SettingsRow } from "@core/settings/components/SettingsRow";
+import { RouteRow, SettingsRow } from "@core/settings/components/SettingsRow";
 import { colors, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -29,7 +29,7 @@ function SuspensionReason() {
   );
 }
 
-export default function SuspendedScreen({ navigation }) {
+export default function SuspendedScreen() {
   const { t } = useTranslation();
   const { handle } = useOwnProfile();
   const confirmSignOut = useSignOut();
@@ -46,29 +46,21 @@ export default function SuspendedScreen({ navigation }) {
         <SuspensionReason />
         <Card>
           <ContactRow title={t("moderation.suspended.appeal")} />
-          <SettingsRow
-            icon="document-text-outline"
-            title={t("settings.terms")}
-            onPress={() => navigation.navigate("Terms")}
-          />
+          <RouteRow icon="document-text-outline" title={t("settings.terms")} routeName="Terms" />
         </Card>
         <Card>
-          <SettingsRow
-            icon="swap-horizontal"
-            title={t("auth.accounts.open")}
-            onPress={() => navigation.navigate("Accounts")}
-          />
+          <RouteRow icon="swap-horizontal" title={t("auth.accounts.open")} routeName="Accounts" />
           <SettingsRow
             icon="log-out-outline"
             title={t("auth.signOut.action")}
             trailing={null}
             onPress={confirmSignOut}
           />
-          <SettingsRow
+          <RouteRow
             icon="trash-outline"
             title={t("moderation.suspended.deleteAccount")}
             titleColor={colors.danger}
-            onPress={() => navigation.navigate("DeleteAccount")}
+            routeName="DeleteAccount"
           />
         </Card>
       </ScrollView>

@@ -31,7 +31,14 @@ export default function EditProfileScreen({ navigation }) {
   const submitProps = useSubmit(form, async (values) => {
     const [avatarUrl = null] = await avatarUploads.resolveUrls();
     const [bannerUrl = null] = await bannerUploads.resolveUrls();
-    await updateProfile({ ...values, avatar_url: avatarUrl, banner_url: bannerUrl });
+    const nextValues = { ...values, avatar_url: avatarUrl, banner_url: bannerUrl };
+    // An untouched field is omitted, so that it cannot overwrite a change made on another phone.
+    const changedEntries = Object.entries(nextValues).filter(
+      ([name, value]) => value !== formState.defaultValues[name],
+    );
+    if (changedEntries.length > 0) {
+      await updateProfile(Object.fromEntries(changedEntries));
+    }
     markSaved();
     showToast(t("common.changesSaved"));
     navigation.goBack();

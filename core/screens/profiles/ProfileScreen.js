@@ -2,6 +2,7 @@ import { DocumentFallback } from "@core/components/layout/DocumentFallback";
 import { useRelations } from "@core/friends/relations";
 import { BlockedProfile } from "@core/profiles/components/BlockedProfile";
 import { ProfileDetail } from "@core/profiles/components/ProfileDetail";
+import { ProfileSkeleton } from "@core/profiles/components/ProfileSkeleton";
 import { useProfile } from "@core/profiles/hooks";
 import { useTranslation } from "react-i18next";
 
@@ -14,9 +15,15 @@ export default function ProfileScreen({ route }) {
   if (query.data && relations.blocked_user_ids.includes(userId)) {
     return <BlockedProfile user={query.data} />;
   }
-  if (!query.data || relations.excluded_user_ids.includes(userId)) {
+  // A moderator can read the blank profile of an account that is being deleted.
+  if (!query.data || query.data.deleted_at || relations.excluded_user_ids.includes(userId)) {
     return (
-      <DocumentFallback query={query} removedTitle={t("profiles.removed")} removedMessage={t("profiles.removedHint")} />
+      <DocumentFallback
+        query={query}
+        skeleton={<ProfileSkeleton />}
+        removedTitle={t("profiles.removed")}
+        removedMessage={t("profiles.removedHint")}
+      />
     );
   }
   return <ProfileDetail query={query} />;

@@ -46,8 +46,6 @@ export default function ChangePasswordScreen({ navigation }) {
           control={form.control}
           name="newPassword"
           label={t("settings.password.new")}
-          hint={t("auth.passwordHint")}
-          enterKeyHint="done"
           onSubmitEditing={submitProps.onSubmit}
         />
       </Card>

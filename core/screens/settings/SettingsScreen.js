@@ -10,17 +10,11 @@ import { ContactRow } from "@core/settings/components/ContactRow";
 import { HomeDepartmentRow } from "@core/settings/components/HomeDepartmentRow";
 import { LanguageRow } from "@core/settings/components/LanguageRow";
 import { SettingsGroup } from "@core/settings/components/SettingsGroup";
-import { SettingsRow } from "@core/settings/components/SettingsRow";
-import { useNavigation } from "@react-navigation/native";
+import { RouteRow, SettingsRow } from "@core/settings/components/SettingsRow";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 
 const AVATAR_SIZE = 56;
-
-function RouteRow({ routeName, ...rowProps }) {
-  const navigation = useNavigation();
-  return <SettingsRow onPress={() => navigation.navigate(routeName)} {...rowProps} />;
-}
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

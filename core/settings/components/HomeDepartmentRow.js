@@ -2,10 +2,8 @@ import { formatDepartment } from "@core/areas/area";
 import { DepartmentPicker } from "@core/areas/components/AreaPickers";
 import { useAction } from "@core/lib/useWrite";
 import { useOwnProfile, useUpdateProfile } from "@core/profiles/hooks";
-import { colors } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import { SettingsRow } from "./SettingsRow";
 
 export function HomeDepartmentRow() {
@@ -19,7 +17,7 @@ export function HomeDepartmentRow() {
         icon="location-outline"
         title={t("profiles.homeDepartment")}
         subtitle={homeDept ? formatDepartment(homeDept) : t("settings.noDepartment")}
-        trailing={isPending ? <ActivityIndicator color={colors.accent} aria-label={t("common.loading")} /> : undefined}
+        isLoading={isPending}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
