@@ -29,6 +29,7 @@ export const DECISION_APPEARANCES = {
   lift_suspension: { icon: "lock-open-outline", color: colors.success },
   approve_certification: { icon: "mdi:check-decagram", color: colors.accent },
   refuse_certification: { icon: "close-circle-outline", color: colors.textSecondary },
+  revoke_certification: { icon: "mdi:alert-decagram-outline", color: colors.danger },
   grant_role: { icon: "shield-checkmark-outline", color: colors.accent },
   revoke_role: { icon: "shield-outline", color: colors.textSecondary },
 };

@@ -50,6 +50,15 @@ export function buildCertificationDecision(applicantId, status) {
   };
 }
 
+export function buildCertificationRevocation(otherUserId) {
+  return {
+    kind: "revoke_certification",
+    commandName: "revokeCertification",
+    input: { otherUserId },
+    invalidatedKeys: [getProfileKey(otherUserId)],
+  };
+}
+
 export function buildRoleChange(otherUserId, role) {
   return {
     kind: role === "moderator" ? "grant_role" : "revoke_role",

@@ -40,14 +40,16 @@ export async function fetchCaseDetail(session, caseId) {
   return moderationCase;
 }
 
-function hasPrivateMedia(content) {
-  return [...content.image_urls, content.video_url, content.voice_note?.url].filter(Boolean).some(isPrivateMediaUrl);
+/** Tells whether the media of a listed case is private or hidden, and so readable only through fetchCaseDetail. */
+export function needsSignedMedia({ status, content }) {
+  const urls = [...content.image_urls, content.video_url, content.voice_note?.url].filter(Boolean);
+  return urls.some((url) => status === "hidden" || isPrivateMediaUrl(url));
 }
 
-/** Returns the queue's copy of a case, without reports. A case with private media needs the server's signatures. */
+/** Returns the queue's copy of a case, without its reports, or undefined if there is none that can be shown. */
 export function findListedCase(session, caseId) {
   const moderationCase = buildDocumentQuery(session, "moderation_cases", caseId).initialData();
-  return moderationCase && !hasPrivateMedia(moderationCase.content) ? { ...moderationCase, reports: [] } : undefined;
+  return moderationCase && !needsSignedMedia(moderationCase) ? { ...moderationCase, reports: [] } : undefined;
 }
 
 export async function signProof(session, applicantId) {

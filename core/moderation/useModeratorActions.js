@@ -1,5 +1,5 @@
 import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
-import { buildRoleChange, buildSuspension } from "./decisions";
+import { buildCertificationRevocation, buildRoleChange, buildSuspension } from "./decisions";
 import { useIsModerator } from "./hooks";
 import { useConfirmedDecision } from "./useConfirmedDecision";
 import { useReasonedDecision } from "./useReasonedDecision";
@@ -9,5 +9,13 @@ export function useModeratorActions(user) {
   const isModerator = useIsModerator();
   const roleAction = useConfirmedDecision(buildRoleChange(user.id, hasModeratorRole(user) ? "user" : "moderator"));
   const suspendAction = useReasonedDecision(buildSuspension(user.id));
-  return isModerator ? [roleAction, !user.is_suspended && { ...suspendAction, isDestructive: true }] : [];
+  const revokeAction = useReasonedDecision(buildCertificationRevocation(user.id));
+  if (!isModerator) {
+    return [];
+  }
+  return [
+    roleAction,
+    user.certified && { ...revokeAction, isDestructive: true },
+    !user.is_suspended && { ...suspendAction, isDestructive: true },
+  ];
 }

@@ -268,6 +268,26 @@ test("a suspended profile says so to a moderator", async () => {
   expect(await screen.findByText("Account suspended")).toBeOnTheScreen();
 });
 
+test("a moderator removes a certification from a profile, with a reason", async () => {
+  const { runCommand } = await renderProfileOfLea({ certified: true });
+
+  await pressButton("More options");
+  await pressButton("Remove certification");
+  await typeText("Reason", "Club dissous");
+  await pressButton("Remove badge");
+
+  expect(runCommand).toHaveBeenCalledWith("revokeCertification", { otherUserId: "lea", reason: "Club dissous" });
+});
+
+test("a profile that is not certified offers no removal", async () => {
+  await renderProfileOfLea();
+
+  await pressButton("More options");
+  await screen.findByText("Suspend");
+
+  expect(screen.queryByText("Remove certification")).not.toBeOnTheScreen();
+});
+
 test("a moderator grants the role from a profile", async () => {
   const { runCommand } = await renderProfileOfLea();
 

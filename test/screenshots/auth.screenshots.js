@@ -1,26 +1,62 @@
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
-import { expect, fillField, openAsCamille, pressButton, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
+import { expect, fillField, openAsCamille, pressButton, pressMenuItem, setOffline, test } from "../support/browser.js";
+import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+
+function storeSavedAccounts(page, displayNames) {
+  const accounts = displayNames.map((name) => ({ user_id: name, handle: name.toLowerCase(), display_name: name }));
+  const json = JSON.stringify({ state: { accounts, activeUserId: null }, version: 0 });
+  return page.addInitScript((value) => localStorage.setItem("savedAccounts", value), json);
+}
 
 test("accounts, sign-in and password reset", async ({ page }) => {
   await page.goto("/");
   await expect(page.getByText("@camille.flat")).toBeVisible();
   await captureBothSizes(page, "accounts.default");
   await pressButton(page, "Ajouter un compte");
+  await captureBothSizes(page, "sign-in.default");
   await fillField(page, "E-mail", getTestEmail("lea.desmo"));
   await fillField(page, "Mot de passe", "incorrect");
   await pressButton(page, "Se connecter");
+  await expect(page.getByText("E-mail ou mot de passe incorrect.")).toBeVisible();
   await captureScreen(page, "sign-in.invalid");
   await pressButton(page, /^Mot de passe oublié/);
   await captureScreen(page, "reset-password.default");
   await pressButton(page, "Envoyer le lien");
+  await expect(page.getByText("Regarde tes e-mails")).toBeVisible();
   await captureScreen(page, "reset-password.sent");
+  await pressButton(page, "Revenir à la connexion");
+  await page.route("**/accounts:signInWithPassword*", () => {});
+  await pressButton(page, "Se connecter");
+  await captureScreen(page, "sign-in.submitting");
+});
+
+test("five saved accounts", async ({ page }) => {
+  await storeSavedAccounts(page, ["Camille", "Karim", "Max", "Odile", "Tom"]);
+  await page.goto("/");
+  await expect(page.getByText("5 comptes au maximum")).toBeVisible();
+  await captureScreen(page, "accounts.full");
+  await setOffline(page);
+  await pressButton(page, /^Camille/);
+  await captureScreen(page, "accounts.offline");
+});
+
+test("no saved account, in English", async ({ openPhone }) => {
+  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
+  await storeSavedAccounts(page, ["Max"]);
+  await page.goto("/");
+  await pressButton(page, "Remove @max from this phone");
+  await pressMenuItem(page, "Remove");
+  await captureBothSizes(page, "accounts.empty-english");
+  await enlargeText(page);
+  await captureScreen(page, "accounts.large-english");
 });
 
 test("sign-up", async ({ page }) => {
   await page.goto("/");
   await pressButton(page, "Créer un compte");
   await captureBothSizes(page, "sign-up.default");
+  await pressButton(page, "Continuer");
+  await captureScreen(page, "sign-up.invalid");
   await fillField(page, "E-mail", getTestEmail(`pilote${Date.now()}`));
   await fillField(page, "Mot de passe", TEST_PASSWORD);
   await pressButton(page, "Continuer");
@@ -29,7 +65,7 @@ test("sign-up", async ({ page }) => {
   await page.getByRole("checkbox").click();
   await pressButton(page, "Créer mon compte");
   await expect(page.getByText("Ce pseudo est déjà pris.")).toBeVisible();
-  await captureScreen(page, "create-profile.invalid");
+  await captureBothSizes(page, "create-profile.invalid");
   await pressButton(page, "Conditions d’utilisation");
   await captureScreen(page, "terms.default");
 });

@@ -9,7 +9,8 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { deleteDocuments } from "../support/seededData.js";
 
 async function openQueue(page) {
   await page.goto("/moderation");
@@ -19,7 +20,7 @@ async function openQueue(page) {
 
 async function captureCase(page, rowName, screenshotName) {
   await pressButton(page, rowName);
-  await expect(page.getByText(/copie conservée/)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^(Classer|Lever la suspension)$/ })).toBeVisible();
   await captureScreen(page, screenshotName);
 }
 
@@ -56,6 +57,8 @@ test("a report", async ({ page }) => {
   await pressButton(page, "Plus d’options");
   await captureScreen(page, "report.menu");
   await pressMenuItem(page, "Signaler l’annonce");
+  await pressButton(page, "Envoyer le signalement");
+  await captureScreen(page, "report.invalid");
   await page.getByRole("radio", { name: "Arnaque ou fraude" }).click();
   await captureBothSizes(page, "report.default");
   await fillField(page, "Précisions", "Le prix est dix fois trop bas.");
@@ -79,19 +82,55 @@ test("the other states of the queue", async ({ page }) => {
   await expect(page.getByText("Promo Jantes")).toBeVisible();
   await captureScreen(page, "moderation.hidden");
   await captureCase(page, /^Profil.*Promo/, "case.suspended");
+  await pressButton(page, /@promo\.jantes/);
+  await captureScreen(page, "profile.suspended");
   await pressButton(page, "Retour");
-  await setReadFault(page, "pending");
+  await pressButton(page, "Retour");
+  await setReadFault(page, "failing");
   await page.getByRole("tab", { name: "Certifications" }).click();
+  await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
+  await captureScreen(page, "moderation.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
   await captureScreen(page, "moderation.loading");
   await setOffline(page);
   await pressButton(page, "Journal des décisions");
   await captureScreen(page, "decision-log.offline");
 });
 
+test("an empty queue, then the removal of a certification", async ({ page }) => {
+  await Promise.all(["moderation_cases", "certification_requests", "moderation_decisions"].map(deleteDocuments));
+  await page.goto("/moderation");
+  await pressButton(page, /^Alex/);
+  await expect(page.getByText("La voie est libre")).toBeVisible();
+  await captureScreen(page, "moderation.empty");
+  await page.getByRole("tab", { name: "Certifications" }).click();
+  await expect(page.getByText("Aucune demande en attente")).toBeVisible();
+  await captureScreen(page, "moderation.requests-empty");
+  await pressButton(page, "Journal des décisions");
+  await expect(page.getByText("Aucune décision")).toBeVisible();
+  await captureScreen(page, "decision-log.empty");
+  await page.goto("/users/seed-v10-max");
+  await pressButton(page, "Plus d’options");
+  await captureScreen(page, "profile.moderator-menu");
+  await pressMenuItem(page, "Retirer la certification");
+  await captureScreen(page, "decision-reason.default");
+});
+
+test("the queue in English with large text", async ({ openPhone }) => {
+  const page = await openPhone({ locale: "en-GB", viewport: { width: 360, height: 740 } });
+  await page.goto("/moderation");
+  await pressButton(page, /^Alex/);
+  await expect(page.getByRole("button", { name: /^Listing.*Audi/ })).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "moderation.large-english");
+});
+
 for (const [name, handle, path, expectedText] of [
   ["certification.pending", "azur.classic", "/certification", "Demande en cours d’examen"],
-  ["certification.refused", "bastien44", "/certification", "Demande refusée"],
+  ["certification.refused", "bastien44", "/certification", "Pas de badge pour l’instant"],
   ["certification.certified", "v10.max", "/certification", "Ton profil est certifié"],
+  ["moderation.forbidden", "v10.max", "/moderation", "Réservé à la modération"],
   ["suspended.default", "promo.jantes", "/", "Publicité répétée"],
 ]) {
   test(name, async ({ page }) => {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { Photo } from "./Photo";
 import { Text } from "./Text";
 
-/** Shows `user.avatar_url`, or the initial of `user.display_name`. A missing `user` gives an empty disc. */
+/** Shows the `avatar_url` of a visible `user`, or else the initial of `display_name`. No `user` gives an empty disc. */
 export function Avatar({ user, size = 44, rendition, style }) {
   const [initial] = Array.from(user?.display_name ?? "");
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }, style]}>
-      {user?.avatar_url ? (
+      {user?.avatar_url && !user.is_hidden ? (
         <Photo url={user.avatar_url} rendition={rendition} style={StyleSheet.absoluteFill} />
       ) : (
         <Text

@@ -5,22 +5,22 @@ import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { formatCount, formatElapsedTime } from "@core/i18n/format";
-import { isPrivateMediaUrl } from "@pleins-phares/functions/domain/moderation";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ICONS_BY_TARGET_TYPE } from "../appearance";
 import { summarizeReports } from "../format";
+import { needsSignedMedia } from "../service";
 import { useHandle } from "../useHandle";
 
-// Private media is signed only once the case is opened.
-function CaseThumbnail({ url, targetType }) {
-  return url && !isPrivateMediaUrl(url) ? (
+function CaseThumbnail({ moderationCase }) {
+  const [url] = moderationCase.content.image_urls;
+  return url && !needsSignedMedia(moderationCase) ? (
     <Photo url={url} style={styles.thumbnail} />
   ) : (
     <View style={[styles.thumbnail, styles.placeholder]}>
-      <Icon name={ICONS_BY_TARGET_TYPE[targetType]} size={32} color={colors.textSecondary} />
+      <Icon name={ICONS_BY_TARGET_TYPE[moderationCase.target_type]} size={32} color={colors.textSecondary} />
     </View>
   );
 }
@@ -43,7 +43,7 @@ export function CaseRow({ moderationCase, now }) {
       onPress={() => navigation.push("ModerationCase", { caseId })}
     >
       <Card style={styles.card}>
-        <CaseThumbnail url={content.image_urls[0]} targetType={targetType} />
+        <CaseThumbnail moderationCase={moderationCase} />
         <View style={styles.texts}>
           <Row gap={spacing.xs}>
             <Text variant="overline" color={colors.accent} style={styles.typeName}>

@@ -30,7 +30,7 @@ export function ProfileHeader({ user }) {
   return (
     <View>
       <View style={styles.banner}>
-        <ProfileBanner url={user.banner_url} height={insets.top + BANNER_HEIGHT} />
+        <ProfileBanner url={user.is_hidden ? null : user.banner_url} height={insets.top + BANNER_HEIGHT} />
         <LinearGradient colors={[colors.backgroundTransparent, colors.background]} style={styles.shade} />
       </View>
       <Row style={styles.summary}>
