@@ -61,10 +61,10 @@ export function useActionMenu() {
   }
 
   /** Explains a denied permission, a key of the `permissions` translations, and links to the phone's Settings. */
-  function explainPermission(permission) {
+  function explainPermission(permission, message = t(`permissions.${permission}.message`)) {
     showMenu({
       title: t(`permissions.${permission}.title`),
-      message: t(`permissions.${permission}.message`),
+      message,
       actions: [{ label: t("permissions.openSettings"), icon: "settings-outline", onPress: openSettings }],
       cancelLabel: t("common.later"),
     });
