@@ -1,14 +1,7 @@
+import { readMatches } from "@core/lib/batchReads";
 import { fetchProfiles } from "@core/profiles/service";
 
 const PAGE_SIZE = 20;
-// The most values that Firestore accepts in an "in" filter.
-const MAX_FILTER_VALUE_COUNT = 30;
-
-function splitIntoChunks(values, chunkSize) {
-  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (value, index) =>
-    values.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 async function excludeRemovedUsers(session, attendees) {
   const profiles = await fetchProfiles(
@@ -31,17 +24,6 @@ export async function fetchAttendees(session, { gatheringId, cursor }) {
 
 /** Resolves to the attendees among `friendIds`. */
 export async function fetchAttendingFriends(session, { gatheringId, friendIds }) {
-  const pages = await Promise.all(
-    splitIntoChunks(friendIds, MAX_FILTER_VALUE_COUNT).map((userIds) =>
-      session.database.getPage({
-        path: `gatherings/${gatheringId}/attendees`,
-        filters: [["user_id", "in", userIds]],
-        limit: MAX_FILTER_VALUE_COUNT,
-      }),
-    ),
-  );
-  return excludeRemovedUsers(
-    session,
-    pages.flatMap(({ items }) => items),
-  );
+  const path = `gatherings/${gatheringId}/attendees`;
+  return excludeRemovedUsers(session, await readMatches(session.database, { path }, "user_id", friendIds));
 }

@@ -23,6 +23,10 @@ function getPeriodDays({ preset, firstDay, lastDay }, today) {
   }
 }
 
+export function isPeriodOver({ preset, lastDay }, now) {
+  return preset === "custom" && lastDay < toLocalDate(now);
+}
+
 /** Returns the `{ fromMs, toMs }` that a gathering must overlap. Days are those of the département, or of the phone. */
 export function resolveTimeRange({ area, period }, now) {
   if (period.preset === "all") {

@@ -1,10 +1,7 @@
 import { getHomeArea } from "@core/areas/area";
 import { useUnblockedItems } from "@core/friends/relations";
-import { buildShareUrl } from "@core/lib/links";
 import { buildPagedQuery } from "@core/lib/queryClient";
-import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
-import { showErrorToast } from "@core/lib/toast";
 import { useNow } from "@core/lib/useNow";
 import { useWrite } from "@core/lib/useWrite";
 import { useOwnProfile } from "@core/profiles/hooks";
@@ -12,8 +9,8 @@ import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { filterGatherings } from "./filters";
-import { formatShareMessage } from "./format";
+import { MAP_REGIONS_KEY } from "./cache";
+import { filterGatherings, isPeriodOver } from "./filters";
 import {
   buildGatheringQuery,
   cancelGathering,
@@ -25,23 +22,28 @@ import {
   postAnnouncement,
   updateGathering,
 } from "./service";
-import { createFilterStore } from "./store";
-
-const INVALIDATED_KEYS = [["gatherings"], ["map_regions"]];
+import { createFilterStore, UNFILTERED } from "./store";
 
 /** Returns the `filters` that the list and the map share, and `setFilters`, which merges changes into them. */
 export function useGatheringFilters() {
   const store = useSession().getStore(createFilterStore);
-  const storedFilters = useStore(store);
+  const { area, period, category, homeDept } = useStore(store);
   const profile = useOwnProfile();
+  const isAreaChosen = area !== null && (homeDept === undefined || homeDept === profile.home_dept);
+  const isOver = isPeriodOver(period, useNow());
   const filters = useMemo(
-    () => ({ ...storedFilters, area: storedFilters.area ?? getHomeArea(profile) }),
-    [storedFilters, profile],
+    () => ({ area: isAreaChosen ? area : getHomeArea(profile), period: isOver ? UNFILTERED.period : period, category }),
+    [isAreaChosen, area, profile, isOver, period, category],
   );
-  return { filters, isAreaChosen: storedFilters.area !== null, setFilters: store.setState };
+
+  function setFilters(changes) {
+    store.setState(changes.area ? { ...changes, homeDept: profile.home_dept } : changes);
+  }
+
+  return { filters, isAreaChosen, setFilters };
 }
 
-/** Returns the paged `query`, and its `items` without those of excluded users or those that have ended since. */
+/** Returns the paged `query`, and its `items` without those of excluded users, or ended or cancelled since. */
 export function useUpcomingGatherings(filters) {
   const session = useSession();
   const now = useNow();
@@ -51,7 +53,8 @@ export function useUpcomingGatherings(filters) {
       fetchPage: (cursor) => fetchUpcomingGatherings(session, { filters, now, cursor }),
     }),
   );
-  return { query, items: filterGatherings(useUnblockedItems(query.data, "organiser_id"), filters, now) };
+  const gatherings = useUnblockedItems(query.data, "organiser_id").filter(({ status }) => status === "published");
+  return { query, items: filterGatherings(gatherings, filters, now) };
 }
 
 export function useGathering(gatheringId) {
@@ -92,39 +95,22 @@ export function useRefreshGatheringActivity(gatheringId) {
     ]);
 }
 
-// Publishing also changes the organiser's gathering_count.
-function usePublication(write) {
-  return useWrite(write, [...INVALIDATED_KEYS, ["users", "document", useSession().userId]]);
-}
-
 export function useCreateGathering() {
-  return usePublication(createGathering);
+  return useWrite(createGathering, [MAP_REGIONS_KEY]);
 }
 
 export function useCreateGatheringSeries() {
-  return usePublication(createGatheringSeries);
+  return useWrite(createGatheringSeries, [MAP_REGIONS_KEY]);
 }
 
-export function usePostAnnouncement() {
-  return useWrite(postAnnouncement, [["gatherings"]]);
+export function usePostAnnouncement(gatheringId) {
+  return useWrite(postAnnouncement, [["gatherings", "document", gatheringId]]);
 }
 
-export function useUpdateGathering() {
-  return useWrite(updateGathering, INVALIDATED_KEYS);
+export function useUpdateGathering(gatheringId) {
+  return useWrite(updateGathering, [["gatherings", "document", gatheringId], MAP_REGIONS_KEY]);
 }
 
 export function useCancelGathering() {
-  return useWrite(cancelGathering, INVALIDATED_KEYS);
-}
-
-/** Returns the actions that hand `gathering` over to another app. */
-export function useGatheringSharing(gathering) {
-  const { sharing } = useServices();
-  return {
-    shareGathering: () =>
-      sharing
-        .shareLink({ message: formatShareMessage(gathering), url: buildShareUrl(`gatherings/${gathering.id}`) })
-        .catch(showErrorToast),
-    openDirections: () => sharing.openDirections(gathering).catch(showErrorToast),
-  };
+  return useWrite(cancelGathering, [MAP_REGIONS_KEY]);
 }

@@ -2,26 +2,22 @@ import { buildAreaFilters } from "@core/areas/areaFilters";
 import { buildDocumentQuery, updateCachedDocument } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
 import { MAX_GATHERING_DURATION_MS } from "@pleins-phares/functions/domain/gatherings";
+import { invalidateListsForDepartment, invalidateRemovedGathering } from "./cache";
 import { listMatchingTypes, resolveTimeRange } from "./filters";
 
 const PAGE_SIZE = 20;
 
 /** The query of one gathering. Its result also corrects the cached lists, which may predate an edit or a removal. */
 export function buildGatheringQuery(session, gatheringId) {
-  const { queryClient } = session;
   const documentQuery = buildDocumentQuery(session, "gatherings", gatheringId);
   return {
     ...documentQuery,
     async queryFn() {
       const gathering = await documentQuery.queryFn();
       if (gathering) {
-        updateCachedDocument(queryClient, "gatherings", gatheringId, gathering);
+        updateCachedDocument(session.queryClient, "gatherings", gatheringId, gathering);
       } else {
-        queryClient.invalidateQueries({
-          queryKey: ["gatherings"],
-          predicate: ({ state }) => Boolean(state.data?.pages),
-        });
-        queryClient.invalidateQueries({ queryKey: ["map_regions"] });
+        invalidateRemovedGathering(session, gatheringId);
       }
       return gathering;
     },
@@ -100,20 +96,37 @@ export async function fetchLinkedStories(session, { gatheringId, now }) {
   return items.filter((story, index) => authors[index]);
 }
 
-export function createGathering(session, { gatheringId, gathering }) {
-  return session.runCommand("createGathering", { gatheringId, gathering });
+export async function createGathering(session, { gatheringId, gathering }) {
+  await session.runCommand("createGathering", { gatheringId, gathering });
+  invalidateListsForDepartment(session, gathering.dept);
 }
 
-export function createGatheringSeries(session, { gatheringId, gathering, recurrence }) {
-  return session.runCommand("createGatheringSeries", { gatheringId, gathering, recurrence });
+export async function createGatheringSeries(session, { gatheringId, gathering, recurrence }) {
+  await session.runCommand("createGatheringSeries", { gatheringId, gathering, recurrence });
+  invalidateListsForDepartment(session, gathering.dept);
 }
 
-export function updateGathering(session, { gatheringId, gathering }) {
-  return session.runCommand("updateGathering", { gatheringId, gathering });
+// Lists filter and sort by these fields.
+function hasListFieldChanged(stored, input) {
+  return (
+    input.dept !== stored.dept ||
+    input.type !== stored.type ||
+    Date.parse(input.starts_at) !== stored.starts_at ||
+    Date.parse(input.ends_at) !== stored.ends_at
+  );
 }
 
-export function cancelGathering(session, { gatheringId, cancellationReason }) {
-  return session.runCommand("cancelGathering", { gatheringId, cancellationReason });
+export async function updateGathering(session, { storedGathering, gathering }) {
+  await session.runCommand("updateGathering", { gatheringId: storedGathering.id, gathering });
+  if (hasListFieldChanged(storedGathering, gathering)) {
+    invalidateListsForDepartment(session, gathering.dept);
+  }
+}
+
+export async function cancelGathering(session, { gatheringId, cancellationReason }) {
+  await session.runCommand("cancelGathering", { gatheringId, cancellationReason });
+  const fields = { status: "cancelled", cancellation_reason: cancellationReason };
+  updateCachedDocument(session.queryClient, "gatherings", gatheringId, fields);
 }
 
 export function postAnnouncement(session, { gatheringId, announcementId, text }) {

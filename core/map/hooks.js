@@ -1,13 +1,18 @@
 import { useRelations } from "@core/friends/relations";
+import { MAP_REGIONS_KEY } from "@core/gatherings/cache";
 import { filterGatherings } from "@core/gatherings/filters";
+import { fetchDocuments } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
+import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { containsViewport, getLoadedBounds, MAX_CLUSTERED_PIN_COUNT, selectMapContent } from "./mapContent";
 import { decodeMapRegions, fetchMapRegions } from "./service";
+
+const PAGE_SIZE = 20;
 
 /** Returns the `query` and the `pins` that match `filters`. The array keeps its identity until its content changes. */
 export function useMapPins(filters) {
@@ -15,7 +20,7 @@ export function useMapPins(filters) {
   const now = useNow();
   const { excluded_user_ids: excludedUserIds } = useRelations();
   const query = useQuery({
-    queryKey: ["map_regions"],
+    queryKey: MAP_REGIONS_KEY,
     queryFn: () => fetchMapRegions(session),
     select: decodeMapRegions,
     // The map has no pull to refresh: subscribing again when the tab gains focus refetches stale pins.
@@ -43,4 +48,20 @@ export function useMapContent(pins, initialViewport) {
   }
 
   return { content, updateViewport };
+}
+
+/** Returns `pins` as `rows` of `{ id, pin, gathering }`, one page at a time. One request reads a page's gatherings. */
+export function usePinRows(pins) {
+  const session = useSession();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const ids = pins.slice(0, rowCount).map(({ id }) => id);
+  const { data: gatherings = [] } = useQuery({
+    queryKey: ["gatherings", "pins", ids],
+    queryFn: () => fetchDocuments(session, "gatherings", ids, MINUTE_MS),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    rows: ids.map((id, index) => ({ id, pin: pins[index], gathering: gatherings.find((item) => item?.id === id) })),
+    fetchNextPage: () => setRowCount(ids.length + PAGE_SIZE),
+  };
 }

@@ -1,4 +1,4 @@
-import { getAreaBounds, getHomeArea } from "@core/areas/area";
+import { ALL_FRANCE, getAreaBounds, getHomeArea, isAllFrance } from "@core/areas/area";
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useGatheringFilters } from "@core/gatherings/hooks";
 import { useServices } from "@core/lib/services";
@@ -22,7 +22,7 @@ export function useMapCamera(mapRef) {
   const navigation = useNavigation();
   const { location } = useServices();
   const profile = useOwnProfile();
-  const { filters, isAreaChosen } = useGatheringFilters();
+  const { filters, isAreaChosen, setFilters } = useGatheringFilters();
   const { requestPermission } = usePermission("location");
   const { explainPermission } = useActionMenu();
   const position = usePosition();
@@ -34,10 +34,13 @@ export function useMapCamera(mapRef) {
   const [initialViewport] = useState(viewport);
   // A map that is not ready, or not on screen, may ignore a camera move.
   const isMovePendingRef = useRef(true);
+  // Replaces the area's viewport once, when recentring has just widened the area.
+  const surroundingsRef = useRef(null);
 
   const handleTargetChange = useEffectEvent(() => {
     isMovePendingRef.current ||= !navigation.isFocused();
-    mapRef.current.animateToRegion(viewport);
+    mapRef.current.animateToRegion(surroundingsRef.current ?? viewport);
+    surroundingsRef.current = null;
   });
   useEffect(() => handleTargetChange(), [areaBounds, isCenteredOnUser]);
 
@@ -49,10 +52,20 @@ export function useMapCamera(mapRef) {
     }
   }
 
+  // Outside the filtered area, the user's surroundings would have no pin.
+  function showSurroundings(currentPosition) {
+    const surroundings = buildViewportAround(currentPosition, SURROUNDINGS_SPAN_DEGREES);
+    if (isAllFrance(filters.area) || containsPoint(areaBounds, currentPosition)) {
+      mapRef.current?.animateToRegion(surroundings);
+    } else {
+      surroundingsRef.current = surroundings;
+      setFilters({ area: ALL_FRANCE });
+    }
+  }
+
   const { runAction: recenterMap, isPending: isLocating } = useAction(async () => {
     if (await requestPermission()) {
-      const currentPosition = await location.getPosition();
-      mapRef.current?.animateToRegion(buildViewportAround(currentPosition, SURROUNDINGS_SPAN_DEGREES));
+      showSurroundings(await location.getPosition());
     } else {
       mapRef.current.animateToRegion(buildViewport(getAreaBounds(getHomeArea(profile)), AREA_MARGIN_SCALE));
       explainPermission("location");

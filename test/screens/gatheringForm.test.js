@@ -18,6 +18,13 @@ async function renderFilledForm(postalCode = "69003") {
   await typeText("Postal code", postalCode);
 }
 
+function renderEditForm() {
+  return renderScreen("EditGathering", {
+    params: { gatheringId: "ride" },
+    documents: { "gatherings/ride": buildGathering({ organiser_id: "camille" }) },
+  });
+}
+
 async function publishForm() {
   await pressButton("Publish");
   await screen.findByText("Your meet is published");
@@ -90,14 +97,36 @@ describe("location", () => {
   ])(
     "with an address geocoded %s, at latitude %d, the pin is at %d",
     async (description, latitude, expectedLatitude) => {
-      geocodeAsync.mockResolvedValue([{ latitude, longitude: 4.847 }]);
       await renderFilledForm();
+      geocodeAsync.mockResolvedValue([{ latitude, longitude: 4.847 }]);
 
       await act(async () => fireEvent(screen.getByLabelText("Address"), "blur"));
 
       expect(await publishForm()).toMatchObject({ lat: expectedLatitude });
     },
   );
+
+  test("geocodes an address typed before the postal code", async () => {
+    geocodeAsync.mockResolvedValue([{ latitude: 45.759, longitude: 4.847 }]);
+
+    await renderFilledForm();
+
+    expect(await publishForm()).toMatchObject({ lat: 45.759 });
+  });
+
+  test.each([
+    ["Parc Bazin", 45.753],
+    ["Place Guichard, côté nord", 45.761],
+  ])("editing the address into %j leaves the pin at latitude %d", async (address, expectedLatitude) => {
+    geocodeAsync.mockResolvedValue([{ latitude: 45.753, longitude: 4.883 }]);
+    const { runCommand } = await renderEditForm();
+
+    await typeText("Address", address);
+    await act(async () => fireEvent(screen.getByLabelText("Address"), "blur"));
+    await pressButton("Save changes");
+
+    expect(runCommand.mock.lastCall).toMatchObject(["updateGathering", { gathering: { lat: expectedLatitude } }]);
+  });
 });
 
 describe("dates", () => {
@@ -217,10 +246,7 @@ test("closes a draft only after confirmation", async () => {
 });
 
 test("editing sends the other fields unchanged", async () => {
-  const { runCommand } = await renderScreen("EditGathering", {
-    params: { gatheringId: "ride" },
-    documents: { "gatherings/ride": buildGathering({ organiser_id: "camille" }) },
-  });
+  const { runCommand } = await renderEditForm();
 
   await typeText("Title", "Balade des cols");
   await pressButton("Save changes");

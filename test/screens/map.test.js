@@ -44,6 +44,15 @@ test("recentring explains a denied permission", async () => {
   expect(await screen.findByText("Location is off")).toBeOnTheScreen();
 });
 
+test("recentring outside the filtered area widens it, and stays on the user", async () => {
+  await renderMap({}, { "users/camille": buildUser({ home_dept: "33" }) });
+
+  await pressButton("Centre on my position");
+
+  expect(await screen.findByRole("button", { name: "Area: All of France" })).toBeOnTheScreen();
+  expect(getMapLongitude()).toBe(4.832);
+});
+
 test("a pin's preview card leads to the detail", async () => {
   await renderMap({ ride: buildGathering() });
 
@@ -82,6 +91,18 @@ test("a cluster at one spot lists its gatherings by date", async () => {
   await pressButton("3 meets");
 
   expect(screen.getAllByText(/^Rasso/).map((title) => title.props.children)).toEqual(["Rasso A", "Rasso B", "Rasso C"]);
+});
+
+test("one request reads the gatherings at one spot", async () => {
+  const { database } = await renderMap({ first: buildGathering(), second: buildGathering(), third: buildGathering() });
+  await screen.findByRole("button", { name: "3 meets" });
+  database.getPage.mockClear();
+
+  await pressButton("3 meets");
+
+  expect(await screen.findAllByText("Lyon 3e")).toHaveLength(3);
+  expect(database.getPage).toHaveBeenCalledTimes(1);
+  expect(database.getDocument).not.toHaveBeenCalledWith("gatherings/first");
 });
 
 test("a cluster of nearby gatherings zooms in to its pins", async () => {

@@ -14,7 +14,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useCrossingsConsent, useDisableCrossings } from "../hooks";
 import { usePingOutcome } from "../pingHooks";
 
-const PAUSING_OUTCOMES = ["inside_zone", "outside_france", "position_unavailable"];
+const PAUSING_OUTCOMES = ["inside_zone", "outside_france", "ping_too_far", "position_unavailable"];
 
 // A switch drawn as off before the consent is known would misreport it.
 function PendingRow({ query }) {

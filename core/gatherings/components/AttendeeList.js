@@ -6,7 +6,8 @@ import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
 import { colors, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useGathering, useGatheringSharing } from "../hooks";
+import { useGathering } from "../hooks";
+import { useGatheringSharing } from "../useGatheringSharing";
 
 function NoAttendees({ gatheringId, title }) {
   const { t } = useTranslation();

@@ -7,7 +7,11 @@ import { colors, radius, spacing } from "@themes";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GatheringCommune, GatheringCover, GatheringReactions, GatheringStatus, TypeBadge } from "./GatheringParts";
+import { GatheringCommune } from "./GatheringCommune";
+import { GatheringCover } from "./GatheringCover";
+import { GatheringReactions } from "./GatheringReactions";
+import { GatheringStatus } from "./GatheringStatus";
+import { TypeBadge } from "./TypeBadge";
 
 export const FeaturedGatheringCard = memo(function FeaturedGatheringCard({ gathering }) {
   const { t } = useTranslation();

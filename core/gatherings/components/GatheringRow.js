@@ -5,7 +5,10 @@ import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { GatheringCommune, GatheringCover, GatheringReactions, GatheringStatus } from "./GatheringParts";
+import { GatheringCommune } from "./GatheringCommune";
+import { GatheringCover } from "./GatheringCover";
+import { GatheringReactions } from "./GatheringReactions";
+import { GatheringStatus } from "./GatheringStatus";
 
 /** A compact card that opens its gathering, after calling `onOpen`. */
 export const GatheringRow = memo(function GatheringRow({ gathering, hasReactions = true, onOpen }) {

@@ -11,15 +11,15 @@ import { PERIOD_PRESETS } from "../filters";
 
 const DEFAULT_RANGE_DAY_COUNT = 7;
 
+/** A past day becomes today, since only upcoming gatherings are listed. */
 function DayField({ label, day, onChange }) {
-  return (
-    <DateTimeField
-      mode="date"
-      label={label}
-      value={`${day}T12:00`}
-      onChange={(value) => onChange(value.split("T")[0])}
-    />
-  );
+  function selectDay(localDateTime) {
+    const [selectedDay] = localDateTime.split("T");
+    const today = toLocalDate(Date.now());
+    onChange(selectedDay < today ? today : selectedDay);
+  }
+
+  return <DateTimeField mode="date" label={label} value={`${day}T12:00`} onChange={selectDay} />;
 }
 
 export function PeriodSheet({ period, onSelect, onClose }) {

@@ -1,6 +1,7 @@
 import { Button } from "@core/components/ui/Button";
 import { Row } from "@core/components/ui/Row";
-import { useGatheringSharing } from "@core/gatherings/hooks";
+import { useGathering } from "@core/gatherings/hooks";
+import { useGatheringSharing } from "@core/gatherings/useGatheringSharing";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -11,10 +12,11 @@ import { PinRow } from "./PinRow";
 export function PreviewCard({ pin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: gathering } = useGathering(pin.id);
   const { openDirections } = useGatheringSharing(pin);
   return (
     <Animated.View entering={FadeInDown} style={styles.card}>
-      <PinRow pin={pin} />
+      <PinRow pin={pin} gathering={gathering} />
       <Row style={styles.actions}>
         <Button
           isCompact

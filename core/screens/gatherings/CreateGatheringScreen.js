@@ -1,4 +1,4 @@
-import { NewGatheringForm } from "@core/gatherings/components/NewGatheringForm";
+import { NewGatheringForm } from "@core/gatherings/components/form/NewGatheringForm";
 
 export default function CreateGatheringScreen() {
   return <NewGatheringForm />;

@@ -1,5 +1,5 @@
 import { DocumentFallback } from "@core/components/layout/DocumentFallback";
-import { NewGatheringForm } from "@core/gatherings/components/NewGatheringForm";
+import { NewGatheringForm } from "@core/gatherings/components/form/NewGatheringForm";
 import { useGathering } from "@core/gatherings/hooks";
 import { useTranslation } from "react-i18next";
 

@@ -1,6 +1,6 @@
 import { DocumentFallback } from "@core/components/layout/DocumentFallback";
 import { Notice } from "@core/components/ui/Notice";
-import { GatheringForm } from "@core/gatherings/components/GatheringForm";
+import { GatheringForm } from "@core/gatherings/components/form/GatheringForm";
 import { convertToFormValues } from "@core/gatherings/formValues";
 import { useGathering, useUpdateGathering } from "@core/gatherings/hooks";
 import { showToast } from "@core/lib/toast";
@@ -8,8 +8,9 @@ import { useTranslation } from "react-i18next";
 
 export default function EditGatheringScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useGathering(route.params.gatheringId);
-  const updateGathering = useUpdateGathering();
+  const { gatheringId } = route.params;
+  const query = useGathering(gatheringId);
+  const updateGathering = useUpdateGathering(gatheringId);
   const gathering = query.data;
 
   function closeForm() {
@@ -24,7 +25,7 @@ export default function EditGatheringScreen({ navigation, route }) {
     <GatheringForm
       title={t("gatherings.edit")}
       submitLabel={t("common.saveChanges")}
-      gatheringId={gathering.id}
+      gatheringId={gatheringId}
       defaultValues={convertToFormValues(gathering)}
       previousStartsAt={gathering.starts_at}
       renderScheduleFooter={() => (
@@ -34,7 +35,7 @@ export default function EditGatheringScreen({ navigation, route }) {
           message={t("gatherings.changes.formMessage")}
         />
       )}
-      saveGathering={updateGathering}
+      saveGathering={(input) => updateGathering({ storedGathering: gathering, gathering: input })}
       onSaved={closeForm}
     />
   );

@@ -1,6 +1,6 @@
 import { DocumentFallback } from "@core/components/layout/DocumentFallback";
 import { useIsExcluded } from "@core/friends/relations";
-import { GatheringDetail } from "@core/gatherings/components/GatheringDetail";
+import { GatheringDetail } from "@core/gatherings/components/detail/GatheringDetail";
 import { useGathering } from "@core/gatherings/hooks";
 import { useTranslation } from "react-i18next";
 

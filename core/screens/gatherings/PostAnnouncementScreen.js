@@ -18,10 +18,11 @@ import { useTranslation } from "react-i18next";
 
 export default function PostAnnouncementScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { gatheringId } = route.params;
   const announcementId = useGeneratedId();
-  const postAnnouncement = usePostAnnouncement();
+  const postAnnouncement = usePostAnnouncement(gatheringId);
   const form = useForm({
-    defaultValues: { gatheringId: route.params.gatheringId, announcementId, text: "" },
+    defaultValues: { gatheringId, announcementId, text: "" },
     resolver: zodResolver(postAnnouncementSchema),
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);

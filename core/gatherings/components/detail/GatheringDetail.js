@@ -15,14 +15,15 @@ import { useNavigation } from "@react-navigation/native";
 import { colors, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useGatheringSharing, useRefreshGatheringActivity } from "../hooks";
+import { useRefreshGatheringActivity } from "../../hooks";
+import { useGatheringSharing } from "../../useGatheringSharing";
+import { GatheringMenuButton } from "../GatheringMenuButton";
+import { GatheringReactions } from "../GatheringReactions";
 import { Announcements } from "./Announcements";
 import { AttendanceButton } from "./AttendanceButton";
 import { AttendanceSummary } from "./AttendanceSummary";
 import { GatheringFacts } from "./GatheringFacts";
 import { GatheringHero } from "./GatheringHero";
-import { GatheringMenuButton } from "./GatheringMenuButton";
-import { GatheringReactions } from "./GatheringParts";
 import { LinkedStories } from "./LinkedStories";
 import { PhaseNotice } from "./PhaseNotice";
 

@@ -7,7 +7,7 @@ import { colors, radius, spacing } from "@themes";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GatheringCover } from "./GatheringParts";
+import { GatheringCover } from "../GatheringCover";
 
 export function CoverField({ control, gatheringId, uploads }) {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatDistance, formatSchedule } from "../format";
-import { useGatheringSharing } from "../hooks";
-import { useAddToCalendar } from "../useAddToCalendar";
+import { formatDistance, formatSchedule } from "../../format";
+import { useAddToCalendar } from "../../useAddToCalendar";
+import { useGatheringSharing } from "../../useGatheringSharing";
 
 function RowLink(buttonProps) {
   return <Button isCompact variant="link" style={styles.link} {...buttonProps} />;

@@ -11,7 +11,7 @@ import { useNavigation } from "@react-navigation/native";
 import { colors, sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useAttendingFriends } from "../attendanceHooks";
+import { useAttendingFriends } from "../../attendanceHooks";
 
 const MAX_AVATAR_COUNT = 3;
 const AVATAR_OVERLAP = 10;

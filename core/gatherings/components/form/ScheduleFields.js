@@ -9,7 +9,7 @@ import { shiftEnd } from "@pleins-phares/functions/domain/recurrence";
 import { colors } from "@themes";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { formatTimeZoneLabel } from "../format";
+import { formatTimeZoneLabel } from "../../format";
 
 export function ScheduleFields({ form }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { colors, spacing } from "@themes";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { useLinkedStories } from "../hooks";
+import { useLinkedStories } from "../../hooks";
 
 function LinkedStory({ story }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { Notice } from "@core/components/ui/Notice";
 import { useNow } from "@core/lib/useNow";
 import { getGatheringPhase } from "@pleins-phares/functions/domain/gatherings";
 import { useTranslation } from "react-i18next";
-import { PHASE_APPEARANCES } from "../appearance";
+import { PHASE_APPEARANCES } from "../../appearance";
 import { ChangeNotice } from "./ChangeNotice";
 
 export function PhaseNotice({ gathering }) {

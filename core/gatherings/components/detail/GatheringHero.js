@@ -2,7 +2,8 @@ import { Text } from "@core/components/ui/Text";
 import { colors, spacing } from "@themes";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import { GatheringCover, TypeBadge } from "./GatheringParts";
+import { GatheringCover } from "../GatheringCover";
+import { TypeBadge } from "../TypeBadge";
 
 const TITLE_OVERLAP = 72;
 const MAX_DISPLAY_TITLE_LENGTH = 48;

@@ -5,7 +5,7 @@ import { colors, radius, spacing } from "@themes";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Pin, PIN_ANCHOR_PROPS } from "./Pin";
+import { Pin, PIN_ANCHOR_PROPS } from "../Pin";
 
 const STREET_SPAN_DEGREES = 0.02;
 const DEPARTMENT_SPAN_DEGREES = 0.8;

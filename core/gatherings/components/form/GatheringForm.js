@@ -9,14 +9,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "@pleins-phares/functions/domain/gatherings";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TYPE_APPEARANCES } from "../appearance";
-import { buildFormSchema } from "../formValues";
+import { TYPE_APPEARANCES } from "../../appearance";
+import { buildFormSchema } from "../../formValues";
 import { CoverField } from "./CoverField";
 import { LocationFields } from "./LocationFields";
 import { ScheduleFields } from "./ScheduleFields";
 
 /**
- * The create and edit screen. `saveGathering({ gatheringId, gathering })` sends the command, then `onSaved` navigates.
+ * The create and edit screen. `saveGathering(gathering)` sends the command, then `onSaved` navigates.
  * `renderScheduleFooter(control)` returns what goes under the dates.
  */
 export function GatheringForm({
@@ -36,7 +36,7 @@ export function GatheringForm({
   const markSaved = useDiscardGuard(formState.isDirty || uploads.isDirty);
   const submitProps = useSubmit(form, async (gathering) => {
     const [coverUrl = null] = await uploads.resolveUrls();
-    await saveGathering({ gatheringId, gathering: { ...gathering, cover_url: coverUrl } });
+    await saveGathering({ ...gathering, cover_url: coverUrl });
     markSaved();
     onSaved();
   });

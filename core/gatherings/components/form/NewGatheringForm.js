@@ -3,8 +3,8 @@ import { showToast } from "@core/lib/toast";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { buildDefaultValues, buildDuplicateValues } from "../formValues";
-import { useCreateGathering, useCreateGatheringSeries } from "../hooks";
+import { buildDefaultValues, buildDuplicateValues } from "../../formValues";
+import { useCreateGathering, useCreateGatheringSeries } from "../../hooks";
 import { GatheringForm } from "./GatheringForm";
 import { RecurrenceField } from "./RecurrenceField";
 
@@ -24,7 +24,7 @@ export function NewGatheringForm({ sourceGathering }) {
 
   const singleDateProps = {
     submitLabel: t("common.publish"),
-    saveGathering: createGathering,
+    saveGathering: (gathering) => createGathering({ gatheringId, gathering }),
     onSaved() {
       showToast(t("gatherings.form.published"));
       navigation.replace("GatheringDetail", { gatheringId });
@@ -32,7 +32,7 @@ export function NewGatheringForm({ sourceGathering }) {
   };
   const seriesProps = {
     submitLabel: t("gatherings.recurrence.publish", recurrence),
-    saveGathering: (draft) => createGatheringSeries({ ...draft, recurrence }),
+    saveGathering: (gathering) => createGatheringSeries({ gatheringId, gathering, recurrence }),
     onSaved() {
       showToast(t("gatherings.recurrence.published", recurrence));
       navigation.popTo("MyGatherings", { period: "upcoming" });

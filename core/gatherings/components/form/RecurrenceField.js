@@ -16,7 +16,7 @@ import { colors, radius, spacing } from "@themes";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatRecurrenceRule } from "../format";
+import { formatRecurrenceRule } from "../../format";
 
 const CELL_PADDING = 3;
 
