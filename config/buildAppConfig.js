@@ -1,7 +1,8 @@
 import { APP_ID, APP_SCHEME, LINK_PATH_PREFIXES } from "../functions/domain/appLinks.js";
 import { accent, background } from "../themes/colors.js";
 import { buildWidgetPlugins } from "./buildWidgetPlugins.js";
-import { PERMISSION_TEXTS } from "./permissionTexts.js";
+import { PERMISSION_TEXTS, WIDGET_TEXTS } from "./nativeTexts.js";
+import { withAndroidResources } from "./withAndroidResources.js";
 
 // Expo's template and libraries declare these, but the app uses none. The system's event form needs no permission.
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -10,6 +11,11 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.WRITE_CALENDAR",
 ];
+// expo-widgets shares UserDefaults with its extension, and has no privacy manifest of its own to declare it.
+const APP_GROUP_DEFAULTS_ACCESS = {
+  NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+  NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+};
 
 /** Builds the Expo config. `settings` reaches the app as `config`, in config/index.js. */
 export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMapsApiKey, googleServicesFile }) {
@@ -25,7 +31,10 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
     backgroundColor: background,
     primaryColor: accent,
     icon: `${assetDirectory}/icon.png`,
-    locales: { fr: { ios: PERMISSION_TEXTS.fr }, en: { ios: PERMISSION_TEXTS.en } },
+    locales: {
+      fr: { ios: PERMISSION_TEXTS.fr, android: WIDGET_TEXTS.fr },
+      en: { ios: PERMISSION_TEXTS.en, android: WIDGET_TEXTS.en },
+    },
     extra: settings,
     ios: {
       bundleIdentifier: APP_ID,
@@ -33,13 +42,18 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
       associatedDomains: [`applinks:${linkHost}`],
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: "fr" },
+      privacyManifests: { NSPrivacyAccessedAPITypes: [APP_GROUP_DEFAULTS_ACCESS] },
     },
     android: {
       package: APP_ID,
       googleServicesFile,
       allowBackup: false,
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
-      adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: background },
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: background,
+      },
       intentFilters: [
         {
           action: "VIEW",
@@ -83,7 +97,8 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
       ["expo-splash-screen", { image: `${assetDirectory}/splash.png`, imageWidth: 180, backgroundColor: background }],
       "expo-video",
       ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
-      ...buildWidgetPlugins(APP_ID),
+      withAndroidResources,
+      ...buildWidgetPlugins(assetDirectory),
       // Adds targets/watch. The development server has no appleTeamId, for which this plugin would print a warning.
       ...(appleTeamId ? ["@bacons/apple-targets"] : []),
     ],

@@ -1,16 +1,16 @@
+import { APP_ID } from "../functions/domain/appLinks.js";
 import { MINUTE_MS } from "../functions/domain/durations.js";
 import { ANDROID_WIDGET_NAMES, IOS_WIDGET_NAME } from "../functions/domain/widgets.js";
+import { WIDGET_TEXTS } from "./nativeTexts.js";
 
-const LABEL = "Prochain rasso";
-const DESCRIPTION = "Ton prochain rasso enregistré, tes messages et tes notifications.";
 const ANDROID_FONT_PATHS = [
   "./node_modules/@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf",
   "./node_modules/@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf",
   "./node_modules/@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf",
 ];
 const ANDROID_WIDGET_OPTIONS = {
-  label: LABEL,
-  description: DESCRIPTION,
+  label: "@string/widget_label",
+  description: "@string/widget_description",
   minHeight: "110dp",
   targetCellHeight: 2,
   resizeMode: "horizontal|vertical",
@@ -19,19 +19,19 @@ const ANDROID_WIDGET_OPTIONS = {
 };
 
 /** Returns the config plugins that generate the iOS widget extension and the Android widget receivers. */
-export function buildWidgetPlugins(appId) {
+export function buildWidgetPlugins(assetDirectory) {
   return [
     [
       "expo-widgets",
       {
-        bundleIdentifier: `${appId}.widgets`,
-        groupIdentifier: `group.${appId}`,
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
         enablePushNotifications: true,
         widgets: [
           {
             name: IOS_WIDGET_NAME,
-            displayName: LABEL,
-            description: DESCRIPTION,
+            displayName: WIDGET_TEXTS.fr.widget_label,
+            description: WIDGET_TEXTS.fr.widget_description,
             ios: { supportedFamilies: ["systemSmall", "systemMedium"] },
           },
         ],
@@ -42,8 +42,20 @@ export function buildWidgetPlugins(appId) {
       {
         fonts: ANDROID_FONT_PATHS,
         widgets: [
-          { ...ANDROID_WIDGET_OPTIONS, name: ANDROID_WIDGET_NAMES.small, minWidth: "110dp", targetCellWidth: 2 },
-          { ...ANDROID_WIDGET_OPTIONS, name: ANDROID_WIDGET_NAMES.medium, minWidth: "250dp", targetCellWidth: 4 },
+          {
+            ...ANDROID_WIDGET_OPTIONS,
+            name: ANDROID_WIDGET_NAMES.small,
+            minWidth: "110dp",
+            targetCellWidth: 2,
+            previewImage: `${assetDirectory}/widgets/small.png`,
+          },
+          {
+            ...ANDROID_WIDGET_OPTIONS,
+            name: ANDROID_WIDGET_NAMES.medium,
+            minWidth: "250dp",
+            targetCellWidth: 4,
+            previewImage: `${assetDirectory}/widgets/medium.png`,
+          },
         ],
       },
     ],

@@ -1,8 +1,7 @@
+import { formatZonedDateTime } from "@core/gatherings/format";
 import { i18n } from "@core/i18n";
-import { formatDateTime, toLocalDateTime } from "@pleins-phares/functions/domain/dates";
 import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
 import { buildLiveActivityProps, selectLiveGathering } from "@pleins-phares/functions/domain/liveActivities";
-import { getTimeZoneName } from "@pleins-phares/functions/domain/timeZoneNames";
 import { buildAppUrl } from "@pleins-phares/functions/domain/widgets";
 
 const MAX_GATHERING_COUNT = 20;
@@ -11,12 +10,6 @@ const SIGNED_OUT_ACCOUNT = { savedGatherings: [], unreadMessageCount: 0, unreadN
 
 export function formatBadge(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
-}
-
-function formatInstant(instant, timeZone, language) {
-  const text = formatDateTime(instant, { language, timeZone, separator: " · " });
-  const isPhoneTime = toLocalDateTime(instant, timeZone) === toLocalDateTime(instant);
-  return isPhoneTime ? text : `${text} (${getTimeZoneName(timeZone, language)})`;
 }
 
 /**
@@ -40,8 +33,8 @@ export function buildSnapshot({ account, language, now }) {
       longitude: lng,
       startsAt: starts_at,
       endsAt: ends_at,
-      startLabel: formatInstant(starts_at, time_zone, language),
-      endLabel: t("widgets.endLabel", { time: formatInstant(ends_at, time_zone, language) }),
+      startLabel: formatZonedDateTime(starts_at, time_zone, language),
+      endLabel: t("widgets.endLabel", { time: formatZonedDateTime(ends_at, time_zone, language) }),
     };
   }
 

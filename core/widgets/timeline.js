@@ -1,13 +1,17 @@
 import { buildAppUrl } from "@pleins-phares/functions/domain/widgets";
 import { formatBadge } from "./snapshot";
 
+// What two lines of the small widget hold at the regular size.
+const MAX_REGULAR_TITLE_LENGTH = 24;
+
 function buildContentProps({ gatherings, texts }, now) {
   const gathering = gatherings.find(({ endsAt }) => endsAt > now);
   if (!gathering) {
     return { url: buildAppUrl(""), title: texts.emptyTitle, message: texts.emptyMessage };
   }
   const { url, title, department, commune, startsAt, startLabel } = gathering;
-  return { url, title, department, commune, overline: (startsAt <= now ? texts.ongoing : startLabel).toUpperCase() };
+  const overline = (startsAt <= now ? texts.ongoing : startLabel).toUpperCase();
+  return { url, overline, title, isTitleLong: title.length > MAX_REGULAR_TITLE_LENGTH, department, commune };
 }
 
 /** Returns what a widget shows at `now`. Unused props are left out: iOS stores them in a format that has no null. */

@@ -1,16 +1,13 @@
 import { useUnblockedItems } from "@core/friends/relations";
-import { buildDocumentQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { buildReactionIndexQuery, getTargetIds } from "@core/reactions/service";
-import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { buildSavedGatheringQueries } from "./service";
 
 const FINAL_STATUSES = ["cancelled", "ended"];
-// A cancellation or a change is fetched at once, by useChangedGatheringRefresh.
-const STALE_TIME_MS = 10 * MINUTE_MS;
 
 // The ids of the saved gatherings with a final status, which are never read again.
 function createFinishedIdStore(session) {
@@ -46,7 +43,7 @@ export function useSavedGatherings() {
   const hasIds = reactionIndex !== undefined && isRestored;
   const ids = hasIds ? getTargetIds(reactionIndex, "gathering_save").filter((id) => !finishedIds.includes(id)) : [];
   const { gatherings, isLoading, isFetching } = useQueries({
-    queries: ids.map((id) => ({ ...buildDocumentQuery(session, "gatherings", id), staleTime: STALE_TIME_MS })),
+    queries: buildSavedGatheringQueries(session, ids),
     combine: combineResults,
   });
 

@@ -1,14 +1,17 @@
 // The app and the server can each start, update and end a phone's Live Activity, so they share these rules.
 import * as z from "zod";
+import { METROPOLITAN_TIME_ZONE } from "./areas.js";
 import { formatDateTime, formatTime, toLocalDate } from "./dates.js";
 import { HOUR_MS } from "./durations.js";
 import { isGatheringActive } from "./gatherings.js";
 import { PUSH_TIME_TO_LIVE_MS, pushTokenSchema } from "./notifications.js";
 import { idSchema } from "./schemas.js";
+import { getTimeZoneName } from "./timeZoneNames.js";
 import { buildAppUrl } from "./widgets.js";
 
 export const LIVE_ACTIVITY_LEAD_TIME_MS = 2 * HOUR_MS;
-// iOS ends an activity 8 hours after its start.
+// iOS ends an activity at this age.
+export const LIVE_ACTIVITY_MAX_AGE_MS = 8 * HOUR_MS;
 export const LIVE_ACTIVITY_RENEWAL_AGE_MS = 7.5 * HOUR_MS;
 
 const TEXTS = {
@@ -44,9 +47,10 @@ export function selectLiveGathering(gatherings, now) {
   return dueGatherings.find((gathering) => gathering.starts_at > now) ?? dueGatherings.at(-1) ?? null;
 }
 
-function formatInstant(instant, { now, ...options }) {
-  const isToday = toLocalDate(instant, options.timeZone) === toLocalDate(now, options.timeZone);
-  return isToday ? formatTime(instant, options) : formatDateTime(instant, options);
+function formatInstant(instant, { language, timeZone, now }) {
+  const isToday = toLocalDate(instant, timeZone) === toLocalDate(now, timeZone);
+  const text = isToday ? formatTime(instant, { language, timeZone }) : formatDateTime(instant, { language, timeZone });
+  return timeZone === METROPOLITAN_TIME_ZONE ? text : `${text} (${getTimeZoneName(timeZone, language)})`;
 }
 
 /** Returns the content of the activity for `gathering`. `summary` replaces the countdown in a notification. */

@@ -23,7 +23,10 @@ export async function registerLiveActivity(context, { deviceToken, startToken, a
   const tokenStore = createPushTokenStore(context.db);
   const device = await tokenStore.findOwnToken({ user_id: context.userId, token: deviceToken });
   if (device) {
+    // A change can follow a save or an unsave, which maintenance then applies to the user's other phones.
+    const hasGatheringChanged = activity?.gatheringId !== device.live_activity?.props.gatheringId;
     await tokenStore.updateToken(device, {
+      ...(hasGatheringChanged && { is_activity_sync_pending: true }),
       activity_start_token: startToken,
       live_activity: activity && (await buildStoredActivity(context, activity, device.live_activity)),
     });

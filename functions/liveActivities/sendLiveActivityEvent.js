@@ -19,7 +19,7 @@ function buildNextActivity(device, { event, props, now }) {
 
 /**
  * Sends `event` ("start", "update" or "end") to `device`, a `push_tokens` document, and stores the resulting activity.
- * Nothing is stored when the push fails, so the next maintenance run sends it again.
+ * Nothing is stored when the push fails.
  */
 export async function sendLiveActivityEvent({ db, push, now }, device, event, props) {
   const token = getEventToken(device, event);

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import * as logger from "firebase-functions/logger";
-import { DEFAULT_LANGUAGE, LANGUAGES } from "../domain/languages.js";
+import { DEFAULT_LANGUAGE } from "../domain/languages.js";
 import { buildLiveActivityProps, LIVE_ACTIVITY_RENEWAL_AGE_MS, selectLiveGathering } from "../domain/liveActivities.js";
 import { isPushEnabled } from "../domain/notifications.js";
 import { getRelationsReference } from "../friends/relations.js";
@@ -28,41 +28,48 @@ function listEvents(device, { props, isStartEnabled, now }) {
   return isDeepStrictEqual(device.live_activity.props, props) ? [] : ["update"];
 }
 
-function isDeviceUpToDate(device, gathering, now) {
-  return LANGUAGES.some((language) => {
-    const props = gathering && buildLiveActivityProps(gathering, { language, now });
-    return listEvents(device, { props, isStartEnabled: true, now }).length === 0;
-  });
-}
-
-async function syncDevice(context, device, { props, isStartEnabled }) {
+/** Resolves to whether every event was sent. */
+async function sendEvents(context, device, { props, isStartEnabled }) {
   try {
     for (const event of listEvents(device, { props, isStartEnabled, now: context.now })) {
       await sendLiveActivityEvent(context, device, event, event === "end" ? device.live_activity.props : props);
     }
+    return true;
   } catch (error) {
     logger.error(`Live Activity push to platform ${device.platform} of userId ${device.user_id} failed`, error);
+    return false;
   }
 }
 
-/** Makes each phone of `userId` show the activity of one of `savedGatherings`, or none. A push failure is only logged. */
-export async function syncUserLiveActivities(context, userId, savedGatherings) {
+async function syncDevice(context, device, options) {
+  const isPending = !(await sendEvents(context, device, options));
+  if (isPending !== Boolean(device.is_activity_sync_pending)) {
+    await createPushTokenStore(context.db).updateToken(device, { is_activity_sync_pending: isPending });
+  }
+}
+
+/**
+ * Makes each phone of `userId` show the activity of one of the `dueGatherings` that the user saved, or none.
+ * A phone whose push fails is marked for the next run.
+ */
+export async function syncUserLiveActivities(context, userId, dueGatherings) {
   const { db, now } = context;
   const devices = await createPushTokenStore(db).listTokens(userId);
-  // Most runs change nothing and stop here. A new language or block applies with the next event, or when the app runs.
-  if (devices.every((device) => isDeviceUpToDate(device, selectLiveGathering(savedGatherings, now), now))) {
+  if (devices.length === 0) {
     return;
   }
   const snapshots = await db.getAll(
     db.doc(`users/${userId}/private/settings`),
     db.doc(`users/${userId}/private/push_preferences`),
+    db.doc(`users/${userId}/indexes/reactions`),
     getRelationsReference(db, userId),
   );
-  const [settings, preferences, relations] = snapshots.map(parseSnapshot);
-  const unblockedGatherings = savedGatherings.filter(
-    ({ organiser_id }) => !relations?.excluded_user_ids?.includes(organiser_id),
+  const [settings, preferences, reactions, relations] = snapshots.map(parseSnapshot);
+  const savedGatherings = dueGatherings.filter(
+    ({ id, organiser_id }) =>
+      reactions?.saved_gathering_ids?.includes(id) && !relations?.excluded_user_ids?.includes(organiser_id),
   );
-  const gathering = selectLiveGathering(unblockedGatherings, now);
+  const gathering = selectLiveGathering(savedGatherings, now);
   const props =
     gathering && buildLiveActivityProps(gathering, { language: settings?.language ?? DEFAULT_LANGUAGE, now });
   const isStartEnabled = isPushEnabled(preferences, "reminders");

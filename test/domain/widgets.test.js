@@ -60,6 +60,14 @@ describe("Live Activity", () => {
     expect(buildAccountSnapshot([festival, RIDE], { now: "2027-04-11T06:00Z" }).liveActivity.gatheringId).toBe("ride");
   });
 
+  test("names an overseas time zone", () => {
+    const gathering = { ...RIDE, time_zone: "Indian/Reunion" };
+
+    const { liveActivity } = buildAccountSnapshot([gathering], { now: "2027-04-11T06:00Z" });
+
+    expect(liveActivity.summary).toContain("Starts: 11:00 (Réunion time)");
+  });
+
   test("names the day of an end that is not today", () => {
     const { liveActivity } = buildAccountSnapshot([NIGHT], { now: "2027-04-24T19:00Z" });
 

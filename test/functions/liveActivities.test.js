@@ -31,8 +31,8 @@ function registerDevice(userId, platform) {
   return runCommand(userId, "registerPushToken", { token: DEVICE_TOKEN, platform });
 }
 
-function registerActivity(activity, { userId = "max", startToken = START_TOKEN, now = DUE_AT } = {}) {
-  const input = { deviceToken: DEVICE_TOKEN, startToken, activity };
+function registerActivity(activity, { userId = "max", now = DUE_AT, ...tokens } = {}) {
+  const input = { deviceToken: DEVICE_TOKEN, startToken: START_TOKEN, activity, ...tokens };
   return runCommand(userId, "registerLiveActivity", input, { now: new Date(now) });
 }
 
@@ -48,6 +48,15 @@ beforeEach(async () => {
 });
 
 afterEach(() => Promise.all([apns.close(), fcm.close()]));
+
+test("a run with nothing new does not read the savers", async () => {
+  await runSync(DUE_AT);
+  const getCollection = jest.spyOn(context.db, "collection");
+
+  await runSync("2027-04-11T05:10Z");
+
+  expect(getCollection).not.toHaveBeenCalledWith("gatherings/ride/saves");
+});
 
 describe("an iPhone without an activity", () => {
   beforeEach(async () => {
@@ -145,6 +154,7 @@ describe("an iPhone with an activity", () => {
   beforeEach(async () => {
     await registerDevice("max", "ios");
     await registerActivity(ACTIVITY);
+    await runSync(DUE_AT);
   });
 
   test.each([
@@ -166,8 +176,13 @@ describe("an iPhone with an activity", () => {
     expect(apns.requests[0].body.aps["content-state"].props).toContain("Quai Perrache");
   });
 
-  test("receives an immediate dismissal on its update token after an unsave", async () => {
+  test("receives an immediate dismissal on its update token after an unsave on another phone", async () => {
+    const deviceToken = "device-token-0002";
+    await runCommand("max", "registerPushToken", { token: deviceToken, platform: "android" });
+    await registerActivity(ACTIVITY, { deviceToken });
+    await runSync(DUE_AT);
     await setSaved(false);
+    await registerActivity(null, { deviceToken });
 
     await runSync(DUE_AT);
 
@@ -177,6 +192,15 @@ describe("an iPhone with an activity", () => {
         body: { aps: { event: "end", "dismissal-date": Date.parse(DUE_AT) / 1000 } },
       },
     ]);
+  });
+
+  test("receives an end when the gathering is postponed", async () => {
+    const dates = { starts_at: new Date("2027-04-18T07:00Z"), ends_at: new Date("2027-04-18T14:30Z") };
+    await writeDocuments({ "gatherings/ride": dates });
+
+    await runSync(DUE_AT);
+
+    expect(listApnsEvents()).toEqual(["end"]);
   });
 
   test("receives one end for a cancellation event that is delivered twice", async () => {

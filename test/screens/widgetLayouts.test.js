@@ -9,6 +9,10 @@ import { buildIosRuntime, describePlatform, getAndroidTree, listPropValues, list
 
 const RIDE = buildGathering({ id: "ride" });
 const ACCOUNT = { savedGatherings: [RIDE], unreadMessageCount: 3, unreadNotificationCount: 5 };
+const LONG_TITLE_ACCOUNT = {
+  ...ACCOUNT,
+  savedGatherings: [{ ...RIDE, title: "Grand rassemblement mensuel des youngtimers" }],
+};
 const EMPTY_ACCOUNT = { savedGatherings: [], unreadMessageCount: 0, unreadNotificationCount: 0 };
 const WIDGET_CASES = [
   ["Small", "a gathering", ACCOUNT, ["8", "SUN 11 APR · 09:00", "Balade du Beaujolais"]],
@@ -47,6 +51,12 @@ describePlatform("ios", () => {
     expect(listPropValues(await renderWidget(size, account), "text")).toEqual(expectedTexts);
   });
 
+  test("the iOS widget gives a long title three lines", async () => {
+    const modifiers = listPropValues(await renderWidget("Small", LONG_TITLE_ACCOUNT), "modifiers");
+
+    expect(modifiers).toContainEqual({ $type: "lineLimit", limit: 3 });
+  });
+
   test("the widget links to its gathering", async () => {
     expect(listWidgetUrls(await renderWidget("Small", ACCOUNT))).toEqual(["pleinsphares://gatherings/ride"]);
   });
@@ -72,9 +82,12 @@ describePlatform("ios", () => {
     expect(texts).toEqual(["Balade du Beaujolais", "Place Guichard, Lyon 3e", expectedLabel]);
   });
 
-  test.each(["banner", "compactTrailing", "expandedTrailing"])("%s counts down to the start", (section) => {
-    expect(listPropValues(renderActivity()[section], "timerInterval")[0].upper).toBe(Date.parse("2027-04-11T07:00Z"));
-  });
+  test.each(["banner", "bannerSmall", "compactTrailing", "expandedTrailing"])(
+    "%s counts down to the start",
+    (section) => {
+      expect(listPropValues(renderActivity()[section], "timerInterval")[0].upper).toBe(Date.parse("2027-04-11T07:00Z"));
+    },
+  );
 
   test("a stale activity counts down to the end", () => {
     const [interval] = listPropValues(renderActivity({ isStale: true }).banner, "timerInterval");
@@ -82,9 +95,12 @@ describePlatform("ios", () => {
     expect(interval.upper).toBe(Date.parse("2027-04-11T14:30Z"));
   });
 
-  test.each(["banner", "compactLeading", "minimal", "expandedLeading"])("%s links to the gathering", (section) => {
-    expect(listWidgetUrls(renderActivity()[section])).toEqual(["pleinsphares://gatherings/ride"]);
-  });
+  test.each(["banner", "bannerSmall", "compactLeading", "minimal", "expandedLeading"])(
+    "%s links to the gathering",
+    (section) => {
+      expect(listWidgetUrls(renderActivity()[section])).toEqual(["pleinsphares://gatherings/ride"]);
+    },
+  );
 
   test.each(["NextGathering", "GatheringCountdown"])("the colours of %s are the theme's", (name) => {
     const layoutColors = widgetKit.layoutsByName[name].match(/#[\dA-F]{6,8}/g);
@@ -112,6 +128,14 @@ describePlatform("android", () => {
     expect(listPropValues(await renderWidget(size, account), "text")).toEqual(expectedTexts);
   });
 
+  test("the Android widget gives a long title three lines", async () => {
+    expect(listPropValues(await renderWidget("Small", LONG_TITLE_ACCOUNT), "maxLines")).toContain(3);
+  });
+
+  test("no text follows the system's font scale", async () => {
+    expect(listPropValues(await renderWidget("Medium", ACCOUNT), "allowFontScaling")).not.toContain(true);
+  });
+
   test("the gathering and each unread count link to their screens", async () => {
     expect(listPropValues(await renderWidget("Medium", ACCOUNT), "clickActionData")).toEqual([
       { uri: "pleinsphares://gatherings/ride" },
@@ -127,7 +151,7 @@ describePlatform("android", () => {
     expect(listPropValues(await renderInBackground(), "text")).toContain("No meets planned");
   });
 
-  test("a widget added before the first launch asks to open the app", async () => {
-    expect(listPropValues(await renderInBackground(), "text")).toContain("Ouvre l’appli sur ton téléphone.");
+  test("a widget added before the first launch asks to sign in", async () => {
+    expect(listPropValues(await renderInBackground(), "text")).toContain("Connecte-toi pour voir tes rassos.");
   });
 });

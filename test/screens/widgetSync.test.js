@@ -6,7 +6,7 @@ import { createSession, SessionContext } from "@core/lib/session";
 import { applyReactionToCache } from "@core/reactions/service";
 import { useWidgetReset, useWidgetSync } from "@core/widgets/hooks";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { focusManager, QueryClientProvider } from "@tanstack/react-query";
 import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
@@ -55,6 +55,17 @@ async function quitApp() {
 
 function setSaved(targetId, isActive) {
   applyReactionToCache(session, { type: "gathering_save", targetId, isActive }, { count: Number(isActive) });
+}
+
+function addNotification(type, path) {
+  database.setDocument("users/camille/notifications/first", { type, path, actor_ids: [], is_read: false });
+}
+
+/** Returns the ids of each request for gatherings. */
+function listRequestedIds() {
+  return database.getPage.mock.calls
+    .filter(([{ path }]) => path === "gatherings")
+    .map(([{ filters }]) => filters[0][2]);
 }
 
 function getLastRegistration() {
@@ -108,12 +119,7 @@ test("the notification of a cancellation removes the gathering from the widget",
   await launchApp();
 
   database.setDocument("gatherings/ride", { status: "cancelled" });
-  database.setDocument("users/camille/notifications/first", {
-    type: "gathering_cancelled",
-    path: "gatherings/ride",
-    actor_ids: [],
-    is_read: false,
-  });
+  addNotification("gathering_cancelled", "gatherings/ride");
 
   await waitFor(() => expect(getWidgetSummary()).toContain("No meets planned"));
 });
@@ -121,12 +127,50 @@ test("the notification of a cancellation removes the gathering from the widget",
 test("a later launch does not read a saved gathering that has ended", async () => {
   await launchApp();
   await quitApp();
-  database.getDocument.mockClear();
+  database.getPage.mockClear();
 
   await launchApp();
 
-  await waitFor(() => expect(database.getDocument).toHaveBeenCalledWith("gatherings/ride"));
-  expect(database.getDocument).not.toHaveBeenCalledWith("gatherings/past");
+  await waitFor(() => expect(listRequestedIds()).toEqual([["ride"]]));
+});
+
+describe("with 7 upcoming saved gatherings", () => {
+  beforeEach(async () => {
+    const days = [17, 16, 15, 14, 13, 12];
+    for (const day of days) {
+      const dates = { starts_at: Date.parse(`2027-04-${day}T07:00Z`), ends_at: Date.parse(`2027-04-${day}T12:00Z`) };
+      database.setDocument(`gatherings/april${day}`, buildGathering(dates));
+    }
+    database.setDocument("users/camille/indexes/reactions", {
+      saved_gathering_ids: [...days.map((day) => `april${day}`), "ride"],
+    });
+    await launchApp();
+  });
+
+  test("a first launch reads them in one request", () => {
+    expect(listRequestedIds()).toEqual([["april17", "april16", "april15", "april14", "april13", "april12", "ride"]]);
+  });
+
+  test.each([
+    ["the next 5", "2027-04-11T06:11Z", ["april15", "april14", "april13", "april12", "ride"]],
+    ["also one that has ended", "2027-04-11T15:00Z", ["april16", "april15", "april14", "april13", "april12", "ride"]],
+  ])("a return to the foreground reads %s", async (description, now, expectedIds) => {
+    database.getPage.mockClear();
+    focusManager.setFocused(false);
+    Date.now = () => Date.parse(now);
+
+    focusManager.setFocused(true);
+
+    await waitFor(() => expect(listRequestedIds()).toEqual([expectedIds]));
+  });
+
+  test("the notification of a change reads the last one at once", async () => {
+    database.getPage.mockClear();
+
+    addNotification("gathering_postponed", "gatherings/april17");
+
+    await waitFor(() => expect(listRequestedIds()).toEqual([["april17"]]));
+  });
 });
 
 test("an unsave tells the server that the phone shows no activity", async () => {

@@ -4,6 +4,8 @@ import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
 
 const MIN_MEDIUM_WIDTH_DP = 250;
 const MIN_REGULAR_HEIGHT_DP = 150;
+const SMALL_TITLE_SIZES = { regular: 23, reduced: 18 };
+const MEDIUM_TITLE_SIZES = { regular: 28, reduced: 20 };
 const ICON_SHAPES = {
   logo: '<path d="M25 9c12 0 21 6 21 15s-9 15-21 15c-2 0-3-7-3-15s1-15 3-15z"/><path d="M7 13h9M3 20.3h12M3 27.7h12M7 35h9" stroke-width="3.6" stroke-linecap="round"/>',
   message: '<path d="M24 5a19 19 0 1 1-9.6 35.4L5 43l2.6-9.4A19 19 0 0 1 24 5z"/>',
@@ -19,12 +21,17 @@ function Icon({ name, size, color }) {
   return <SvgWidget svg={svg} style={{ width: size, height: size }} />;
 }
 
+// The widget is a bitmap of a fixed size, which would clip enlarged text.
+function Text(props) {
+  return <TextWidget allowFontScaling={false} maxLines={1} truncate="END" {...props} />;
+}
+
 function Header({ unreadTotal }) {
   return (
     <FlexWidget style={styles.row}>
       <Icon name="logo" size={26} color={colors.accent} />
       <FlexWidget style={styles.spacer} />
-      {unreadTotal?.count > 0 && <TextWidget text={unreadTotal.badge} style={styles.unreadBadge} />}
+      {unreadTotal?.count > 0 && <Text text={unreadTotal.badge} style={styles.unreadBadge} />}
     </FlexWidget>
   );
 }
@@ -33,41 +40,42 @@ function UnreadTile({ unread, iconName }) {
   return (
     <FlexWidget style={styles.tile} {...buildLinkProps(unread.url, unread.label)}>
       <Icon name={iconName} size={20} color={unread.count > 0 ? colors.accent : colors.textSecondary} />
-      <TextWidget text={unread.badge} style={styles.tileCount} />
+      <Text text={unread.badge} style={styles.tileCount} />
     </FlexWidget>
   );
 }
 
 /** Takes the result of buildWidgetProps, and the widget's `width` and `height` in dp. */
-export function AndroidWidget({ width, height, url, overline, title, message, department, commune, ...counts }) {
+export function AndroidWidget({ width, height, ...props }) {
+  const { url, overline, title, isTitleLong, message, department, commune, unreadTotal } = props;
   const isSmall = width < MIN_MEDIUM_WIDTH_DP;
   const isCompact = height < MIN_REGULAR_HEIGHT_DP;
-  const titleStyle = { ...styles.title, ...(isSmall && styles.smallTitle), ...(isCompact && styles.compactTitle) };
+  const titleSizes = isSmall ? SMALL_TITLE_SIZES : MEDIUM_TITLE_SIZES;
+  const titleStyle = { ...styles.title, fontSize: isCompact || isTitleLong ? titleSizes.reduced : titleSizes.regular };
+  const overlineStyle = { ...styles.overline, ...((isSmall || isCompact) && styles.narrowOverline) };
   // The launcher receives the widget as a bitmap, so TalkBack reads only this label.
-  const label = [title, overline, commune, message, counts.unreadTotal.label].filter(Boolean).join(", ");
+  const label = [title, overline, commune, message, unreadTotal.label].filter(Boolean).join(", ");
 
   return (
-    <FlexWidget style={{ ...styles.container, padding: isCompact ? 10 : 14 }} {...buildLinkProps(url, label)}>
+    <FlexWidget style={{ ...styles.container, padding: isCompact ? 9 : 14 }} {...buildLinkProps(url, label)}>
       <FlexWidget style={styles.content}>
-        {(isSmall || !overline) && <Header unreadTotal={isSmall ? counts.unreadTotal : null} />}
+        {(isSmall || !overline) && <Header unreadTotal={isSmall ? unreadTotal : null} />}
         {isSmall && <FlexWidget style={styles.spacer} />}
-        {overline && (
-          <TextWidget text={overline} maxLines={isSmall && !isCompact ? 2 : 1} truncate="END" style={styles.overline} />
-        )}
+        {overline && <Text text={overline} maxLines={isSmall && !isCompact ? 2 : 1} style={overlineStyle} />}
         {!isSmall && <FlexWidget style={styles.spacer} />}
-        <TextWidget text={title} maxLines={2} truncate="END" style={titleStyle} />
-        {message && !isCompact && <TextWidget text={message} maxLines={2} truncate="END" style={styles.caption} />}
+        <Text text={title} maxLines={isTitleLong && !isCompact ? 3 : 2} style={titleStyle} />
+        {message && !isCompact && <Text text={message} maxLines={2} style={styles.caption} />}
         {!isSmall && commune && (
-          <FlexWidget style={{ ...styles.row, marginTop: 6 }}>
-            <TextWidget text={department} style={styles.departmentBadge} />
-            <TextWidget text={commune} maxLines={1} truncate="END" style={styles.caption} />
+          <FlexWidget style={{ ...styles.row, marginTop: isCompact ? 2 : 6 }}>
+            <Text text={department} style={styles.departmentBadge} />
+            <Text text={commune} style={styles.caption} />
           </FlexWidget>
         )}
       </FlexWidget>
       {!isSmall && (
         <FlexWidget style={styles.tiles}>
-          <UnreadTile unread={counts.unreadMessages} iconName="message" />
-          <UnreadTile unread={counts.unreadNotifications} iconName="bell" />
+          <UnreadTile unread={props.unreadMessages} iconName="message" />
+          <UnreadTile unread={props.unreadNotifications} iconName="bell" />
         </FlexWidget>
       )}
     </FlexWidget>
@@ -89,9 +97,8 @@ const styles = {
   row: { width: "match_parent", flexDirection: "row", alignItems: "center" },
   spacer: { flex: 1 },
   overline: { fontFamily: fonts.semiBold, fontSize: 13, letterSpacing: 0.6, color: colors.accent },
-  title: { fontFamily: fonts.condensed, fontSize: 28, color: colors.textPrimary },
-  smallTitle: { fontSize: 23 },
-  compactTitle: { fontSize: 18 },
+  narrowOverline: { fontFamily: fonts.condensed, letterSpacing: 0 },
+  title: { fontFamily: fonts.condensed, color: colors.textPrimary },
   caption: { fontFamily: fonts.medium, fontSize: 13, color: colors.textSecondary },
   unreadBadge: { ...badgeStyle, borderRadius: 10, color: colors.textOnAccent, backgroundColor: colors.accent },
   departmentBadge: {

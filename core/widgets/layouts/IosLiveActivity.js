@@ -15,7 +15,7 @@ import {
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 
-/** The Lock Screen and Dynamic Island layouts for buildLiveActivityProps, under the same constraints as IosWidget. */
+/** The layouts of the Live Activity for buildLiveActivityProps, under the same constraints as IosWidget. */
 export function IosLiveActivity(props, environment) {
   "widget";
   const colors = { surface: "#0F2A38", textPrimary: "#FFFFFF", textSecondary: "#A9BFCB", accent: "#FFD85C" };
@@ -60,21 +60,25 @@ export function IosLiveActivity(props, environment) {
     );
   }
 
-  function renderLabelledCountdown() {
+  function renderCountdownLabel(size) {
     const label = hasStarted ? props.texts.endsIn : props.texts.startsIn;
+    return !hasEnded && renderText(label, colors.textSecondary, { size }, 1);
+  }
+
+  function renderLabelledCountdown() {
     return (
       <VStack alignment="trailing" spacing={0}>
-        {!hasEnded && renderText(label, colors.textSecondary, { size: 13 }, 1)}
+        {renderCountdownLabel(13)}
         {renderCountdown(30, 100)}
       </VStack>
     );
   }
 
-  function renderDetails() {
+  function renderDetails(maxLineCount) {
     return (
       <VStack alignment="leading" spacing={2}>
-        {renderText(props.title, colors.textPrimary, { size: 16, weight: "semibold" }, 1)}
-        {renderText(props.address, colors.textSecondary, { size: 13 }, 2)}
+        {renderText(props.title, colors.textPrimary, { size: 16, weight: "semibold" }, maxLineCount)}
+        {renderText(props.address, colors.textSecondary, { size: 13 }, maxLineCount)}
       </VStack>
     );
   }
@@ -90,11 +94,30 @@ export function IosLiveActivity(props, environment) {
       <VStack spacing={10} modifiers={[padding({ all: 16 }), activityBackgroundTint(colors.surface)]}>
         <HStack spacing={10}>
           {renderLogo(22)}
-          {renderDetails()}
+          {renderDetails(2)}
           <Spacer minLength={0} />
           {renderLabelledCountdown()}
         </HStack>
         {renderProgress()}
+      </VStack>
+    ),
+    // The watch's Smart Stack and CarPlay, from 152 points wide. Without this section, they would show `banner`.
+    bannerSmall: (
+      <VStack
+        alignment="leading"
+        spacing={0}
+        modifiers={[padding({ horizontal: 10, vertical: 4 }), activityBackgroundTint(colors.surface)]}
+      >
+        <HStack spacing={4}>
+          {renderCountdownLabel(11)}
+          <Spacer minLength={0} />
+          {renderCountdown(19, 64)}
+        </HStack>
+        <HStack spacing={4}>
+          {renderLogo(11)}
+          {renderText(props.title, colors.textPrimary, { size: 14, weight: "semibold" }, 1)}
+        </HStack>
+        {renderText(props.address, colors.textSecondary, { size: 11 }, 1)}
       </VStack>
     ),
     compactLeading: renderLogo(14),
@@ -104,7 +127,7 @@ export function IosLiveActivity(props, environment) {
     expandedTrailing: <HStack modifiers={[padding({ trailing: 8 })]}>{renderLabelledCountdown()}</HStack>,
     expandedBottom: (
       <VStack alignment="leading" spacing={8} modifiers={[padding({ horizontal: 8 })]}>
-        {renderDetails()}
+        {renderDetails(1)}
         {renderProgress()}
       </VStack>
     ),

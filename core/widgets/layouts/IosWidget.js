@@ -40,10 +40,16 @@ export function IosWidget(props, environment) {
 
   function renderText(text, color, fontOptions, maxLineCount) {
     return (
-      <Text modifiers={[font(fontOptions), foregroundStyle(color), lineLimit(maxLineCount), minimumScaleFactor(0.75)]}>
+      <Text modifiers={[font(fontOptions), foregroundStyle(color), lineLimit(maxLineCount), minimumScaleFactor(0.7)]}>
         {text}
       </Text>
     );
+  }
+
+  function renderTitle() {
+    const sizes = isSmall ? { regular: 22, reduced: 17 } : { regular: 28, reduced: 19 };
+    const size = props.isTitleLong ? sizes.reduced : sizes.regular;
+    return renderText(props.title, colors.textPrimary, { family: condensedFamily, size }, props.isTitleLong ? 3 : 2);
   }
 
   // The extension applies the modifiers of a Text twice, so padding goes on a stack around it.
@@ -113,8 +119,7 @@ export function IosWidget(props, environment) {
         {isSmall && <Spacer minLength={0} />}
         {props.overline && renderText(props.overline, colors.accent, { size: 13, weight: "semibold" }, 1)}
         {!isSmall && <Spacer minLength={0} />}
-        {props.title &&
-          renderText(props.title, colors.textPrimary, { family: condensedFamily, size: isSmall ? 22 : 28 }, 2)}
+        {props.title && renderTitle()}
         {props.message && renderText(props.message, colors.textSecondary, { size: 13 }, 2)}
         {!isSmall && props.commune && (
           <HStack spacing={8} modifiers={[padding({ top: 4 })]}>
