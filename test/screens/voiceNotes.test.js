@@ -1,5 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
+import {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from "expo-audio";
+import { Platform } from "react-native";
 import { pressButton } from "../support/interactions";
 import { buildMessage, WAVEFORM } from "../support/messages";
 import { listCommandInputs, MESSAGES_PATH, renderChat } from "../support/renderChat";
@@ -118,6 +124,15 @@ describe("recording", () => {
     expect(setAudioModeAsync.mock.lastCall).toMatchObject([
       { allowsRecording: false, shouldRouteThroughEarpiece: false },
     ]);
+  });
+
+  test("the audio session is deactivated afterwards on iOS only", async () => {
+    await renderChat();
+    await holdRecordButton();
+
+    await slideToCancel();
+
+    expect(setIsAudioActiveAsync.mock.calls).toEqual(Platform.select({ ios: [[false]], android: [] }));
   });
 
   test("a recorder that cannot start is reported", async () => {

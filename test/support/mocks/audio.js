@@ -43,6 +43,7 @@ jest.mock("expo-audio", () => {
     useAudioPlayerStatus,
     useAudioRecorder: () => mockRecorder,
     setAudioModeAsync: jest.fn(async () => {}),
+    setIsAudioActiveAsync: jest.fn(async () => {}),
     getRecordingPermissionsAsync: jest.fn(),
     requestRecordingPermissionsAsync: jest.fn(),
   };
