@@ -1,11 +1,12 @@
 import { useRelations } from "@core/friends/relations";
 import { useIsOnline } from "@core/lib/network";
 import { useSession } from "@core/lib/session";
+import { useAccumulatedIds } from "@core/lib/useAccumulatedIds";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
 import { useWrite } from "@core/lib/useWrite";
 import { useIsFocused } from "@react-navigation/native";
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { buildInboxItems, selectVisibleNotifications } from "./inbox";
 import {
   buildInboxQuery,
@@ -46,25 +47,17 @@ export function useChangedGatheringRefresh() {
   useEffect(() => invalidateChangedGatherings(session, notifications ?? []), [session, notifications]);
 }
 
-/** Returns every id that `notifications` has held since the component mounted. */
-function useAccumulatedIds(notifications) {
-  const [ids, setIds] = useState([]);
-  const addedIds = notifications.map(({ id }) => id).filter((id) => !ids.includes(id));
-  if (addedIds.length > 0) {
-    setIds([...ids, ...addedIds]);
-  }
-  return ids;
-}
-
 /** Returns the inbox's paged `query` and its `items`. Unread items are marked read, and stay `isNew` until unmount. */
 export function useInbox() {
   const session = useSession();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const query = useInfiniteQuery(buildInboxQuery(session));
-  const notifications = useVisibleNotifications(query.data);
   const unreadNotifications = useUnreadNotifications();
-  const newIds = useAccumulatedIds(unreadNotifications);
+  // With unread notifications, fetchAndMarkRead makes the request.
+  const refetchOnMount = unreadNotifications.length === 0 && "always";
+  const query = useInfiniteQuery({ ...buildInboxQuery(session), refetchOnMount });
+  const notifications = useVisibleNotifications(query.data);
+  const newIds = useAccumulatedIds(unreadNotifications.map(({ id }) => id));
 
   // After a failure of either step, the notifications stay unread until the next visit.
   const { mutate: fetchAndMarkRead } = useMutation({

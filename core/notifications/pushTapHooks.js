@@ -8,7 +8,7 @@ import { showErrorToast, showToast } from "@core/lib/toast";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
-import { invalidateNotifiedData } from "./service";
+import { invalidateLinkedDocument } from "./service";
 
 // Holds the data of a tapped push until its recipient's screens are mounted, so that no other account opens it.
 const useTappedPushStore = create(() => ({ tappedPush: null }));
@@ -60,7 +60,7 @@ export function useTappedPushLink() {
   useEffect(() => {
     if (tappedPush?.recipientId === session.userId) {
       useTappedPushStore.setState({ tappedPush: null });
-      invalidateNotifiedData(session, tappedPush.type);
+      invalidateLinkedDocument(session, tappedPush.path);
       openLinkPath(tappedPush.path ?? "notifications");
     }
   }, [session, tappedPush]);

@@ -5,16 +5,10 @@ import { CATEGORIES_BY_TYPE } from "@pleins-phares/functions/domain/notification
 const PAGE_SIZE = 20;
 // The badge shows "99+" from this count.
 const MAX_UNREAD_COUNT = 100;
-const OUTDATED_KEYS_BY_CATEGORY = {
-  gathering_changes: [["gatherings"]],
-  announcements: [["gatherings"]],
-  account: [["users"]],
-};
 
 export function buildInboxQuery(session) {
   return buildPagedQuery({
     queryKey: ["notifications", "inbox"],
-    refetchOnMount: "always",
     async fetchPage(cursor) {
       const page = await session.database.getPage({
         path: `users/${session.userId}/notifications`,
@@ -41,19 +35,18 @@ export function markNotificationsRead(session) {
   return session.runCommand("markNotificationsRead");
 }
 
-/** Invalidates the cached data that a notification of `type` reports a change to, before its screen opens. */
-export function invalidateNotifiedData({ queryClient }, type) {
-  const queryKeys = OUTDATED_KEYS_BY_CATEGORY[CATEGORIES_BY_TYPE[type]] ?? [];
-  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+/** Invalidates the cached document, if any, that the `path` of a notification names: "gatherings/abc". */
+export function invalidateLinkedDocument({ queryClient }, path) {
+  const [collection, id] = path?.split("/") ?? [];
+  if (id) {
+    queryClient.invalidateQueries({ queryKey: [collection, "document", id] });
+  }
 }
 
-export function invalidateChangedGatherings({ queryClient }, notifications) {
-  for (const { type, path } of notifications) {
-    if (CATEGORIES_BY_TYPE[type] === "gathering_changes" && path) {
-      const [collection, id] = path.split("/");
-      queryClient.invalidateQueries({ queryKey: [collection, "document", id] });
-    }
-  }
+export function invalidateChangedGatherings(session, notifications) {
+  notifications
+    .filter(({ type }) => CATEGORIES_BY_TYPE[type] === "gathering_changes")
+    .forEach(({ path }) => invalidateLinkedDocument(session, path));
 }
 
 export function buildPushPreferencesQuery({ database, userId }) {

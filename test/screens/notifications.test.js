@@ -1,5 +1,7 @@
 import { AppError } from "@core/lib/errors";
 import { openLinkPath } from "@core/lib/links";
+import { APPEARANCES_BY_TYPE } from "@core/notifications/appearance";
+import { CATEGORIES_BY_TYPE } from "@pleins-phares/functions/domain/notifications";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { requestPermissionsAsync } from "expo-notifications";
@@ -49,6 +51,10 @@ test("a link to the visible screen does not open it a second time", async () => 
 });
 
 describe("inbox", () => {
+  test("has an icon for every type but the push-only message", () => {
+    expect(Object.keys(CATEGORIES_BY_TYPE).filter((type) => !APPEARANCES_BY_TYPE[type])).toEqual(["message"]);
+  });
+
   test("shows the current name of the latest actor", async () => {
     await renderInbox();
 
@@ -84,6 +90,15 @@ describe("inbox", () => {
     await pressButton(/like your meet/);
 
     expect(await screen.findByText("Place Guichard")).toBeOnTheScreen();
+  });
+
+  test("a tap replaces the cached copy of the linked gathering", async () => {
+    const { session } = await renderInbox({ "gatherings/ride": buildGathering({ address: "Quai Perrache" }) });
+    session.queryClient.setQueryData(["gatherings", "document", "ride"], { id: "ride", ...buildGathering() });
+
+    await pressButton(/like your meet/);
+
+    expect(await screen.findByText("Quai Perrache")).toBeOnTheScreen();
   });
 });
 

@@ -12,7 +12,7 @@ import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { APPEARANCES_BY_TYPE } from "../appearance";
-import { invalidateNotifiedData } from "../service";
+import { invalidateLinkedDocument } from "../service";
 
 function NotificationPicture({ type, actor }) {
   const { icon, color } = APPEARANCES_BY_TYPE[type];
@@ -42,7 +42,7 @@ export function NotificationRow({ notification, now }) {
   const Container = path ? Touchable : View;
 
   function openNotification() {
-    invalidateNotifiedData(session, type);
+    invalidateLinkedDocument(session, path);
     openLinkPath(path);
   }
 
