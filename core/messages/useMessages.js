@@ -1,12 +1,11 @@
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
-import { useSignedUrls } from "@core/media/useSignedUrls";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createOutbox } from "./outbox";
 import { buildMessagesQuery, loadOlderMessages, unloadOlderMessages } from "./service";
-import { fetchSignedMedia } from "./signedMedia";
+import { useSignedMessageUrls } from "./signedMedia";
 
 const NO_MESSAGES = [];
 
@@ -27,10 +26,7 @@ export function useMessages(otherUserId) {
   const session = useSession();
   const query = useLiveQuery(buildMessagesQuery(session, otherUserId));
   const storedMessages = query.data?.items ?? NO_MESSAGES;
-  const { data: signedMedia } = useSignedUrls(
-    storedMessages.filter((message) => message.media_url),
-    (messages) => fetchSignedMedia(session, otherUserId, messages),
-  );
+  const { data: signedMedia } = useSignedMessageUrls(otherUserId, storedMessages);
   const { entries, fileUris, removeEntry } = useStore(session.getStore(createOutbox));
   const ownEntries = entries.filter(({ recipientId }) => recipientId === otherUserId);
   const olderRequest = useMutation({ mutationFn: (cursor) => loadOlderMessages(session, otherUserId, cursor) });

@@ -1,14 +1,12 @@
-import { useRelations, useUnblockedItems } from "@core/friends/relations";
+import { useUnblockedItems } from "@core/friends/relations";
 import { buildPagedQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
 import { useWrite } from "@core/lib/useWrite";
-import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { buildStripEntries } from "./ordering";
 import {
   buildSeenStoryIdsQuery,
   createStory,
@@ -19,11 +17,13 @@ import {
   recordStoryView,
 } from "./service";
 import { createViewerStore } from "./store";
-import { fetchStorySummaries } from "./stripService";
 
-const INVALIDATED_KEYS = [["stories"]];
-// The strip reads one summary per friend with a story, too many for each return to the foreground.
-const STRIP_STALE_TIME_MS = 10 * MINUTE_MS;
+export const OWN_SUMMARY_KEY = ["stories", "summaries", "own"];
+const ARCHIVE_KEY = ["stories", "archive"];
+
+function getActiveStoriesKey(authorId) {
+  return ["stories", "active", authorId];
+}
 
 export function useViewerStore() {
   return useStore(useSession().getStore(createViewerStore));
@@ -33,32 +33,10 @@ export function useSeenStoryIds() {
   return useQuery(buildSeenStoryIdsQuery(useSession())).data ?? [];
 }
 
-/** Returns the paged `query` of the summaries, and the `entries` of the strip in order. */
-export function useStoryStrip() {
-  const session = useSession();
-  const now = useNow();
-  const query = useInfiniteQuery(
-    buildPagedQuery({
-      queryKey: ["stories", "summaries"],
-      fetchPage: (cursor) => fetchStorySummaries(session, { now, cursor }),
-      staleTime: STRIP_STALE_TIME_MS,
-      // The stored cache shows at once, but may predate a story published just before the app closed.
-      refetchOnMount: "always",
-    }),
-  );
-  const entries = buildStripEntries(useUnblockedItems(query.data, "author_id"), {
-    userId: session.userId,
-    friendIds: useRelations().friend_ids,
-    seenStoryIds: useSeenStoryIds(),
-    now,
-  });
-  return { query, entries };
-}
-
 /** Returns the function that fetches the strip again and marks every cached story as stale. */
 export function useRefreshStories() {
   const session = useSession();
-  const queryKeys = [...INVALIDATED_KEYS, buildSeenStoryIdsQuery(session).queryKey];
+  const queryKeys = [["stories"], buildSeenStoryIdsQuery(session).queryKey];
   return () => Promise.all(queryKeys.map((queryKey) => session.queryClient.invalidateQueries({ queryKey })));
 }
 
@@ -67,7 +45,7 @@ export function useActiveStories(authorId, isEnabled = true) {
   const session = useSession();
   const now = useNow();
   const query = useQuery({
-    queryKey: ["stories", "active", authorId],
+    queryKey: getActiveStoriesKey(authorId),
     queryFn: () => fetchActiveStories(session, { authorId, now }),
     enabled: isEnabled,
   });
@@ -79,7 +57,7 @@ export function useStoryArchive(isEnabled = true) {
   const now = useNow();
   return useInfiniteQuery(
     buildPagedQuery({
-      queryKey: ["stories", "archive"],
+      queryKey: ARCHIVE_KEY,
       fetchPage: (cursor) => fetchStoryArchive(session, { now, cursor }),
       enabled: isEnabled,
       staleTime: 0,
@@ -111,10 +89,15 @@ export function useRecordStoryView(storyId, isShown) {
   }, [isShown, isSeen, storyId, recordView]);
 }
 
+function useStoryWrite(write) {
+  const { userId } = useSession();
+  return useWrite(write, [OWN_SUMMARY_KEY, getActiveStoriesKey(userId), ARCHIVE_KEY, ["stories", "linked"]]);
+}
+
 export function useCreateStory() {
-  return useWrite(createStory, INVALIDATED_KEYS);
+  return useStoryWrite(createStory);
 }
 
 export function useDeleteStory() {
-  return useWrite(deleteStory, INVALIDATED_KEYS);
+  return useStoryWrite(deleteStory);
 }

@@ -2,7 +2,8 @@ import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 
 /**
  * Returns the active `summaries` with `isOwn`, `isFriend` and `hasUnseen`, in the order of the strip:
- * the user, friends, then others; within a group, unseen first, then newest first.
+ * the user, friends, then others; within a group and a `pageIndex`, unseen first, then newest first.
+ * A page that loads during a scroll therefore moves no entry.
  */
 export function buildStripEntries(summaries, { userId, friendIds, seenStoryIds, now }) {
   return summaries
@@ -17,6 +18,7 @@ export function buildStripEntries(summaries, { userId, friendIds, seenStoryIds, 
       (first, second) =>
         second.isOwn - first.isOwn ||
         second.isFriend - first.isFriend ||
+        first.pageIndex - second.pageIndex ||
         second.hasUnseen - first.hasUnseen ||
         second.expires_at - first.expires_at,
     );

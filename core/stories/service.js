@@ -6,7 +6,7 @@ import {
   STORY_RETENTION_MS,
 } from "@pleins-phares/functions/domain/stories";
 
-const ARCHIVE_PAGE_SIZE = 60;
+const ARCHIVE_PAGE_SIZE = 30;
 const VIEWER_PAGE_SIZE = 20;
 
 /** Resolves to the active stories of `authorId` that the user may watch, oldest first. */
@@ -83,10 +83,6 @@ export function buildSeenStoryIdsQuery({ database, userId }) {
 export async function recordStoryView(session, storyId) {
   await session.runCommand("recordStoryView", { storyId });
   session.queryClient.setQueryData(buildSeenStoryIdsQuery(session).queryKey, (storyIds = []) => [...storyIds, storyId]);
-}
-
-export function signStoryMedia(session, storyId) {
-  return session.runCommand("signStoryMedia", { storyId });
 }
 
 export function createStory(session, { storyId, story }) {

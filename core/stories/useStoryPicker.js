@@ -4,14 +4,28 @@ import { useAction } from "@core/lib/useWrite";
 import { useMediaPicker } from "@core/media/useMediaPicker";
 import { SECOND_MS } from "@pleins-phares/functions/domain/durations";
 import { exceedsDuration, findSizeViolation, MAX_VIDEO_DURATION_MS } from "@pleins-phares/functions/domain/media";
+import { UIImagePickerControllerQualityType, VideoExportPreset } from "expo-image-picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+// Only iOS transcodes a video of the library.
+const LIBRARY_OPTIONS = { mediaTypes: ["images", "videos"], videoExportPreset: VideoExportPreset.H264_1280x720 };
+
+// A recording exists nowhere else, so it must stay under the size limit. On iOS, every quality above VGA exceeds that
+// limit in MAX_VIDEO_DURATION_MS. Android's camera takes no quality and records at about 20 Mbit/s.
+const ANDROID_RECORDING_DURATION_SECONDS = 20;
+const RECORDING_OPTIONS = {
+  mediaTypes: ["videos"],
+  videoQuality: UIImagePickerControllerQualityType.VGA640x480,
+  videoMaxDuration: Platform.OS === "android" ? ANDROID_RECORDING_DURATION_SECONDS : MAX_VIDEO_DURATION_MS / SECOND_MS,
+};
 
 // Android's camera opens for either photos or videos, so they are separate choices.
 const PICKERS = [
-  { labelKey: "media.chooseFromLibrary", icon: "images-outline", source: "photos", mediaTypes: ["images", "videos"] },
-  { labelKey: "media.takePhoto", icon: "camera-outline", source: "camera", mediaTypes: ["images"] },
-  { labelKey: "stories.editor.recordVideo", icon: "videocam-outline", source: "camera", mediaTypes: ["videos"] },
+  { labelKey: "media.chooseFromLibrary", icon: "images-outline", source: "photos", options: LIBRARY_OPTIONS },
+  { labelKey: "media.takePhoto", icon: "camera-outline", source: "camera" },
+  { labelKey: "stories.editor.recordVideo", icon: "videocam-outline", source: "camera", options: RECORDING_OPTIONS },
 ];
 
 async function prepareVideo({ files, video }, file) {
@@ -37,8 +51,8 @@ export function useStoryPicker() {
   const services = useServices();
   const { pickFiles } = useMediaPicker();
   const [media, setMedia] = useState(null);
-  const { runAction: pickMedia, isPending: isPicking } = useAction(async ({ source, mediaTypes }) => {
-    const [file] = await pickFiles(source, { mediaTypes, videoMaxDuration: MAX_VIDEO_DURATION_MS / SECOND_MS });
+  const { runAction: pickMedia, isPending: isPicking } = useAction(async ({ source, options }) => {
+    const [file] = await pickFiles(source, options);
     if (file) {
       setMedia(file.mimeType.startsWith("video/") ? await prepareVideo(services, file) : { file, poster: null });
     }

@@ -7,6 +7,7 @@ export const STORY_LIFETIME_MS = DAY_MS;
 /** How long after its publication a story and its stats are kept for the author. */
 export const STORY_RETENTION_MS = 30 * DAY_MS;
 export const MAX_ACTIVE_STORY_COUNT = 30;
+export const MAX_SIGNED_STORY_COUNT = 30;
 export const MAX_CAPTION_LENGTH = 200;
 export const MAX_OVERLAY_LENGTH = 80;
 export const OVERLAY_STYLES = ["accent", "light", "dark", "plate", "plain"];
@@ -42,6 +43,10 @@ export const createStorySchema = z.strictObject({
 
 export const storyIdSchema = z.strictObject({ storyId: idSchema });
 
+export const signStoryMediaSchema = z.strictObject({
+  storyIds: z.array(idSchema).min(1).max(MAX_SIGNED_STORY_COUNT),
+});
+
 /** Also accepts an entry of a summary or of the seen stories. The stored `is_expired` can lag behind `expires_at`. */
 export function isStoryActive({ expires_at }, now) {
   return expires_at > now;
@@ -59,4 +64,18 @@ export function getStoryImageUrl({ poster_url, media_url }) {
 
 export function listStoryMediaUrls({ media_url, poster_url }) {
   return [media_url, poster_url].filter(Boolean);
+}
+
+/** Returns the error reason for which `userId` may not watch `story`, or null. Its author may, even after expiry. */
+export function findStoryRefusal(story, { userId, relations, now }) {
+  if (story.author_id === userId) {
+    return null;
+  }
+  if (relations.excluded_user_ids.includes(story.author_id)) {
+    return "blocked";
+  }
+  if (story.audience === "friends" && !relations.friend_ids.includes(story.author_id)) {
+    return "not_found";
+  }
+  return isStoryActive(story, now) ? null : "story_expired";
 }

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "../domain/durations.js";
-import { createStorySchema, storyIdSchema } from "../domain/stories.js";
+import { createStorySchema, signStoryMediaSchema, storyIdSchema } from "../domain/stories.js";
 import { createStory } from "./createStory.js";
 import { deleteStory } from "./deleteStory.js";
 import { recordStoryView } from "./recordStoryView.js";
@@ -12,5 +12,5 @@ export const storyCommands = {
   createStory: { handler: createStory, schema: createStorySchema, rateLimit: authorRateLimit },
   deleteStory: { handler: deleteStory, schema: storyIdSchema, rateLimit: authorRateLimit },
   recordStoryView: { handler: recordStoryView, schema: storyIdSchema, rateLimit: viewerRateLimit },
-  signStoryMedia: { handler: signStoryMedia, schema: storyIdSchema, rateLimit: viewerRateLimit },
+  signStoryMedia: { handler: signStoryMedia, schema: signStoryMediaSchema, rateLimit: viewerRateLimit },
 };

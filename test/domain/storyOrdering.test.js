@@ -25,6 +25,15 @@ test("puts the newest first among unseen authors", () => {
   expect(listAuthorIds(summaries)).toEqual(["zoe", "max"]);
 });
 
+test("keeps an unseen author of the next page after a seen one", () => {
+  const summaries = [
+    { ...buildStorySummary("zoe"), pageIndex: 0 },
+    { ...buildStorySummary("max"), pageIndex: 1 },
+  ];
+
+  expect(listAuthorIds(summaries, { seenStoryIds: ["zoe-1"] })).toEqual(["zoe", "max"]);
+});
+
 test("leaves out a cached summary that is 24 hours old", () => {
   expect(listAuthorIds([buildStorySummary("zoe", { ageHours: 24 })])).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildGathering, buildVehicle, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
@@ -19,7 +20,7 @@ async function pickFromLibrary() {
 }
 
 function pickVideo({ durationSeconds = 10, byteCount = 400_000 }) {
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///clip.mp4", type: "video" }] });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///clip.mp4", type: "video" }] });
   VideoPlayer.prototype.duration = durationSeconds;
   File.prototype.size = byteCount;
   return pickFromLibrary();
@@ -35,6 +36,39 @@ test("fits the picture without cropping it", async () => {
   await pickFromLibrary();
 
   expect(await screen.findByLabelText("Story preview")).toHaveProp("contentFit", "contain");
+});
+
+test("requests a video of the library at 720p", async () => {
+  await pickFromLibrary();
+
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall).toMatchObject([
+    { videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720 },
+  ]);
+});
+
+test("limits the size of a recording", async () => {
+  await renderScreen("CreateStory");
+
+  await pressButton("Record a video");
+
+  expect(ImagePicker.launchCameraAsync.mock.lastCall[0]).toMatchObject(
+    Platform.select({
+      ios: { videoMaxDuration: 30, videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480 },
+      android: { videoMaxDuration: 20 },
+    }),
+  );
+});
+
+test("publishing from Home reads only the user's own summary again", async () => {
+  const { database } = await renderScreen("Tabs");
+  await pressButton("Add a story");
+  await pressButton("Choose from library");
+  database.getPage.mockClear();
+
+  await pressButton("Publish");
+
+  await screen.findByText("Your story is published");
+  expect(database.getPage.mock.calls).toMatchObject([[{ path: "story_summaries", limit: 1 }]]);
 });
 
 test("publishes a video of 30.0 s with its poster", async () => {
@@ -152,7 +186,7 @@ test("a draft discarded during its upload is not published", async () => {
 });
 
 test("links to Settings when photo access is denied", async () => {
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
 
   await pickFromLibrary();
 

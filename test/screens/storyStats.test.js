@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildUser, NOW } from "../support/builders";
 import { pressButton, pressControl } from "../support/interactions";
 import { renderScreen } from "../support/renderScreen";
@@ -13,9 +13,18 @@ const DOCUMENTS = {
   "stories/expired": buildStory({ author_id: "camille", ageHours: 72, is_expired: true, view_count: 12 }),
   "stories/expired/views/max": { user_id: "max", created_at: NOW.getTime() },
 };
+const TWO_PAGES_OF_STORIES = Object.fromEntries(
+  Array.from({ length: 31 }, (value, index) => [
+    `stories/story${index}`,
+    buildStory({ author_id: "camille", ageHours: index, view_count: 100 + index }),
+  ]),
+);
 
 function renderStats(storyId, documents = DOCUMENTS) {
-  const commands = { deleteStory: (input, database) => database.deleteDocument(`stories/${input.storyId}`) };
+  const commands = {
+    signStoryMedia: () => [],
+    deleteStory: (input, database) => database.deleteDocument(`stories/${input.storyId}`),
+  };
   return renderScreen("StoryStats", { params: { storyId }, documents, commands });
 }
 
@@ -47,6 +56,21 @@ test("selects the remaining story after a deletion", async () => {
 
   expect(await screen.findByText("12")).toBeOnTheScreen();
   expect(screen.queryByText("This story is no longer available")).not.toBeOnTheScreen();
+});
+
+test("finds the story of a link beyond the first page", async () => {
+  await renderStats("story30", TWO_PAGES_OF_STORIES);
+
+  expect(await screen.findByText("130")).toBeOnTheScreen();
+});
+
+test("signs the friends-only thumbnails in one command", async () => {
+  const { runCommand } = await renderStats("first", {
+    "stories/first": buildStory({ author_id: "camille", audience: "friends", ageHours: 1 }),
+    "stories/second": buildStory({ author_id: "camille", audience: "friends", ageHours: 2 }),
+  });
+
+  await waitFor(() => expect(runCommand.mock.calls).toEqual([["signStoryMedia", { storyIds: ["first", "second"] }]]));
 });
 
 test("says that the story of a link is gone", async () => {

@@ -13,16 +13,32 @@ const DOCUMENTS = {
   "stories/first": buildStory({ caption: "First", ageHours: 3 }),
   "stories/second": buildStory({ caption: "Second", media_url: "https://media.example/public/second/full.webp" }),
   "stories/other": buildStory({ caption: "Other author", author_id: "zoe" }),
+  "story_summaries/lea_friends": buildStorySummary("lea", { audience: "friends" }),
+  "story_summaries/zoe_public": buildStorySummary("zoe"),
 };
+const FRIEND_IDS = ["ines", "karim", "odile", "paul", "tom", "lea"];
+const FULL_FIRST_PAGE = Object.fromEntries([
+  ["users/camille/indexes/relations", { friend_ids: FRIEND_IDS }],
+  ...FRIEND_IDS.map((id, ageHours) => [
+    `story_summaries/${id}_friends`,
+    buildStorySummary(id, { audience: "friends", ageHours }),
+  ]),
+]);
 
 async function renderViewer({ params, documents, commands, expectedText = "First" } = {}) {
   const result = await renderScreen("StoryViewer", {
-    params: { authorId: "lea", authorIds: ["lea", "zoe"], ...params },
+    params: { authorId: "lea", ...params },
     documents: { ...DOCUMENTS, ...documents },
     commands,
   });
   await screen.findByText(expectedText);
   return result;
+}
+
+async function openViewerFromStrip(documents) {
+  await renderScreen("Tabs", { documents: { ...DOCUMENTS, ...documents } });
+  await pressButton("Story by lea, new");
+  await screen.findByText("First");
 }
 
 function replaceFirstStory(overrides) {
@@ -67,18 +83,26 @@ test("a tap on the left goes back from the story given by the route", async () =
 });
 
 test("taps on the right go through every author, then close", async () => {
-  await renderViewer();
+  await openViewerFromStrip();
 
   await pressButton("Next story");
   await pressButton("Next story");
   await screen.findByText("Other author");
   await pressButton("Next story");
 
-  expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Add a story" })).toBeOnTheScreen();
 });
 
 test("a swipe to the left skips to the next author", async () => {
-  await renderViewer();
+  await openViewerFromStrip();
+
+  await swipeViewer("viewer-horizontal-pan", { translationX: -200 });
+
+  expect(await screen.findByText("Other author")).toBeOnTheScreen();
+});
+
+test("goes on from the last author of a page of the strip to the next page", async () => {
+  await openViewerFromStrip(FULL_FIRST_PAGE);
 
   await swipeViewer("viewer-horizontal-pan", { translationX: -200 });
 
@@ -118,10 +142,20 @@ test("offers to retry a photo that failed to load", async () => {
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
+test("a retry skips a story that has been deleted since", async () => {
+  const { database } = await renderViewer();
+  database.deleteDocument("stories/first");
+  firePhotoEvent("error");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Second")).toBeOnTheScreen();
+});
+
 test("shows a friends-only photo through its signed URL", async () => {
   await renderViewer({
     documents: replaceFirstStory({ audience: "friends", media_url: "private/first/full.webp" }),
-    commands: { signStoryMedia: () => ({ imageUrl: "https://media.example/signed" }) },
+    commands: { signStoryMedia: () => [{ storyId: "first", imageUrl: "https://media.example/signed" }] },
   });
 
   await waitFor(() =>
@@ -147,7 +181,7 @@ test("says that a requested story is gone", async () => {
 
 test("closes once the author has deleted their only story", async () => {
   await renderViewer({
-    params: { authorId: "camille", authorIds: ["camille"] },
+    params: { authorId: "camille" },
     documents: replaceFirstStory({ author_id: "camille" }),
     commands: { deleteStory: ({ storyId }, database) => database.deleteDocument(`stories/${storyId}`) },
   });
@@ -217,7 +251,7 @@ describe("a video", () => {
     expect(player.playing).toBe(false);
   });
 
-  test("gives way to the next story at its end", async () => {
+  test("advances to the next story at its end", async () => {
     await act(async () => player.emit("playToEnd"));
 
     expect(screen.getByText("Second")).toBeOnTheScreen();

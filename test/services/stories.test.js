@@ -1,5 +1,5 @@
 import { fetchActiveStories, fetchStoryArchive, fetchStoryViews, sendStoryReply } from "@core/stories/service";
-import { fetchStorySummaries } from "@core/stories/stripService";
+import { fetchOwnSummary, fetchStorySummaries } from "@core/stories/stripService";
 import { NOW } from "../support/builders";
 import { createServiceSession } from "../support/rules";
 import { createUsers, readCollection, writeDocuments } from "../support/server";
@@ -12,6 +12,11 @@ const MEMBER_IDS = Array.from({ length: 40 }, (value, index) => `member${index}`
 
 function listIds(documents) {
   return documents.map(({ id }) => id);
+}
+
+async function fetchAllSummaries(session, cursor) {
+  const { items, nextCursor } = await fetchStorySummaries(session, { now, cursor });
+  return nextCursor ? [...items, ...(await fetchAllSummaries(session, nextCursor))] : items;
 }
 
 function writeSummaries(authorIds, audience) {
@@ -45,13 +50,18 @@ describe("with a public, a friends-only and an expired story", () => {
   });
 
   test.each([
-    ["lea", "lea_friends"],
     ["max", "lea_friends"],
     ["zoe", "lea_public"],
   ])("the strip of %s has only the summary %s", async (userId, expectedId) => {
     const { items } = await fetchStorySummaries(createServiceSession(userId), { now });
 
     expect(listIds(items)).toEqual([expectedId]);
+  });
+
+  test("the author's own summary lists both active stories", async () => {
+    const summary = await fetchOwnSummary(createServiceSession("lea"), now);
+
+    expect(listIds(summary.stories)).toEqual(["public", "friends"]);
   });
 
   test("the strip still loads after a friendship has ended elsewhere", async () => {
@@ -93,19 +103,17 @@ describe("with 40 friends who have stories", () => {
     ]),
   );
 
-  test("the first page of the strip has every friend", async () => {
+  test("the first page of the strip has 12 of them", async () => {
     const { items } = await fetchStorySummaries(createServiceSession("max"), { now });
 
-    expect(items).toHaveLength(40);
+    expect(items).toHaveLength(12);
   });
 
-  test("the second page skips the friends until it finds another author", async () => {
-    const session = createServiceSession("max");
-    const { nextCursor } = await fetchStorySummaries(session, { now });
+  test("the pages list each friend once, then the other author", async () => {
+    const summaryIds = listIds(await fetchAllSummaries(createServiceSession("max")));
 
-    const { items } = await fetchStorySummaries(session, { now, cursor: nextCursor });
-
-    expect(listIds(items)).toEqual(["ines_public"]);
+    expect(new Set(summaryIds).size).toBe(41);
+    expect(summaryIds.slice(40)).toEqual(["ines_public"]);
   });
 });
 

@@ -73,7 +73,7 @@ export const COMMAND_TABLE = [
 
   ["createStory", "lea", { storyId: "sunrise", story }],
   ["recordStoryView", "camille", { storyId: "sunrise" }],
-  ["signStoryMedia", "camille", { storyId: "sunrise" }],
+  ["signStoryMedia", "camille", { storyIds: ["sunrise"] }],
   ["deleteStory", "lea", { storyId: "sunrise" }],
 
   ["sendMessage", "lea", { messageId: "first", recipientId: "camille", listingId: "sale", message }],

@@ -19,6 +19,6 @@ export function likeStory(userId, storyId, contextOverrides) {
   return runCommand(userId, "setReaction", { type: "story_like", targetId: storyId, isActive: true }, contextOverrides);
 }
 
-export function signStoryMedia(userId, storyId, contextOverrides) {
-  return runCommand(userId, "signStoryMedia", { storyId }, contextOverrides);
+export function signStoryMedia(userId, storyIds, contextOverrides) {
+  return runCommand(userId, "signStoryMedia", { storyIds }, contextOverrides);
 }

@@ -1,11 +1,13 @@
 import { Screen } from "@core/components/layout/Screen";
 import { AuthorStories } from "@core/stories/components/viewer/AuthorStories";
 import { SwipeContainer } from "@core/stories/components/viewer/SwipeContainer";
+import { useAuthorSequence } from "@core/stories/stripHooks";
 import { useState } from "react";
 
-/** Opens on `authorId`, at `storyId` or else at the first unseen story, and continues through `authorIds`. */
+/** Opens on `authorId`, at `storyId` or else at the first unseen story, and goes on to other authors if `followsStrip`. */
 export default function StoryViewerScreen({ navigation, route }) {
-  const { authorId, storyId, authorIds = [authorId] } = route.params;
+  const { authorId, storyId, followsStrip = false } = route.params;
+  const authorIds = useAuthorSequence(authorId, followsStrip);
   const [isDragging, setIsDragging] = useState(false);
   const authorIndex = authorIds.indexOf(authorId);
 

@@ -1,14 +1,17 @@
+import { canFetchNextPage } from "@core/lib/usePageRequest";
 import { useNavigation } from "@react-navigation/native";
 import { spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { useStoryStrip } from "../hooks";
+import { useRefreshStories } from "../hooks";
+import { useStoryStrip } from "../stripHooks";
 import { StripAction, StripAuthor, StripSkeleton } from "./StripItems";
 
 const INITIAL_ITEM_COUNT = 6;
 
 function StripFooter({ query }) {
   const { t } = useTranslation();
+  const refreshStories = useRefreshStories();
   if (query.isLoading || query.isFetchingNextPage) {
     return <StripSkeleton />;
   }
@@ -17,7 +20,7 @@ function StripFooter({ query }) {
       icon="refresh"
       title={t("stories.strip.reloadShort")}
       label={t("stories.strip.reload")}
-      onPress={() => query.refetch()}
+      onPress={refreshStories}
     />
   ) : null;
 }
@@ -29,8 +32,7 @@ export function StoryStrip() {
 
   // The user's own stories play apart from everyone else's.
   function openViewer({ author_id: authorId, isOwn }) {
-    const authorIds = entries.filter((entry) => entry.isOwn === isOwn).map((entry) => entry.author_id);
-    navigation.navigate("StoryViewer", { authorId, authorIds });
+    navigation.navigate("StoryViewer", { authorId, followsStrip: !isOwn });
   }
 
   return (
@@ -43,7 +45,8 @@ export function StoryStrip() {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => <StripAuthor entry={item} onPress={() => openViewer(item)} />}
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
+      onEndReached={() => canFetchNextPage(query) && query.fetchNextPage()}
+      onEndReachedThreshold={0.25}
       ListHeaderComponent={
         <StripAction
           icon="add"

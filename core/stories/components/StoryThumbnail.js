@@ -7,7 +7,7 @@ import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AUDIENCE_ICONS } from "../appearance";
-import { useStoryMedia } from "../useStoryMedia";
+import { getStoryUrls } from "../signedMedia";
 
 function IconBadge({ icon }) {
   return (
@@ -18,9 +18,8 @@ function IconBadge({ icon }) {
 }
 
 /** The pressable picture of a story, marked when it is a video or for friends only. `children` go over it. */
-export function StoryThumbnail({ story, style, children, ...pressProps }) {
+export function StoryThumbnail({ story, signedUrls, style, children, ...pressProps }) {
   const { t } = useTranslation();
-  const { urls } = useStoryMedia(story);
   return (
     <Touchable style={[styles.thumbnail, style]} {...pressProps}>
       <View
@@ -28,7 +27,7 @@ export function StoryThumbnail({ story, style, children, ...pressProps }) {
         aria-label={t("stories.byDate", { date: formatDateTime(story.created_at) })}
         style={StyleSheet.absoluteFill}
       >
-        <Photo url={urls.thumbnailUrl} style={StyleSheet.absoluteFill} />
+        <Photo url={getStoryUrls(story, signedUrls).thumbnailUrl} style={StyleSheet.absoluteFill} />
       </View>
       <Row gap={spacing.xs} style={styles.badges}>
         {story.media_type === "video" && <IconBadge icon="videocam" />}

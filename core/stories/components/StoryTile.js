@@ -24,7 +24,7 @@ function getCellPadding(columnIndex) {
 }
 
 /** A story in the grid of a profile. It opens the viewer or, once expired, its author's stats. */
-export function StoryTile({ story, columnIndex }) {
+export function StoryTile({ story, signedUrls, columnIndex }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
@@ -41,7 +41,7 @@ export function StoryTile({ story, columnIndex }) {
 
   return (
     <View style={getCellPadding(columnIndex)}>
-      <StoryThumbnail story={story} onPress={openStory} style={styles.tile}>
+      <StoryThumbnail story={story} signedUrls={signedUrls} onPress={openStory} style={styles.tile}>
         <LinearGradient colors={[colors.backgroundTransparent, colors.backdrop, colors.backdrop]} style={styles.footer}>
           {story.author_id === userId && (
             <Row gap={spacing.xs}>

@@ -5,6 +5,7 @@ import { Sheet } from "@core/components/ui/Sheet";
 import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { useGatheringFilters, useUpcomingGatherings } from "@core/gatherings/hooks";
 import { useSession } from "@core/lib/session";
+import { canFetchNextPage } from "@core/lib/usePageRequest";
 import { useFavourites } from "@core/reactions/hooks";
 import { useGarage } from "@core/vehicles/hooks";
 import { colors, spacing } from "@themes";
@@ -19,7 +20,7 @@ function OptionList({ query, items, renderItem, ...emptyProps }) {
       data={items}
       renderItem={renderItem}
       contentContainerStyle={styles.list}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={() => canFetchNextPage(query) && query.fetchNextPage()}
       ListEmptyComponent={
         <QueryFallback
           isCompact

@@ -2,19 +2,20 @@ import { colors, radius } from "@themes";
 import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useSignedStoryUrls } from "../../signedMedia";
 import { StoryThumbnail } from "../StoryThumbnail";
 
 const ITEM_WIDTH = 128;
 const ITEM_HEIGHT = 210;
 
-function CarouselItem({ story, isSelected, onPress }) {
+function CarouselItem({ isSelected, ...thumbnailProps }) {
   const selectionStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0.6),
     transform: [{ scale: withTiming(isSelected ? 1 : 0.8) }],
   }));
   return (
     <Animated.View style={[styles.item, isSelected && styles.selectedItem, selectionStyle]}>
-      <StoryThumbnail story={story} role="tab" aria-selected={isSelected} onPress={onPress} style={styles.thumbnail} />
+      <StoryThumbnail role="tab" aria-selected={isSelected} style={styles.thumbnail} {...thumbnailProps} />
     </Animated.View>
   );
 }
@@ -22,6 +23,7 @@ function CarouselItem({ story, isSelected, onPress }) {
 /** Keeps the story at `selectedIndex` in the middle. A tap or a scroll selects another one. */
 export function StoryCarousel({ stories, selectedIndex, onSelect }) {
   const listRef = useRef(null);
+  const { data: signedUrlsById } = useSignedStoryUrls(stories);
   const sidePadding = (useWindowDimensions().width - ITEM_WIDTH) / 2;
   const offset = selectedIndex * ITEM_WIDTH;
 
@@ -47,7 +49,12 @@ export function StoryCarousel({ stories, selectedIndex, onSelect }) {
       contentContainerStyle={{ paddingHorizontal: sidePadding }}
       getItemLayout={(data, index) => ({ index, length: ITEM_WIDTH, offset: sidePadding + index * ITEM_WIDTH })}
       renderItem={({ item, index }) => (
-        <CarouselItem story={item} isSelected={index === selectedIndex} onPress={() => onSelect(item.id)} />
+        <CarouselItem
+          story={item}
+          signedUrls={signedUrlsById[item.id]}
+          isSelected={index === selectedIndex}
+          onPress={() => onSelect(item.id)}
+        />
       )}
       onContentSizeChange={() => listRef.current.scrollToOffset({ offset, animated: false })}
       onMomentumScrollEnd={selectCentredStory}

@@ -6,6 +6,7 @@ import { IconButton } from "@core/components/ui/IconButton";
 import { Notice } from "@core/components/ui/Notice";
 import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
+import { usePageRequest } from "@core/lib/usePageRequest";
 import { spacing } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,12 +33,9 @@ export function StoryStats({ archiveQuery, initialStoryId }) {
     setSelectedId(stories.find((other) => other !== story)?.id),
   );
 
-  function selectStory(storyId) {
-    setSelectedId(storyId);
-    if (storyId === stories.at(-1).id && archiveQuery.hasNextPage) {
-      archiveQuery.fetchNextPage();
-    }
-  }
+  // A link can name a story of any page.
+  const needsNextPage = story.id !== selectedId || story === stories.at(-1);
+  usePageRequest(archiveQuery, needsNextPage);
 
   return (
     <Screen>
@@ -65,7 +63,7 @@ export function StoryStats({ archiveQuery, initialStoryId }) {
               <Notice icon="time-outline" title={t("stories.removed.title")} message={t("stories.stats.newestShown")} />
             )}
             <View style={styles.carousel}>
-              <StoryCarousel stories={stories} selectedIndex={stories.indexOf(story)} onSelect={selectStory} />
+              <StoryCarousel stories={stories} selectedIndex={stories.indexOf(story)} onSelect={setSelectedId} />
             </View>
             <StoryFigures story={story} />
             <Text variant="title" role="heading">

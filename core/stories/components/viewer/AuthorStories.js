@@ -53,21 +53,29 @@ export function AuthorStories({ authorId, initialStoryId, nextAuthorId, isDraggi
     }
   }
 
+  // The media also fails to load when the story has been deleted since the list was fetched.
+  function retryStory() {
+    query.refetch();
+    setReplayCount(replayCount + 1);
+  }
+
   if (!story) {
     return <ViewerFallback query={query} onSkip={nextAuthorId && onNextAuthor} />;
   }
   return (
     <>
-      <StoryPrefetch story={nextStory ?? findStartingStory(nextAuthorStories, seenStoryIds)} />
+      <StoryPrefetch
+        stories={nextStory ? stories : nextAuthorStories}
+        story={nextStory ?? findStartingStory(nextAuthorStories, seenStoryIds)}
+      />
       <StoryPlayer
         key={`${story.id} ${replayCount}`}
-        story={story}
+        stories={stories}
         index={index}
-        storyCount={stories.length}
         isSuspended={isDragging || !isScreenActive}
         onPrevious={showPreviousStory}
         onNext={showNextStory}
-        onReplay={() => setReplayCount(replayCount + 1)}
+        onRetry={retryStory}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { useRecordStoryView } from "../../hooks";
-import { useStoryMedia } from "../../useStoryMedia";
+import { getStoryUrls, useSignedStoryUrls } from "../../signedMedia";
 import { useStoryMenu } from "../../useStoryMenu";
 import { useStoryProgress } from "../../useStoryProgress";
 import { CanvasTopBar } from "../CanvasBars";
@@ -16,10 +16,12 @@ import { ViewerHeader } from "./ViewerHeader";
 const PHOTO_DURATION_MS = 6000;
 const HOLD_DELAY_MS = 220;
 
-/** Plays one story. Its timer starts, and its view is recorded, once the media has loaded. */
-export function StoryPlayer({ story, index, storyCount, isSuspended, onPrevious, onNext, onReplay }) {
+/** Plays the story at `index` of `stories`. Its timer starts, and its view is recorded, once the media has loaded. */
+export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, onRetry }) {
   const { t } = useTranslation();
-  const { urls, signingQuery } = useStoryMedia(story);
+  const story = stories[index];
+  const signingQuery = useSignedStoryUrls(stories);
+  const urls = getStoryUrls(story, signingQuery.data[story.id]);
   const { isMenuOpen, openMenu } = useStoryMenu(story);
   const [mediaStatus, setMediaStatus] = useState("loading");
   const [isHeld, setIsHeld] = useState(false);
@@ -71,12 +73,12 @@ export function StoryPlayer({ story, index, storyCount, isSuspended, onPrevious,
         <MediaStatus
           hasFailed={mediaStatus === "error" || hasSigningFailed}
           error={signingQuery.error}
-          onRetry={onReplay}
+          onRetry={onRetry}
         />
       )}
       <View style={[styles.controls, isHeld && styles.hidden]}>
         <CanvasTopBar>
-          <ProgressSegments index={index} storyCount={storyCount} progress={progress} />
+          <ProgressSegments index={index} storyCount={stories.length} progress={progress} />
           <ViewerHeader
             story={story}
             isPaused={isPausedByButton}

@@ -1,10 +1,14 @@
 import { Photo } from "@core/components/ui/Photo";
 import { StyleSheet } from "react-native";
-import { useStoryMedia } from "../../useStoryMedia";
+import { getStoryUrls, useSignedStoryUrls } from "../../signedMedia";
 
-/** Loads the photo or poster of `story`, if any, out of sight. Image.prefetch cannot use the cache key of a signed URL. */
-export function StoryPrefetch({ story }) {
-  const { imageUrl } = useStoryMedia(story).urls;
+/**
+ * Signs an author's `stories`, and loads the photo or poster of `story` in a hidden image.
+ * Image.prefetch cannot use the cache key of a signed URL.
+ */
+export function StoryPrefetch({ stories, story }) {
+  const { data: signedUrlsById } = useSignedStoryUrls(stories);
+  const imageUrl = story && getStoryUrls(story, signedUrlsById[story.id]).imageUrl;
   return imageUrl ? (
     <Photo testID="story-prefetch" url={imageUrl} rendition="full" priority="low" style={styles.hidden} />
   ) : null;

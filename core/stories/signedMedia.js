@@ -1,0 +1,36 @@
+import { splitIntoChunks } from "@core/lib/batchReads";
+import { useSession } from "@core/lib/session";
+import { useSignedUrls } from "@core/media/useSignedUrls";
+import { getRenditionUrl } from "@pleins-phares/functions/domain/media";
+import { getStoryImageUrl, MAX_SIGNED_STORY_COUNT } from "@pleins-phares/functions/domain/stories";
+
+async function signStories(session, stories) {
+  const batches = await Promise.all(
+    splitIntoChunks(stories, MAX_SIGNED_STORY_COUNT).map((batch) =>
+      session.runCommand("signStoryMedia", { storyIds: batch.map(({ id }) => id) }),
+    ),
+  );
+  return Object.fromEntries(batches.flat().map(({ storyId, ...urls }) => [storyId, urls]));
+}
+
+/** Signs the friends-only ones among `stories`. The query's `data` is `{ [storyId]: signedUrls }`. */
+export function useSignedStoryUrls(stories) {
+  const session = useSession();
+  return useSignedUrls(
+    stories.filter((story) => story.audience === "friends"),
+    (unsignedStories) => signStories(session, unsignedStories),
+  );
+}
+
+/** Returns `{ thumbnailUrl, imageUrl, videoUrl }`. A friends-only story has none without its `signedUrls`. */
+export function getStoryUrls(story, signedUrls = {}) {
+  if (story.audience === "friends") {
+    return signedUrls;
+  }
+  const imageUrl = getStoryImageUrl(story);
+  return {
+    thumbnailUrl: getRenditionUrl(imageUrl, "thumbnail"),
+    imageUrl,
+    videoUrl: story.media_type === "video" ? story.media_url : null,
+  };
+}
