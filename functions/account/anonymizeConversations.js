@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { findDocument } from "../lib/documents.js";
-import { deleteMatches, listMatches, writeMatches } from "../lib/queries.js";
+import { findDocument, parseSnapshot } from "../lib/documents.js";
+import { deleteMatches, mapMatches, writeMatches } from "../lib/queries.js";
 import { updateUnreadCount } from "../messages/conversations.js";
 import { buildConversationQuery, buildSentMessageQuery } from "./userQueries.js";
 
@@ -36,7 +36,7 @@ async function anonymizeConversation(db, conversation, userId) {
 
 /** Leaves the other participant the texts of `userId`, without a sender. A conversation with no reader is deleted. */
 export async function anonymizeConversations({ db }, userId) {
-  for (const conversation of await listMatches(buildConversationQuery(db, userId))) {
-    await anonymizeConversation(db, conversation, userId);
-  }
+  await mapMatches(buildConversationQuery(db, userId), (snapshot) =>
+    anonymizeConversation(db, parseSnapshot(snapshot), userId),
+  );
 }

@@ -1,38 +1,39 @@
-import { FieldValue } from "firebase-admin/firestore";
-import { changeFriendship } from "../friends/changeFriendship.js";
-import { getRelationsReference } from "../friends/relations.js";
-import { findDocument } from "../lib/documents.js";
-import { mapMatches } from "../lib/queries.js";
+import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
+import { getRelationsReference, listExcludedUserIds } from "../friends/relations.js";
+import { writeIndexAndCount } from "../friends/writeIndexAndCount.js";
+import { writeMatches } from "../lib/queries.js";
 
 // The relations index does not list declined requests, so the collection is queried.
-async function listFriendshipUserIds(db, userId) {
-  const friendships = db.collection("friendships");
-  return [
-    ...(await mapMatches(friendships.where("requester_id", "==", userId), (snapshot) => snapshot.get("addressee_id"))),
-    ...(await mapMatches(friendships.where("addressee_id", "==", userId), (snapshot) => snapshot.get("requester_id"))),
-  ];
-}
-
-function removeBlock(db, userId, otherUserId) {
-  const reference = getRelationsReference(db, otherUserId);
-  return db.runTransaction(async (transaction) => {
-    if (await findDocument(reference, transaction)) {
-      transaction.update(reference, {
-        blocked_user_ids: FieldValue.arrayRemove(userId),
-        excluded_user_ids: FieldValue.arrayRemove(userId),
-      });
-    }
+function removeFriendships(db, userId, { ownField, otherField }) {
+  return writeMatches(db.collection("friendships").where(ownField, "==", userId), (batch, snapshot) => {
+    // A change committed since the query fails the batch, so that no count is decremented twice.
+    batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+    writeIndexAndCount(db, batch, { previous: snapshot.data(), next: null }, snapshot.get(otherField), userId);
   });
 }
 
-/** Removes the friendships, friend requests and blocks of `userId`, in both directions. */
-export async function removeRelations(context, userId) {
-  const { db } = context;
-  for (const otherUserId of await listFriendshipUserIds(db, userId)) {
-    await changeFriendship({ ...context, userId }, otherUserId, () => null);
+function ignoreMissingDocument(error) {
+  if (error.code !== GrpcStatus.NOT_FOUND) {
+    throw error;
   }
-  const relations = await findDocument(getRelationsReference(db, userId));
-  for (const otherUserId of relations?.excluded_user_ids ?? []) {
-    await removeBlock(db, userId, otherUserId);
-  }
+}
+
+async function removeBlocks(db, userId) {
+  const fields = {
+    blocked_user_ids: FieldValue.arrayRemove(userId),
+    excluded_user_ids: FieldValue.arrayRemove(userId),
+  };
+  const otherUserIds = await listExcludedUserIds(db, userId);
+  const writer = db.bulkWriter();
+  const writes = otherUserIds.map((otherUserId) =>
+    writer.update(getRelationsReference(db, otherUserId), fields).catch(ignoreMissingDocument),
+  );
+  await Promise.all([...writes, writer.close()]);
+}
+
+/** Removes `userId` from other users' friends, requests and blocks. Later steps remove its index and notifications. */
+export async function removeRelations({ db }, userId) {
+  await removeFriendships(db, userId, { ownField: "requester_id", otherField: "addressee_id" });
+  await removeFriendships(db, userId, { ownField: "addressee_id", otherField: "requester_id" });
+  await removeBlocks(db, userId);
 }

@@ -1,5 +1,5 @@
-// A user's ping state is `{ last_ping_at, scan_key, is_scan_complete }`. The last two fields are the scan marker:
-// the cell and day of the last scan, and whether that scan has ended.
+// A user's ping state is `{ last_ping_at, last_geohash6, unchecked_ping_at, scan_key, is_scan_complete }`.
+// The last two fields are the scan marker: the cell and day of the last scan, and whether that scan has ended.
 import { CROSSING_WINDOW_MS } from "../domain/crossings.js";
 import { MINUTE_MS } from "../domain/durations.js";
 
@@ -23,4 +23,9 @@ export function markScanComplete(db, userId) {
 /** Makes the next ping of `userId` scan its cell. `writer` is a transaction or a batch. */
 export function clearScanMarker(db, writer, userId) {
   writer.set(getPingStateReference(db, userId), { scan_key: null }, { merge: true });
+}
+
+/** Erases every location from the ping state of `userId`, and keeps its times. */
+export function clearStoredCells(db, writer, userId) {
+  writer.set(getPingStateReference(db, userId), { last_geohash6: null, scan_key: null }, { merge: true });
 }

@@ -2,27 +2,36 @@ import { getTimeZone } from "../domain/areas.js";
 import { PING_INTERVAL_MS } from "../domain/crossings.js";
 import { toLocalDate } from "../domain/dates.js";
 import { CommandError } from "../lib/CommandError.js";
-import { parseSnapshot } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
+import { assertCellReachable, isLastCellErased } from "./assertCellReachable.js";
 import { findCellCommune } from "./findCellCommune.js";
 import { canSkipScan, getPingStateReference, markScanComplete } from "./pingState.js";
 import { scanCell } from "./scanCell.js";
 
 /** Replaces the caller's ping in the cell. Resolves to whether the cell must be scanned. */
-function commitPing({ db, userId, now }, { geohash6, day }) {
+function commitPing(context, { geohash6, day }) {
+  const { db, userId, now } = context;
   const consentsReference = db.doc(`users/${userId}/private/consents`);
   const stateReference = getPingStateReference(db, userId);
   const scanKey = `${geohash6}_${day}`;
 
   return db.runTransaction(async (transaction) => {
-    const [consents, state] = (await transaction.getAll(consentsReference, stateReference)).map(parseSnapshot);
+    const [consents, state] = await findDocuments(transaction, [consentsReference, stateReference]);
     if (!consents?.crossings_enabled) {
       throw new CommandError("crossings_disabled", `userId ${userId} has not consented to crossings`);
     }
     if (state?.last_ping_at && now - state.last_ping_at < PING_INTERVAL_MS) {
       throw new CommandError("ping_too_soon", `userId ${userId} sent a ping less than ${PING_INTERVAL_MS} ms ago`);
     }
+    assertCellReachable(context, state, geohash6);
     const startsScan = !canSkipScan(state, scanKey, now);
-    transaction.set(stateReference, { last_ping_at: now, scan_key: scanKey, is_scan_complete: !startsScan });
+    transaction.set(stateReference, {
+      last_ping_at: now,
+      last_geohash6: geohash6,
+      unchecked_ping_at: isLastCellErased(state) ? now : (state?.unchecked_ping_at ?? null),
+      scan_key: scanKey,
+      is_scan_complete: !startsScan,
+    });
     transaction.set(db.doc(`pings/${userId}_${geohash6}`), {
       user_id: userId,
       geohash6,

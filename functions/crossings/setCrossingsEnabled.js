@@ -1,5 +1,5 @@
 import { deleteMatches } from "../lib/queries.js";
-import { clearScanMarker } from "./pingState.js";
+import { clearStoredCells } from "./pingState.js";
 import { buildUserPingsQuery } from "./queries.js";
 
 /** Records or withdraws the caller's consent. `last_ping_at` is kept, so that switching does not reset the interval. */
@@ -12,7 +12,7 @@ export async function setCrossingsEnabled({ db, userId, now }, { isEnabled }) {
 
   const batch = db.batch();
   batch.update(consentsReference, { crossings_enabled: false, crossings_withdrawn_at: now });
-  clearScanMarker(db, batch, userId);
+  clearStoredCells(db, batch, userId);
   await batch.commit();
   await deleteMatches(buildUserPingsQuery(db, userId));
 }

@@ -1,9 +1,9 @@
 import { CommandError } from "../lib/CommandError.js";
-import { assertBelowFriendLimit } from "./assertBelowFriendLimit.js";
+import { assertFriendshipAllowed } from "./assertFriendshipAllowed.js";
 import { changeFriendship, isRequestFrom } from "./changeFriendship.js";
 
 export function acceptFriendRequest(context, { otherUserId }) {
-  return changeFriendship(context, otherUserId, (friendship) => {
+  return changeFriendship(context, otherUserId, async (friendship, transaction) => {
     if (friendship?.status === "accepted") {
       return friendship;
     }
@@ -13,7 +13,7 @@ export function acceptFriendRequest(context, { otherUserId }) {
         `otherUserId ${otherUserId} has no pending request to userId ${context.userId}`,
       );
     }
-    assertBelowFriendLimit(context.user);
+    await assertFriendshipAllowed(context, otherUserId, transaction);
     return { ...friendship, status: "accepted", answered_at: context.now };
   });
 }

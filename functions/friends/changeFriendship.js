@@ -1,37 +1,11 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { CommandError } from "../lib/CommandError.js";
 import { findDocument } from "../lib/documents.js";
 import { notifyFriendshipChange } from "./notifyFriendshipChange.js";
-import { getRelationsReference } from "./relations.js";
+import { writeIndexAndCount } from "./writeIndexAndCount.js";
 
 /** Tells whether `friendship` is a pending request that `requesterId` sent. */
 export function isRequestFrom(friendship, requesterId) {
   return friendship?.status === "pending" && friendship.requester_id === requesterId;
-}
-
-// Returns the field of userId's relations index that lists the other user, or null.
-function findIndexField(friendship, userId) {
-  if (friendship?.status === "pending") {
-    return friendship.requester_id === userId ? "outgoing_request_ids" : "incoming_request_ids";
-  }
-  return friendship?.status === "accepted" ? "friend_ids" : null;
-}
-
-function writeIndexAndCount(db, transaction, { previous, next }, userId, otherUserId) {
-  const previousField = findIndexField(previous, userId);
-  const nextField = findIndexField(next, userId);
-  // No index lists a declined request, so its deletion changes none.
-  if (previousField === nextField) {
-    return;
-  }
-  transaction.update(getRelationsReference(db, userId), {
-    ...(previousField && { [previousField]: FieldValue.arrayRemove(otherUserId) }),
-    ...(nextField && { [nextField]: FieldValue.arrayUnion(otherUserId) }),
-  });
-  const countDelta = Number(nextField === "friend_ids") - Number(previousField === "friend_ids");
-  if (countDelta !== 0) {
-    transaction.update(db.doc(`users/${userId}`), { friend_count: FieldValue.increment(countDelta) });
-  }
 }
 
 /**

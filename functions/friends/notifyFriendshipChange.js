@@ -22,16 +22,17 @@ function describeNotification(friendship) {
   return null;
 }
 
-/** Removes the notification of the `previous` friendship and sends that of the `next` one, in the caller's name. */
+function sendCallerNotification(context, { recipientId, ...notification }) {
+  const params = { actor_id: context.userId, actor_name: context.user.display_name };
+  return sendNotification(context, recipientId, { ...notification, params });
+}
+
+/** Removes the notification of the `previous` friendship and sends that of the `next` one. */
 export async function notifyFriendshipChange(context, { previous, next }) {
   const previousNotification = describeNotification(previous);
-  if (previousNotification) {
-    await removeNotification(context, previousNotification.recipientId, previousNotification.id);
-  }
   const nextNotification = describeNotification(next);
-  if (nextNotification) {
-    const { recipientId, ...notification } = nextNotification;
-    const params = { actor_id: context.userId, actor_name: context.user.display_name };
-    await sendNotification(context, recipientId, { ...notification, params });
-  }
+  await Promise.all([
+    previousNotification && removeNotification(context, previousNotification.recipientId, previousNotification.id),
+    nextNotification && sendCallerNotification(context, nextNotification),
+  ]);
 }

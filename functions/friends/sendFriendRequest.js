@@ -1,7 +1,6 @@
 import { DECLINED_REQUEST_COOLDOWN_MS } from "../domain/friends.js";
 import { CommandError } from "../lib/CommandError.js";
-import { getVisibleDocument } from "../lib/documents.js";
-import { assertBelowFriendLimit } from "./assertBelowFriendLimit.js";
+import { assertFriendshipAllowed } from "./assertFriendshipAllowed.js";
 import { changeFriendship, isRequestFrom } from "./changeFriendship.js";
 import { assertNotBlocked } from "./relations.js";
 
@@ -17,15 +16,16 @@ function assertCooldownElapsed({ userId, now }, { requester_id, answered_at }) {
 
 /** Asks `otherUserId` to be friends, or accepts their request if they asked first. Repeating it changes nothing. */
 export async function sendFriendRequest(context, { otherUserId }) {
-  const { db, user, userId, now } = context;
-  assertBelowFriendLimit(user);
-  await getVisibleDocument(db.doc(`users/${otherUserId}`));
+  const { userId, now } = context;
 
   await changeFriendship(context, otherUserId, async (friendship, transaction) => {
-    await assertNotBlocked(context, otherUserId, transaction);
     if (friendship?.status === "accepted" || isRequestFrom(friendship, userId)) {
       return friendship;
     }
+    await Promise.all([
+      assertFriendshipAllowed(context, otherUserId, transaction),
+      assertNotBlocked(context, otherUserId, transaction),
+    ]);
     if (isRequestFrom(friendship, otherUserId)) {
       return { ...friendship, status: "accepted", answered_at: now };
     }

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { clearScanMarker } from "../crossings/pingState.js";
-import { parseSnapshot } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { getRelationsReference } from "./relations.js";
 
 /** Lifts the caller's block. The two users stay excluded for as long as `otherUserId` blocks the caller. */
@@ -9,7 +9,7 @@ export async function unblockUser({ db, userId }, { otherUserId }) {
   const otherReference = getRelationsReference(db, otherUserId);
 
   await db.runTransaction(async (transaction) => {
-    const [ownRelations, otherRelations] = (await transaction.getAll(ownReference, otherReference)).map(parseSnapshot);
+    const [ownRelations, otherRelations] = await findDocuments(transaction, [ownReference, otherReference]);
     if (!ownRelations.blocked_user_ids.includes(otherUserId)) {
       return;
     }

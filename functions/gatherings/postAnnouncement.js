@@ -1,9 +1,7 @@
 import { DAY_MS } from "../domain/durations.js";
 import { MAX_DAILY_ANNOUNCEMENT_COUNT } from "../domain/gatherings.js";
-import { assertOwner } from "../lib/assertOwner.js";
 import { CommandError } from "../lib/CommandError.js";
-import { getVisibleDocument } from "../lib/documents.js";
-import { assertGatheringActive } from "./assertGatheringActive.js";
+import { getEditableGathering } from "./getEditableGathering.js";
 import { writeGatheringEvent } from "./writeGatheringEvent.js";
 
 // At least MAX_DAILY_ANNOUNCEMENT_COUNT, since the daily limit is counted from the stored announcements.
@@ -22,13 +20,11 @@ function assertBelowDailyLimit(gathering, now) {
 
 /** Adds an announcement to the gathering, newest first, and sends it to the savers. */
 export async function postAnnouncement(context, { gatheringId, announcementId, text }) {
-  const { db, userId, now } = context;
+  const { db, now } = context;
   const reference = db.doc(`gatherings/${gatheringId}`);
 
   await db.runTransaction(async (transaction) => {
-    const gathering = await getVisibleDocument(reference, transaction);
-    assertOwner(gathering, "organiser_id", userId);
-    assertGatheringActive(gathering, now);
+    const gathering = await getEditableGathering(context, transaction, reference);
     if (gathering.announcements.some(({ id }) => id === announcementId)) {
       // A retry after a lost response: the organiser may have edited the text in between.
       transaction.update(reference, {

@@ -1,7 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { assertAccountActive } from "../lib/accountState.js";
 import { assertOwner } from "../lib/assertOwner.js";
 import { CommandError } from "../lib/CommandError.js";
-import { parseSnapshot } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { buildGatheringFields } from "./buildGatheringFields.js";
 import { writePin } from "./mapIndex.js";
@@ -51,13 +52,19 @@ export async function publishGatherings(context, drafts) {
   const { db, userId } = context;
   const references = drafts.map(({ gatheringId }) => db.doc(`gatherings/${gatheringId}`));
   const coverUrls = [...new Set(drafts.map(({ gathering }) => gathering.cover_url))];
-  // Counting inside the transaction would lock each of the organiser's gatherings against reactions.
-  const publishedCount = await countPublishedGatherings(db, userId);
 
   const existingDrafts = await db.runTransaction(async (transaction) => {
-    const storedGatherings = (await transaction.getAll(...references)).map(parseSnapshot);
+    const [organiser, ...storedGatherings] = await findDocuments(transaction, [
+      db.doc(`users/${userId}`),
+      ...references,
+    ]);
+    assertAccountActive(organiser);
+    // Simultaneous requests contend for the profile, so the count needs no lock, which would block reactions.
+    const [publishedCount] = await Promise.all([
+      countPublishedGatherings(db, userId),
+      getOwnMedia(context, transaction, { kind: "cover", urls: coverUrls }),
+    ]);
     assertWithinGatheringLimit(userId, publishedCount + storedGatherings.filter((stored) => !stored).length);
-    await getOwnMedia(context, transaction, { kind: "cover", urls: coverUrls });
     for (const [index, draft] of drafts.entries()) {
       if (storedGatherings[index]) {
         assertOwner(storedGatherings[index], "organiser_id", userId);

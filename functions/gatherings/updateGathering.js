@@ -1,9 +1,7 @@
 import { hasStartChanged, hasVenueChanged } from "../domain/gatheringChanges.js";
-import { assertOwner } from "../lib/assertOwner.js";
-import { getVisibleDocument } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
-import { assertGatheringActive } from "./assertGatheringActive.js";
 import { buildGatheringFields } from "./buildGatheringFields.js";
+import { getEditableGathering } from "./getEditableGathering.js";
 import { removePin, writePin } from "./mapIndex.js";
 import { writeGatheringEvent } from "./writeGatheringEvent.js";
 
@@ -27,13 +25,11 @@ function writeChangeEvent(context, transaction, previous, next) {
 }
 
 export async function updateGathering(context, { gatheringId, gathering: input }) {
-  const { db, userId, now } = context;
+  const { db, now } = context;
   const reference = db.doc(`gatherings/${gatheringId}`);
 
   await db.runTransaction(async (transaction) => {
-    const gathering = await getVisibleDocument(reference, transaction);
-    assertOwner(gathering, "organiser_id", userId);
-    assertGatheringActive(gathering, now);
+    const gathering = await getEditableGathering(context, transaction, reference);
     const fields = buildGatheringFields(input, { now, previousStartsAt: gathering.starts_at });
     await getOwnMedia(context, transaction, { kind: "cover", urls: [fields.cover_url] });
 

@@ -15,12 +15,21 @@ export async function findDocument(reference, transaction) {
   return parseSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
-/** Like findDocument, but refuses with "not_found" when the document is missing or hidden by a moderator. */
+/** Like findDocument for several `references`, in one round trip. `reader` is the database or a transaction. */
+export async function findDocuments(reader, references) {
+  return (await reader.getAll(...references)).map(parseSnapshot);
+}
+
+/** Refuses with "not_found" when the `document` read from `path` is missing or hidden by a moderator. */
+export function assertDocumentVisible(document, path) {
+  if (!document || document.is_hidden) {
+    throw new CommandError("not_found", `document ${path} does not exist or is hidden`);
+  }
+}
+
 export async function getVisibleDocument(reference, transaction) {
   const document = await findDocument(reference, transaction);
-  if (!document || document.is_hidden) {
-    throw new CommandError("not_found", `document ${reference.path} does not exist or is hidden`);
-  }
+  assertDocumentVisible(document, reference.path);
   return document;
 }
 

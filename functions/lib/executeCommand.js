@@ -1,21 +1,12 @@
 import * as z from "zod";
 import { idSchema } from "../domain/schemas.js";
+import { assertAccountState } from "./accountState.js";
 import { CommandError } from "./CommandError.js";
 import { findDocument } from "./documents.js";
 import { parseInput } from "./parseInput.js";
 import { consumeRateLimit } from "./rateLimit.js";
 
 const envelopeSchema = z.strictObject({ name: idSchema, userId: idSchema, input: z.unknown() });
-
-function getAccountState(user) {
-  if (!user) {
-    return "profile_missing";
-  }
-  if (user.deleted_at) {
-    return "account_deleted";
-  }
-  return user.is_suspended ? "account_suspended" : "active";
-}
 
 /**
  * Authenticates, validates and rate-limits a callable `request`, then runs its handler.
@@ -38,13 +29,10 @@ export async function executeCommand(commands, context, { auth, data }) {
   const { handler, schema, rateLimit, allowedAccountStates = ["active"] } = commands[name];
   const parsedInput = parseInput(schema, input);
 
-  const user = await findDocument(context.db.doc(`users/${userId}`));
-  const accountState = getAccountState(user);
-  if (!allowedAccountStates.includes(accountState)) {
-    throw new CommandError(accountState, `userId ${userId} cannot run ${name} in accountState ${accountState}`);
-  }
-
-  const commandContext = { ...context, userId, user, token: auth.token };
-  await consumeRateLimit(commandContext, name, rateLimit);
-  return (await handler(commandContext, parsedInput)) ?? null;
+  const [user] = await Promise.all([
+    findDocument(context.db.doc(`users/${userId}`)),
+    consumeRateLimit({ ...context, userId }, name, rateLimit),
+  ]);
+  assertAccountState(user, allowedAccountStates);
+  return (await handler({ ...context, userId, user, token: auth.token }, parsedInput)) ?? null;
 }

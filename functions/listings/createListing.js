@@ -1,6 +1,7 @@
+import { assertAccountActive } from "../lib/accountState.js";
 import { assertOwner } from "../lib/assertOwner.js";
 import { CommandError } from "../lib/CommandError.js";
-import { findDocument, getVisibleDocument } from "../lib/documents.js";
+import { assertDocumentVisible, findDocuments } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { buildListingFields, copyVehicleFields } from "./listingFields.js";
 import { updateListing } from "./updateListing.js";
@@ -8,13 +9,20 @@ import { updateListing } from "./updateListing.js";
 export async function createListing(context, { listingId, vehicleId, listing: input }) {
   const { db, userId, now } = context;
   const reference = db.doc(`listings/${listingId}`);
+  const sellerReference = db.doc(`users/${userId}`);
   const vehicleReference = db.doc(`vehicles/${vehicleId}`);
 
   const isCreated = await db.runTransaction(async (transaction) => {
     // Simultaneous requests contend for the vehicle, so only one of them finds active_listing_id null.
-    const vehicle = await getVisibleDocument(vehicleReference, transaction);
+    const [seller, vehicle, storedListing] = await findDocuments(transaction, [
+      sellerReference,
+      vehicleReference,
+      reference,
+    ]);
+    assertAccountActive(seller);
+    assertDocumentVisible(vehicle, vehicleReference.path);
     assertOwner(vehicle, "owner_id", userId);
-    if (await findDocument(reference, transaction)) {
+    if (storedListing) {
       return false;
     }
     if (vehicle.active_listing_id) {

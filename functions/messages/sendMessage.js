@@ -1,7 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { MEDIA_KINDS_BY_MESSAGE_KIND } from "../domain/messages.js";
+import { assertAccountActive } from "../lib/accountState.js";
 import { assertOwner } from "../lib/assertOwner.js";
-import { findDocument } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { sendNotification } from "../notifications/sendNotification.js";
 import { authorizeMessage } from "./authorizeMessage.js";
@@ -26,8 +27,12 @@ export async function sendMessage(context, { messageId, recipientId, listingId, 
   const preview = buildPreview(message);
 
   const isCreated = await db.runTransaction(async (transaction) => {
-    const conversation = await findDocument(conversationReference, transaction);
-    const storedMessage = await findDocument(reference, transaction);
+    const [sender, conversation, storedMessage] = await findDocuments(transaction, [
+      db.doc(`users/${userId}`),
+      conversationReference,
+      reference,
+    ]);
+    assertAccountActive(sender);
     // A retry after a lost response.
     if (storedMessage) {
       assertOwner(storedMessage, "sender_id", userId);

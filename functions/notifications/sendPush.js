@@ -2,7 +2,7 @@ import * as logger from "firebase-functions/logger";
 import { DEFAULT_LANGUAGE } from "../domain/languages.js";
 import { CATEGORIES_BY_TYPE, isPushEnabled } from "../domain/notifications.js";
 import { buildNotificationText } from "../domain/notificationText.js";
-import { parseSnapshot } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { truncateText } from "../lib/truncateText.js";
 
 // APNs and FCM refuse a payload of more than 4 kB.
@@ -13,11 +13,10 @@ export async function sendPush({ db, push }, recipientId, notification) {
   const { type, path } = notification;
   const category = CATEGORIES_BY_TYPE[type];
   try {
-    const snapshots = await db.getAll(
+    const [settings, preferences] = await findDocuments(db, [
       db.doc(`users/${recipientId}/private/settings`),
       db.doc(`users/${recipientId}/private/push_preferences`),
-    );
-    const [settings, preferences] = snapshots.map(parseSnapshot);
+    ]);
     if (isPushEnabled(preferences, category)) {
       const { title, body } = buildNotificationText(notification, settings?.language ?? DEFAULT_LANGUAGE);
       await push.send(recipientId, {

@@ -1,3 +1,4 @@
+import { assertAccountActive } from "../lib/accountState.js";
 import { findDocument } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { syncStoryAuthor } from "../stories/syncStoryAuthor.js";
@@ -9,6 +10,7 @@ export async function updateProfile(context, changes) {
 
   await db.runTransaction(async (transaction) => {
     const previousUser = await findDocument(reference, transaction);
+    assertAccountActive(previousUser);
     const [avatar] = await getOwnMedia(context, transaction, { kind: "avatar", urls: [changes.avatar_url] });
     await getOwnMedia(context, transaction, { kind: "banner", urls: [changes.banner_url] });
     const fields = "avatar_url" in changes ? { ...changes, avatar_is_gif: avatar?.mediaType === "gif" } : changes;

@@ -1,68 +1,81 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { findLinkedType, REACTIONS } from "../domain/reactions.js";
-import { assertNotBlocked } from "../friends/relations.js";
+import { listExcludedUserIds } from "../friends/relations.js";
 import { assertGatheringActive } from "../gatherings/assertGatheringActive.js";
 import { CommandError } from "../lib/CommandError.js";
 import { getVisibleDocument } from "../lib/documents.js";
 import { notifyLike } from "../notifications/notifyLike.js";
 import { assertStoryVisible } from "../stories/assertStoryVisible.js";
 
-async function assertReactionAllowed(context, { collection, ownerField, isLike }, target) {
-  if (isLike && target[ownerField] === context.userId) {
-    throw new CommandError("own_content", `userId ${context.userId} owns targetId ${target.id}`);
+/** Returns the document at `reference`, or refuses unless the caller may add a reaction of `type` to it. */
+async function getAllowedTarget(context, type, reference) {
+  const { db, userId, now } = context;
+  const { collection, ownerField, isLike } = REACTIONS[type];
+  const [target, excludedUserIds] = await Promise.all([getVisibleDocument(reference), listExcludedUserIds(db, userId)]);
+  if (isLike && target[ownerField] === userId) {
+    throw new CommandError("own_content", `userId ${userId} owns targetId ${target.id}`);
+  }
+  if (excludedUserIds.includes(target[ownerField])) {
+    throw new CommandError("blocked", `a block exists between userId ${userId} and the owner of targetId ${target.id}`);
   }
   if (collection === "gatherings") {
-    assertGatheringActive(target, context.now);
+    assertGatheringActive(target, now);
   }
   if (collection === "stories") {
     await assertStoryVisible(context, target);
   }
-  await assertNotBlocked(context, target[ownerField]);
+  return target;
 }
 
-async function writeReaction({ db, userId, now }, target, { type, isActive }) {
-  const { collection, subcollection, countField, indexField } = REACTIONS[type];
-  const targetReference = db.doc(`${collection}/${target.id}`);
-  const reactionReference = targetReference.collection(subcollection).doc(userId);
-
-  const countDelta = await db.runTransaction(async (transaction) => {
-    const { exists: wasActive } = await transaction.get(reactionReference);
-    if (wasActive === isActive) {
-      return 0;
-    }
-    if (isActive) {
-      transaction.create(reactionReference, { user_id: userId, created_at: now });
-    } else {
-      transaction.delete(reactionReference);
-    }
-    const delta = isActive ? 1 : -1;
-    const indexChange = isActive ? FieldValue.arrayUnion(target.id) : FieldValue.arrayRemove(target.id);
-    transaction.update(targetReference, { [countField]: FieldValue.increment(delta) });
-    transaction.set(db.doc(`users/${userId}/indexes/reactions`), { [indexField]: indexChange }, { merge: true });
-    return delta;
-  });
-  return { count: Math.max(target[countField] + countDelta, 0), isAdded: countDelta > 0 };
+/** Brings the reaction of `snapshot` to `isActive`, and returns the change of its count: -1, 0 or 1. */
+function writeReaction({ db, userId, now }, transaction, snapshot, { type, isActive }) {
+  if (snapshot.exists === isActive) {
+    return 0;
+  }
+  const { countField, indexField } = REACTIONS[type];
+  const targetReference = snapshot.ref.parent.parent;
+  const countDelta = isActive ? 1 : -1;
+  const indexChange = isActive ? FieldValue.arrayUnion(targetReference.id) : FieldValue.arrayRemove(targetReference.id);
+  if (isActive) {
+    transaction.create(snapshot.ref, { user_id: userId, created_at: now });
+  } else {
+    transaction.delete(snapshot.ref);
+  }
+  transaction.update(targetReference, { [countField]: FieldValue.increment(countDelta) });
+  transaction.set(db.doc(`users/${userId}/indexes/reactions`), { [indexField]: indexChange }, { merge: true });
+  return countDelta;
 }
 
 /**
  * Sets the caller's reaction to `isActive`; repeating it changes nothing. Returns the target's resulting `count`,
  * and the `linkedCount` of the linked type when there is one.
  */
-export async function setReaction(context, { type, targetId, isActive }) {
-  const { collection, isLike } = REACTIONS[type];
+export async function setReaction(context, { type: requestedType, targetId, isActive }) {
+  const { db, userId } = context;
+  const { collection, isLike } = REACTIONS[requestedType];
+  const targetReference = db.doc(`${collection}/${targetId}`);
+  const types = [requestedType, findLinkedType({ type: requestedType, isActive })].filter(Boolean);
+  const references = types.map((type) => targetReference.collection(REACTIONS[type].subcollection).doc(userId));
 
-  // Reading the target inside the transaction would make simultaneous reactions contend for it.
-  const target = await getVisibleDocument(context.db.doc(`${collection}/${targetId}`));
-  if (isActive) {
-    await assertReactionAllowed(context, REACTIONS[type], target);
-  }
+  const { target, countDeltas } = await db.runTransaction(async (transaction) => {
+    const [snapshots, storedTarget] = await Promise.all([
+      transaction.getAll(...references),
+      // Reading the target through the transaction would make simultaneous reactions contend for it.
+      isActive ? getAllowedTarget(context, requestedType, targetReference) : getVisibleDocument(targetReference),
+    ]);
+    return {
+      target: storedTarget,
+      countDeltas: types.map((type, index) =>
+        writeReaction(context, transaction, snapshots[index], { type, isActive }),
+      ),
+    };
+  });
 
-  // The linked reaction is written first, so that an interruption leaves no attendee without a save.
-  const linkedType = findLinkedType({ type, isActive });
-  const linkedResult = linkedType && (await writeReaction(context, target, { type: linkedType, isActive }));
-  const { count, isAdded } = await writeReaction(context, target, { type, isActive });
-  if (isLike && isAdded) {
-    await notifyLike(context, type, target);
+  if (isLike && countDeltas[0] > 0) {
+    await notifyLike(context, requestedType, target);
   }
-  return linkedResult ? { count, linkedCount: linkedResult.count } : { count };
+  const [count, linkedCount] = types.map((type, index) =>
+    Math.max(target[REACTIONS[type].countField] + countDeltas[index], 0),
+  );
+  return types.length > 1 ? { count, linkedCount } : { count };
 }

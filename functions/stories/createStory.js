@@ -4,6 +4,7 @@ import {
   MEDIA_KINDS_BY_AUDIENCE,
   STORY_LIFETIME_MS,
 } from "../domain/stories.js";
+import { assertAccountActive } from "../lib/accountState.js";
 import { assertOwner } from "../lib/assertOwner.js";
 import { CommandError } from "../lib/CommandError.js";
 import { findDocument } from "../lib/documents.js";
@@ -55,6 +56,7 @@ export async function createStory(context, { storyId, story: input }) {
   await assertLinkVisible(db, "vehicles", input.linked_vehicle_id);
 
   await db.runTransaction(async (transaction) => {
+    assertAccountActive(await findDocument(db.doc(`users/${userId}`), transaction));
     const { id, ...previousFields } = (await findDocument(reference, transaction)) ?? buildInitialFields(context);
     assertOwner({ id, ...previousFields }, "author_id", userId);
     const story = { ...previousFields, ...input, ...(await readMediaFields(context, transaction, input)) };

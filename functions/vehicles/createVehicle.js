@@ -1,6 +1,7 @@
 import { MAX_VEHICLE_COUNT } from "../domain/vehicles.js";
+import { assertAccountActive } from "../lib/accountState.js";
 import { CommandError } from "../lib/CommandError.js";
-import { findDocument } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { buildMainVehicle } from "./mainVehicle.js";
 import { writePlateHash } from "./plateHashes.js";
@@ -12,10 +13,11 @@ export async function createVehicle(context, { vehicleId, vehicle: input, plate 
   const ownerReference = db.doc(`users/${userId}`);
 
   const isCreated = await db.runTransaction(async (transaction) => {
-    if (await findDocument(reference, transaction)) {
+    const [owner, storedVehicle] = await findDocuments(transaction, [ownerReference, reference]);
+    assertAccountActive(owner);
+    if (storedVehicle) {
       return false;
     }
-    const owner = await findDocument(ownerReference, transaction);
     if (owner.vehicle_count >= MAX_VEHICLE_COUNT) {
       throw new CommandError("garage_full", `userId ${userId} has reached MAX_VEHICLE_COUNT ${MAX_VEHICLE_COUNT}`, {
         maxCount: MAX_VEHICLE_COUNT,

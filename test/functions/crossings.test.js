@@ -12,6 +12,8 @@ import {
 import { context, createUsers, readCollection, readDocument, runCommand } from "../support/server";
 
 const GENEVA_CELL = "u0hqgg";
+// 392 km from LYON_CELL.
+const PARIS_CELL = "u09tvw";
 const REUNION_CELL = "mhr3jy";
 
 /** Runs `action` between the reads and the writes of the next scan that finds someone. */
@@ -20,6 +22,11 @@ function interruptNextScan(action) {
   const closeWriter = writer.close.bind(writer);
   writer.close = () => action().then(closeWriter);
   jest.spyOn(context.db, "bulkWriter").mockReturnValueOnce(writer);
+}
+
+async function restartCrossings(userId) {
+  await setCrossingsEnabled(userId, false);
+  await setCrossingsEnabled(userId, true);
 }
 
 beforeEach(() => createConsentingUsers("lea", "max"));
@@ -78,8 +85,7 @@ describe("a ping", () => {
 
   test("within 5 minutes is still refused after switching off and on", async () => {
     await sendPing("lea");
-    await setCrossingsEnabled("lea", false);
-    await setCrossingsEnabled("lea", true);
+    await restartCrossings("lea");
 
     await expect(sendPing("lea", 1)).rejects.toMatchObject({ reason: "ping_too_soon" });
   });
@@ -88,6 +94,31 @@ describe("a ping", () => {
     await Promise.allSettled([sendPing("lea"), sendPing("lea", 0, ECULLY_CELL)]);
 
     expect(await readCollection("pings")).toHaveLength(1);
+  });
+});
+
+describe("after a ping in Lyon", () => {
+  beforeEach(() => sendPing("lea"));
+
+  test("Paris is refused an hour later", () =>
+    expect(sendPing("lea", 60, PARIS_CELL)).rejects.toMatchObject({ reason: "ping_too_far" }));
+
+  test("Paris is accepted 70 minutes later", () => expect(sendPing("lea", 70, PARIS_CELL)).resolves.toBeNull());
+
+  test("Réunion is accepted 8 hours later", () => expect(sendPing("lea", 480, REUNION_CELL)).resolves.toBeNull());
+
+  describe("and one in Paris, made possible by switching off and on", () => {
+    beforeEach(async () => {
+      await restartCrossings("lea");
+      await sendPing("lea", 5, PARIS_CELL);
+      await sendPing("lea", 10, PARIS_CELL);
+      await restartCrossings("lea");
+    });
+
+    test("switching again allows no ping within the hour", () =>
+      expect(sendPing("lea", 64)).rejects.toMatchObject({ reason: "ping_too_far" }));
+
+    test("switching again allows a ping after an hour", () => expect(sendPing("lea", 65)).resolves.toBeNull());
   });
 });
 

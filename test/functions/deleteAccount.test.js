@@ -1,4 +1,5 @@
 import { purgeAccount } from "../../functions/account/purgeAccount";
+import { removeRelations } from "../../functions/account/removeRelations";
 import { notifySavers } from "../../functions/gatherings/notifySavers";
 import { runMaintenance } from "../../functions/runMaintenance";
 import {
@@ -77,6 +78,14 @@ describe("the purge", () => {
 
     expect(await readDocument("users/lea/indexes/relations")).toMatchObject({ incoming_request_ids: [] });
     expect(await readCollection("users/lea/notifications")).toEqual([]);
+  });
+
+  test("decrements a friend's count once when its trigger is delivered twice at the same time", async () => {
+    await createFriendship("lea", "zoltan");
+
+    await Promise.allSettled([removeRelations(context, "zoltan"), removeRelations(context, "zoltan")]);
+
+    expect(await readDocument("users/lea")).toMatchObject({ friend_count: 0 });
   });
 
   test("names the remaining actor in a group of likes", async () => {

@@ -46,6 +46,13 @@ test("a user with 5,000 friends cannot send a request", async () => {
   await expect(runAsLea("sendFriendRequest")).rejects.toMatchObject({ reason: "friend_limit_reached" });
 });
 
+test("a request cannot be accepted once its sender has 5,000 friends", async () => {
+  await runAsLea("sendFriendRequest");
+  await writeDocuments({ "users/lea": { friend_count: 5000 } });
+
+  await expect(runAsMax("acceptFriendRequest")).rejects.toMatchObject({ reason: "friend_limit_reached" });
+});
+
 test("two simultaneous opposite requests make one friendship", async () => {
   await Promise.all([runAsLea("sendFriendRequest"), runAsMax("sendFriendRequest")]);
 

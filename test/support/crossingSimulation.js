@@ -19,6 +19,7 @@ function createReferenceModel() {
   const enabledUserIds = new Set(USER_IDS);
   const blocks = new Set();
   const lastPingMinutes = new Map();
+  const uncheckedPingMinutes = new Map();
   let pings = [];
   let crossingIds = [];
 
@@ -27,6 +28,13 @@ function createReferenceModel() {
     sendPing(userId, minute, cell) {
       if (!enabledUserIds.has(userId) || minute - (lastPingMinutes.get(userId) ?? 0) < 5) {
         return;
+      }
+      const isUnchecked = lastPingMinutes.has(userId) && !pings.some((ping) => ping.userId === userId);
+      if (isUnchecked) {
+        if (minute - (uncheckedPingMinutes.get(userId) ?? 0) < 60) {
+          return;
+        }
+        uncheckedPingMinutes.set(userId, minute);
       }
       const day = minute < MIDNIGHT_MINUTE ? "2027-04-08" : "2027-04-09";
       const crossedPings = pings
@@ -50,7 +58,7 @@ function createReferenceModel() {
 }
 
 function ignoreRefusedPing(error) {
-  if (!["crossings_disabled", "ping_too_soon"].includes(error.reason)) {
+  if (!["crossings_disabled", "ping_too_soon", "ping_too_far"].includes(error.reason)) {
     throw error;
   }
 }
