@@ -2,6 +2,7 @@ import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import cors from "cors";
 import express from "express";
+import { PUBLIC_CACHE_CONTROL } from "../../functions/adapters/s3MediaStore.js";
 import { computeSignature, createDiskMediaStore } from "./diskMediaStore.js";
 
 function requireSignature(request, response, next) {
@@ -19,12 +20,16 @@ function requireSignature(request, response, next) {
   }
 }
 
+function setPublicHeaders(response) {
+  response.set("Cache-Control", PUBLIC_CACHE_CONTROL);
+}
+
 /** The HTTP side of the disk MediaStore: `public/` is open, and everything else needs a signed URL. */
 export function createMediaServer(directory) {
   const mediaStore = createDiskMediaStore({ directory });
   return express()
     .use(cors())
-    .use("/public", express.static(path.join(directory, "public"), { immutable: true, maxAge: "1d" }))
+    .use("/public", express.static(path.join(directory, "public"), { setHeaders: setPublicHeaders }))
     .use("/public", (request, response) => response.sendStatus(404))
     .use(requireSignature)
     .put("/uploads/:mediaId", async (request, response) => {

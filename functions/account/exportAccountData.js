@@ -1,9 +1,8 @@
 import { buildUserCrossingsQuery, buildUserPingsQuery } from "../crossings/queries.js";
-import { MEDIA_KINDS } from "../domain/media.js";
 import { getRelationsReference } from "../friends/relations.js";
 import { findDocument } from "../lib/documents.js";
 import { listMatches, mapMatches } from "../lib/queries.js";
-import { signMediaUrl } from "../media/signMediaUrl.js";
+import { createReadableUrl } from "../media/visibility.js";
 import { listModerationData } from "../moderation/userData.js";
 import {
   buildConversationQuery,
@@ -49,11 +48,11 @@ async function listMedia(context) {
   return Promise.all(
     uploads
       .filter(({ result }) => result)
-      .map(async ({ id, kind, created_at, result: { url } }) => ({
-        id,
-        kind,
-        created_at,
-        download_url: MEDIA_KINDS[kind].isPrivate ? await signMediaUrl(context, url) : url,
+      .map(async (media) => ({
+        id: media.id,
+        kind: media.kind,
+        created_at: media.created_at,
+        download_url: await createReadableUrl(context, media),
       })),
   );
 }

@@ -4,6 +4,9 @@ import { SIGNED_URL_LIFETIME_MS } from "../domain/media.js";
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const RETRY_COUNT = 2;
+const PRIVATE_CACHE_CONTROL = "private, max-age=86400, immutable";
+/** The content of a key never changes. `s-maxage` bounds how long a shared cache serves hidden or deleted media. */
+export const PUBLIC_CACHE_CONTROL = "public, max-age=86400, s-maxage=300, immutable";
 
 function joinUrl(baseUrl, key) {
   return `${baseUrl.replace(/\/$/, "")}/${key}`;
@@ -45,8 +48,7 @@ export function createS3MediaStore({ bucketUrl, publicUrl, region, accessKeyId, 
       signUrl("PUT", key, { "Content-Type": contentType, "Content-Length": String(byteCount) }),
     read: (key) => requestObject("GET", key),
     async write(key, buffer, contentType) {
-      // A key is never reused. The one-day lifetime bounds how long a shared cache serves deleted media.
-      const cacheControl = `${key.startsWith("public/") ? "public" : "private"}, max-age=86400, immutable`;
+      const cacheControl = key.startsWith("public/") ? PUBLIC_CACHE_CONTROL : PRIVATE_CACHE_CONTROL;
       await requestObject("PUT", key, {
         body: buffer,
         headers: { "Content-Type": contentType, "Cache-Control": cacheControl },

@@ -1,4 +1,5 @@
 import { hasStartChanged, hasVenueChanged } from "../domain/gatheringChanges.js";
+import { deleteRemovedMedia } from "../media/deleteMedia.js";
 import { getOwnMedia, updateMediaReferences } from "../media/references.js";
 import { buildGatheringFields } from "./buildGatheringFields.js";
 import { getEditableGathering } from "./getEditableGathering.js";
@@ -27,11 +28,12 @@ function writeChangeEvent(context, transaction, previous, next) {
 export async function updateGathering(context, { gatheringId, gathering: input }) {
   const { db, now } = context;
   const reference = db.doc(`gatherings/${gatheringId}`);
+  const nextUrls = [input.cover_url];
 
-  await db.runTransaction(async (transaction) => {
+  const previousUrls = await db.runTransaction(async (transaction) => {
     const gathering = await getEditableGathering(context, transaction, reference);
     const fields = buildGatheringFields(input, { now, previousStartsAt: gathering.starts_at });
-    await getOwnMedia(context, transaction, { kind: "cover", urls: [fields.cover_url] });
+    await getOwnMedia(context, transaction, { kind: "cover", urls: nextUrls });
 
     const nextGathering = { ...gathering, ...fields };
     transaction.update(reference, { ...fields, ...buildChangeFields(gathering, nextGathering) });
@@ -40,10 +42,9 @@ export async function updateGathering(context, { gatheringId, gathering: input }
       removePin(db, transaction, gathering);
     }
     writePin(db, transaction, nextGathering);
-    updateMediaReferences(db, transaction, {
-      reference,
-      previousUrls: [gathering.cover_url],
-      nextUrls: [fields.cover_url],
-    });
+    updateMediaReferences(db, transaction, { reference, previousUrls: [gathering.cover_url], nextUrls });
+    return [gathering.cover_url];
   });
+
+  await deleteRemovedMedia(context, { previousUrls, nextUrls });
 }

@@ -14,8 +14,11 @@ export function getOwnMedia({ db, userId }, transaction, { kind, urls }) {
   return Promise.all(
     urls.filter(Boolean).map(async (url) => {
       const media = await findDocument(getMediaReference(db, url), transaction);
-      if (media?.owner_id !== userId || media.kind !== kind || media.result?.url !== url) {
-        throw new CommandError("media_not_found", `userId ${userId} has no media of kind ${kind} at url ${url}`);
+      if (media?.owner_id !== userId || media.kind !== kind || media.result?.url !== url || media.is_hidden) {
+        throw new CommandError(
+          "media_not_found",
+          `userId ${userId} has no visible media of kind ${kind} at url ${url}`,
+        );
       }
       return media.result;
     }),

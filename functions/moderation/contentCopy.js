@@ -1,8 +1,8 @@
 // Reports and cases keep a copy of their target in one shape, whatever its type. They also reference its media, which
 // therefore outlives an edit, an expiry or a deletion.
-import { isPrivateMediaUrl } from "../domain/moderation.js";
-import { updateMediaReferences } from "../media/references.js";
-import { signMediaUrl } from "../media/signMediaUrl.js";
+import { findDocument } from "../lib/documents.js";
+import { getMediaReference, updateMediaReferences } from "../media/references.js";
+import { createReadableUrl } from "../media/visibility.js";
 import { TARGET_TYPES } from "./targetTypes.js";
 
 const EMPTY_CONTENT = { title: "", text: "", price_eur: null, image_urls: [], video_url: null, voice_note: null };
@@ -11,7 +11,7 @@ export function copyContent(targetType, target) {
   return { ...EMPTY_CONTENT, ...TARGET_TYPES[targetType].selectContent(target) };
 }
 
-function listMediaUrls({ image_urls, video_url, voice_note } = EMPTY_CONTENT) {
+export function listMediaUrls({ image_urls, video_url, voice_note } = EMPTY_CONTENT) {
   return [...image_urls, video_url, voice_note?.url];
 }
 
@@ -24,16 +24,17 @@ export function updateContentReferences(db, writer, { reference, previousContent
   });
 }
 
-/** Returns `content` with a short-lived URL for each private file. */
+/** Returns `content` with a short-lived URL for each private or hidden file. */
 export async function signContent(context, content) {
   const { image_urls: imageUrls, video_url: videoUrl, voice_note: voiceNote } = content;
-  function signIfPrivate(url) {
-    return isPrivateMediaUrl(url) ? signMediaUrl(context, url) : url;
+  async function signUrl(url) {
+    const media = await findDocument(getMediaReference(context.db, url));
+    return media?.result ? createReadableUrl(context, media) : url;
   }
   return {
     ...content,
-    image_urls: await Promise.all(imageUrls.map(signIfPrivate)),
-    video_url: videoUrl && (await signIfPrivate(videoUrl)),
-    voice_note: voiceNote && { ...voiceNote, url: await signIfPrivate(voiceNote.url) },
+    image_urls: await Promise.all(imageUrls.map(signUrl)),
+    video_url: videoUrl && (await signUrl(videoUrl)),
+    voice_note: voiceNote && { ...voiceNote, url: await signUrl(voiceNote.url) },
   };
 }

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { findDocument, getVisibleDocument, parseSnapshot } from "../lib/documents.js";
+import { getVisibleDocument, parseSnapshot } from "../lib/documents.js";
 import { getCaseReference } from "./cases.js";
 import { signContent } from "./contentCopy.js";
 import { getSubject } from "./permissions.js";
+import { findCaseDocument } from "./visibility.js";
 
 const MAX_LISTED_REPORT_COUNT = 50;
 
@@ -25,7 +26,10 @@ export async function getCaseDetail(context, { caseId }) {
   const { id, target_type, owner_id, status, decision_reason } = moderationCase;
   // A moderator must not learn who reported them.
   await getSubject(context, owner_id);
-  const target = await findDocument(db.doc(moderationCase.target_path));
+  const target = await findCaseDocument(moderationCase, {
+    targetType: target_type,
+    reference: db.doc(moderationCase.target_path),
+  });
   const { docs: snapshots } = await db
     .collection("reports")
     .where("case_id", "==", caseId)

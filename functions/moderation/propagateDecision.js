@@ -2,7 +2,7 @@ import { findDocument } from "../lib/documents.js";
 import { mapMatches } from "../lib/queries.js";
 import { sendNotification } from "../notifications/sendNotification.js";
 import { buildReportsQuery, getCaseReference } from "./cases.js";
-import { updateDependents } from "./visibility.js";
+import { updateCaseMedia, updateDependents } from "./visibility.js";
 
 const NOTIFICATION_TYPES_BY_ACTION = { hide: "content_hidden", restore: "content_restored" };
 
@@ -27,10 +27,12 @@ async function resolveReport(context, decision, reportSnapshot) {
 /** Does the unbounded part of a committed `decision`. It is idempotent, so maintenance resumes an interrupted call. */
 export async function propagateDecision(context, decision) {
   const { db } = context;
+  const moderationCase = await findDocument(getCaseReference(db, decision.case_id));
   await notifyAuthor(context, decision);
-  await updateDependents(context, await findDocument(getCaseReference(db, decision.case_id)));
+  await updateDependents(context, moderationCase);
   await mapMatches(buildReportsQuery(db, decision.case_id, decision.review_index), (snapshot) =>
     resolveReport(context, decision, snapshot),
   );
+  await updateCaseMedia(context, moderationCase);
   await db.doc(`moderation_decisions/${decision.id}`).update({ is_pending: false });
 }

@@ -44,6 +44,12 @@ test.each([
   await expect(callCommand()).rejects.toMatchObject({ reason });
 });
 
+test("refuses the simultaneous calls that exceed the rate limit", async () => {
+  const results = await Promise.allSettled([callCommand(), callCommand(), callCommand()]);
+
+  expect(results.map(({ reason: error }) => error?.reason).sort()).toEqual(["rate_limited", "rate_limited", undefined]);
+});
+
 describe("after the last call of a rate-limit window", () => {
   beforeEach(() => callCommand());
 
@@ -53,6 +59,14 @@ describe("after the last call of a rate-limit window", () => {
 
   test("accepts another user", async () => {
     await expect(callCommand({ auth: { uid: "max" }, userId: "max" })).resolves.toBe("max: salut");
+  });
+
+  test("accepts one of two simultaneous calls in the next window", async () => {
+    const now = new Date("2027-04-08T08:01:00Z");
+
+    const results = await Promise.allSettled([callCommand({ now }), callCommand({ now })]);
+
+    expect(results.map(({ reason: error }) => error?.reason).sort()).toEqual(["rate_limited", undefined]);
   });
 
   test("accepts the same user in the next window", async () => {

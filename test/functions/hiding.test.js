@@ -101,6 +101,15 @@ describe("a hidden vehicle", () => {
   });
 });
 
+test("hiding a deleted vehicle leaves another user's vehicle with the same id visible", async () => {
+  await openCase("vehicle");
+  await reuseVehicleId();
+
+  await decideCase("vehicle", "hide");
+
+  expect(await readDocument("vehicles/ducati")).toMatchObject({ is_hidden: false });
+});
+
 describe("a hidden listing", () => {
   beforeEach(() => hideTarget("listing"));
 

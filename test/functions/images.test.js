@@ -212,10 +212,15 @@ describe("removal", () => {
     expect(await fetchStatus(url)).toBe(200);
   });
 
-  test("maintenance deletes a cover that was taken off its gathering", async () => {
+  test("a cover that is taken off its gathering is deleted", async () => {
     await publishGathering("lea", "ride", { cover_url: url });
+
     await publishGathering("lea", "ride", { cover_url: null });
 
+    expect(await fetchStatus(url)).toBe(404);
+  });
+
+  test("maintenance deletes the upload of an abandoned draft", async () => {
     await runMaintenance({ ...context, now: TWO_DAYS_LATER });
 
     expect(await fetchStatus(url)).toBe(404);

@@ -152,9 +152,9 @@ describe("an extra photo", () => {
     expect(await readMedia(url)).toBeNull();
   });
 
-  test("is released when the listing closes", async () => {
+  test("is deleted when the listing closes", async () => {
     await closeListing("withdrawn");
 
-    expect(await readMedia(url)).toMatchObject({ reference_paths: [] });
+    expect(await readMedia(url)).toBeNull();
   });
 });

@@ -89,10 +89,10 @@ describe("with a GIF avatar", () => {
     expect(await readDocument("users/lea")).toMatchObject({ avatar_url: null, avatar_is_gif: false });
   });
 
-  test("removing it releases its media", async () => {
+  test("removing it deletes its media", async () => {
     await updateProfile({ avatar_url: null });
 
-    expect(await readCollection("media")).toMatchObject([{ reference_paths: [] }]);
+    expect(await readCollection("media")).toEqual([]);
   });
 });
 

@@ -81,6 +81,7 @@ export const ACCESS_TABLE = [
   ["crossings/friend_owner_2027-04-08", { user_ids: FRIENDS }, { filters: [["user_ids", "array-contains", "owner"]] }],
   ["friendships/friend:owner", { requester_id: "owner", addressee_id: "friend" }, {}],
   ["handles/owner", OWNED, {}],
+  ["maintenance/live_activities", { content_hashes: {} }, {}],
   ["media/photo", { owner_id: "owner" }, {}],
   ["ping_states/owner", { scan_key: null }, {}],
   ["pings/owner_u05kmc", OWNED, {}],

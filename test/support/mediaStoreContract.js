@@ -61,7 +61,7 @@ export function describeMediaStoreContract(mediaStore) {
 
     test.each([
       ["Content-Type", "image/webp"],
-      ["Cache-Control", "public, max-age=86400, immutable"],
+      ["Cache-Control", "public, max-age=86400, s-maxage=300, immutable"],
     ])("has the header %s: %s", async (name, expectedValue) => {
       const { headers } = await fetch(mediaStore.getPublicUrl(await storeFile("public")));
 
@@ -70,6 +70,23 @@ export function describeMediaStoreContract(mediaStore) {
 
     test.each(["private", "uploads"])("is refused under %s/", async (prefix) => {
       expect(await fetch(mediaStore.getPublicUrl(await storeFile(prefix)))).toHaveProperty("status", 403);
+    });
+
+    test("stops serving a removed file", async () => {
+      const key = await storeFile("public");
+
+      await mediaStore.remove(key);
+
+      expect(await fetch(mediaStore.getPublicUrl(key))).toHaveProperty("ok", false);
+    });
+
+    test("serves a file that is written again after its removal", async () => {
+      const key = await storeFile("public");
+      await mediaStore.remove(key);
+
+      await mediaStore.write(key, Buffer.from(CONTENT), "image/webp");
+
+      expect(await fetchText(mediaStore.getPublicUrl(key))).toBe("0123456789");
     });
 
     test("cannot overwrite a public file", async () => {

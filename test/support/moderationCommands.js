@@ -66,9 +66,13 @@ export async function readCase(targetType) {
   return cases.find((moderationCase) => moderationCase.target_type === targetType);
 }
 
-export async function decideCase(targetType, action) {
+export async function decideCase(targetType, action, contextOverrides) {
   const { id: caseId } = await readCase(targetType);
-  await runAsModerator("decideCase", { caseId, action, ...(action === "hide" && { reason: "Arnaque" }) });
+  await runAsModerator(
+    "decideCase",
+    { caseId, action, ...(action === "hide" && { reason: "Arnaque" }) },
+    contextOverrides,
+  );
 }
 
 export async function hideTarget(targetType) {
