@@ -1,6 +1,7 @@
+import { splitIntoChunks } from "@core/lib/batchReads";
 import { buildPage } from "@core/lib/database";
 import { fetchProfiles } from "@core/profiles/service";
-import { buildConversationId } from "@pleins-phares/functions/domain/messages";
+import { buildConversationId, MAX_SIGNED_MESSAGE_COUNT } from "@pleins-phares/functions/domain/messages";
 
 const PAGE_SIZE = 20;
 
@@ -89,6 +90,17 @@ export function unloadOlderMessages(session, otherUserId) {
       ? buildPage(loadedPage.items.slice(0, PAGE_SIZE), buildMessagePageQuery(session, otherUserId))
       : undefined,
   );
+}
+
+/** Resolves to the `{ [messageId]: { url, previewUrl } }` of `messages` in the conversation with `otherUserId`. */
+export async function signMessageMedia(session, otherUserId, messages) {
+  const inputs = messages.map(({ id, media_url }) => ({ id, media_url }));
+  const batches = await Promise.all(
+    splitIntoChunks(inputs, MAX_SIGNED_MESSAGE_COUNT).map((batch) =>
+      session.runCommand("signMessageMedia", { otherUserId, messages: batch }),
+    ),
+  );
+  return Object.fromEntries(batches.flat().map(({ messageId, ...urls }) => [messageId, urls]));
 }
 
 export function sendMessage(session, input) {

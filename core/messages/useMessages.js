@@ -1,11 +1,11 @@
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
+import { useSignedUrls } from "@core/media/useSignedUrls";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createOutbox } from "./outbox";
-import { buildMessagesQuery, loadOlderMessages, unloadOlderMessages } from "./service";
-import { useSignedMessageUrls } from "./signedMedia";
+import { buildMessagesQuery, loadOlderMessages, signMessageMedia, unloadOlderMessages } from "./service";
 
 const NO_MESSAGES = [];
 
@@ -26,7 +26,10 @@ export function useMessages(otherUserId) {
   const session = useSession();
   const query = useLiveQuery(buildMessagesQuery(session, otherUserId));
   const storedMessages = query.data?.items ?? NO_MESSAGES;
-  const { data: signedMedia } = useSignedMessageUrls(otherUserId, storedMessages);
+  const { data: signedMedia } = useSignedUrls(
+    storedMessages.filter((message) => message.media_url),
+    (messages) => signMessageMedia(session, otherUserId, messages),
+  );
   const { entries, fileUris, removeEntry } = useStore(session.getStore(createOutbox));
   const ownEntries = entries.filter(({ recipientId }) => recipientId === otherUserId);
   const olderRequest = useMutation({ mutationFn: (cursor) => loadOlderMessages(session, otherUserId, cursor) });

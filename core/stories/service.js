@@ -1,8 +1,10 @@
 import { buildRelationsQuery } from "@core/friends/relations";
+import { splitIntoChunks } from "@core/lib/batchReads";
 import { fetchProfiles } from "@core/profiles/service";
 import {
   listVisibleAudiences,
   MAX_ACTIVE_STORY_COUNT,
+  MAX_SIGNED_STORY_COUNT,
   STORY_RETENTION_MS,
 } from "@pleins-phares/functions/domain/stories";
 
@@ -83,6 +85,16 @@ export function buildSeenStoryIdsQuery({ database, userId }) {
 export async function recordStoryView(session, storyId) {
   await session.runCommand("recordStoryView", { storyId });
   session.queryClient.setQueryData(buildSeenStoryIdsQuery(session).queryKey, (storyIds = []) => [...storyIds, storyId]);
+}
+
+/** Resolves to the `{ [storyId]: { thumbnailUrl, imageUrl, videoUrl } }` of friends-only `stories`. */
+export async function signStoryMedia(session, stories) {
+  const batches = await Promise.all(
+    splitIntoChunks(stories, MAX_SIGNED_STORY_COUNT).map((batch) =>
+      session.runCommand("signStoryMedia", { storyIds: batch.map(({ id }) => id) }),
+    ),
+  );
+  return Object.fromEntries(batches.flat().map(({ storyId, ...urls }) => [storyId, urls]));
 }
 
 export function createStory(session, { storyId, story }) {

@@ -1,24 +1,15 @@
-import { splitIntoChunks } from "@core/lib/batchReads";
 import { useSession } from "@core/lib/session";
 import { useSignedUrls } from "@core/media/useSignedUrls";
 import { getRenditionUrl } from "@pleins-phares/functions/domain/media";
-import { getStoryImageUrl, MAX_SIGNED_STORY_COUNT } from "@pleins-phares/functions/domain/stories";
-
-async function signStories(session, stories) {
-  const batches = await Promise.all(
-    splitIntoChunks(stories, MAX_SIGNED_STORY_COUNT).map((batch) =>
-      session.runCommand("signStoryMedia", { storyIds: batch.map(({ id }) => id) }),
-    ),
-  );
-  return Object.fromEntries(batches.flat().map(({ storyId, ...urls }) => [storyId, urls]));
-}
+import { getStoryImageUrl } from "@pleins-phares/functions/domain/stories";
+import { signStoryMedia } from "./service";
 
 /** Signs the friends-only ones among `stories`. The query's `data` is `{ [storyId]: signedUrls }`. */
 export function useSignedStoryUrls(stories) {
   const session = useSession();
   return useSignedUrls(
     stories.filter((story) => story.audience === "friends"),
-    (unsignedStories) => signStories(session, unsignedStories),
+    (unsignedStories) => signStoryMedia(session, unsignedStories),
   );
 }
 

@@ -1,6 +1,5 @@
 import { buildMessageRows } from "@core/messages/messageRows";
-import { mergeNewestPage } from "@core/messages/service";
-import { fetchSignedMedia } from "@core/messages/signedMedia";
+import { mergeNewestPage, signMessageMedia } from "@core/messages/service";
 import { computeWaveform, convertToLevel, formatDuration } from "@core/messages/voiceNotes";
 import { selectListing } from "../../functions/domain/messages";
 import { buildListing } from "../support/builders";
@@ -67,7 +66,7 @@ test("30 messages are signed in batches that the command accepts", async () => {
   const runCommand = jest.fn().mockResolvedValue([]);
   const messages = Array.from({ length: 30 }, (value, index) => buildMessage({ id: `message${index}` }));
 
-  await fetchSignedMedia({ runCommand }, "lea", messages);
+  await signMessageMedia({ runCommand }, "lea", messages);
 
   expect(runCommand.mock.calls.map(([, input]) => input.messages.length)).toEqual([20, 10]);
 });

@@ -1,6 +1,6 @@
 import { ListRow } from "@core/components/ui/ListRow";
 import { useIsExcluded } from "@core/friends/relations";
-import { GatheringCover } from "@core/gatherings/components/GatheringParts";
+import { GatheringCover } from "@core/gatherings/components/GatheringCover";
 import { formatStart } from "@core/gatherings/format";
 import { useGathering } from "@core/gatherings/hooks";
 import { capitalizeText } from "@core/i18n/format";

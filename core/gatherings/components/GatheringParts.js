@@ -1,1 +1,0 @@
-export { GatheringCover } from "./GatheringCover";
