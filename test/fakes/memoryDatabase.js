@@ -41,6 +41,7 @@ export function createMemoryDatabase(initialDocuments) {
     const items = [...documents.keys()]
       .filter((documentPath) => documentPath.replace(/\/[^/]+$/, "") === path)
       .map(readDocument)
+      .filter(Boolean)
       .filter((document) => filters.every((filter) => matchesFilter(document, filter)))
       .filter((document) => !cursor || compareDocuments(order, document, cursor) > 0)
       .sort((first, second) => compareDocuments(order, first, second));
