@@ -13,6 +13,8 @@ const OVERSEAS_TIME_ZONES = {
   976: "Indian/Mayotte",
 };
 
+export const TIME_ZONES = [METROPOLITAN_TIME_ZONE, ...Object.values(OVERSEAS_TIME_ZONES)];
+
 const departmentsByCode = new Map(DEPARTMENTS.map((department) => [department.code, department]));
 
 export function findDepartment(code) {

@@ -69,9 +69,8 @@ export async function syncMediaVisibility(context, urls) {
 }
 
 /** Returns a URL that serves `media` even if it is private or hidden. The caller must have checked the user's access. */
-export async function createReadableUrl(context, media) {
-  const { url } = media.result;
-  if (media.is_hidden) {
+export async function createReadableUrl(context, media, url = media.result.url) {
+  if (media?.is_hidden) {
     return signMediaUrl(context, buildPrivateKey(media.keys.find((key) => url.endsWith(key))));
   }
   return isPrivateMediaUrl(url) ? signMediaUrl(context, url) : url;

@@ -28,8 +28,7 @@ export function updateContentReferences(db, writer, { reference, previousContent
 export async function signContent(context, content) {
   const { image_urls: imageUrls, video_url: videoUrl, voice_note: voiceNote } = content;
   async function signUrl(url) {
-    const media = await findDocument(getMediaReference(context.db, url));
-    return media?.result ? createReadableUrl(context, media) : url;
+    return createReadableUrl(context, await findDocument(getMediaReference(context.db, url)), url);
   }
   return {
     ...content,

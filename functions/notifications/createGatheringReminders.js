@@ -1,16 +1,21 @@
-import { addDaysToLocalDate, fromLocalDateTime, toLocalDate } from "../domain/dates.js";
+import { TIME_ZONES } from "../domain/areas.js";
+import { addDaysToLocalDate, toLocalDate, toLocalDateTime } from "../domain/dates.js";
 import { HOUR_MS } from "../domain/durations.js";
-import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { findDocument, iteratePages, parseSnapshot } from "../lib/documents.js";
 import { createIfAbsent } from "./createIfAbsent.js";
 
 const REMINDER_LOCAL_TIME = "18:00";
 // From REMINDER_LOCAL_TIME to the end of the next day, which lasts 25 hours when daylight saving time ends.
 const MAX_LEAD_TIME_MS = 31 * HOUR_MS;
 
+/** Returns tomorrow's date in `timeZone` from REMINDER_LOCAL_TIME to midnight, and null before. */
+function findDueDate(timeZone, now) {
+  const [localDate, localTime] = toLocalDateTime(now, timeZone).split("T");
+  return localTime >= REMINDER_LOCAL_TIME ? addDaysToLocalDate(localDate, 1) : null;
+}
+
 function isReminderDue({ starts_at, time_zone: timeZone }, now) {
-  const reminderDate = addDaysToLocalDate(toLocalDate(starts_at, timeZone), -1);
-  const dueAt = fromLocalDateTime(`${reminderDate}T${REMINDER_LOCAL_TIME}`, timeZone);
-  return now >= dueAt && toLocalDate(now, timeZone) === reminderDate;
+  return toLocalDate(starts_at, timeZone) === findDueDate(timeZone, now);
 }
 
 // The event id holds the start time: a later run creates nothing, and a postponed gathering gets a new reminder.
@@ -24,8 +29,7 @@ function createReminderEvent({ db, now }, { id, organiser_id, title, starts_at, 
   });
 }
 
-/** On the evening before each gathering, in its own time zone, records the event that notifySavers delivers. */
-export async function createGatheringReminders(context) {
+async function createDueReminders(context) {
   const { db, now } = context;
   // Ordering by ends_at lets the index of the gatherings list serve this query.
   const query = db
@@ -39,5 +43,19 @@ export async function createGatheringReminders(context) {
   for await (const snapshots of iteratePages(query)) {
     const dueGatherings = snapshots.map(parseSnapshot).filter((gathering) => isReminderDue(gathering, now));
     await Promise.all(dueGatherings.map((gathering) => createReminderEvent(context, gathering)));
+  }
+}
+
+/**
+ * On the evening before each gathering, in its own time zone, records the event that notifySavers delivers.
+ * Only the first complete run of each zone's evening reads the gatherings.
+ */
+export async function createGatheringReminders(context) {
+  const stateReference = context.db.doc("maintenance/reminders");
+  const state = await findDocument(stateReference);
+  const dueDates = TIME_ZONES.map((timeZone) => findDueDate(timeZone, context.now));
+  if (dueDates.some((dueDate, index) => dueDate && dueDate !== state?.due_dates[index])) {
+    await createDueReminders(context);
+    await stateReference.set({ due_dates: dueDates });
   }
 }

@@ -1,5 +1,6 @@
 import { purgeAccount } from "../../functions/account/purgeAccount";
 import { removeUnreferencedMedia } from "../../functions/media/removeUnreferencedMedia";
+import { runMaintenance } from "../../functions/runMaintenance";
 import {
   findRowError,
   listChangedPaths,
@@ -69,6 +70,16 @@ test("a second delivery of the purgeAccount trigger changes no document", async 
   const documents = await readAllDocuments();
 
   await purgeAccount(context, "lea");
+
+  expect(await listChangedPaths(documents)).toEqual([]);
+});
+
+test("a second delivery of the maintenance schedule changes no document", async () => {
+  await runScenario(runRow);
+  await runMaintenance({ ...context, now: TWO_DAYS_LATER });
+  const documents = await readAllDocuments();
+
+  await runMaintenance({ ...context, now: TWO_DAYS_LATER });
 
   expect(await listChangedPaths(documents)).toEqual([]);
 });

@@ -56,6 +56,28 @@ test.each(COMMAND_TABLE)("%s refuses a call over its rate limit", async (name, u
   expect(await findRowError([name, userId, input])).toBe("rate_limited");
 });
 
+test.each([
+  [
+    "account_suspended",
+    { is_suspended: true },
+    [
+      "registerPushToken",
+      "registerLiveActivity",
+      "markNotificationsRead",
+      "unregisterPushToken",
+      "exportAccountData",
+      "deleteAccount",
+    ],
+  ],
+  ["account_deleted", { deleted_at: new Date(0) }, ["deleteAccount"]],
+])("only the listed commands are not refused with %s", async (reason, fields, expectedNames) => {
+  await writeDocuments({ "users/lea": fields });
+
+  const errors = await runScenario(([name, , input]) => findRowError([name, "lea", input]));
+
+  expect(Object.keys(errors).filter((name) => errors[name] !== reason)).toEqual(expectedNames);
+});
+
 // The commands that are not listed act only on the caller's own data.
 test("a stranger who sends the same input is refused wherever it names another user's document or media", async () => {
   await prepareScenario();

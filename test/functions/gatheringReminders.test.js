@@ -47,11 +47,19 @@ test("the reminder is due at 18:00 in the gathering's time zone", async () => {
   expect(await readReminders("max")).toHaveLength(1);
 });
 
-test("a later run does not repeat the reminder", async () => {
+test("the run of another time zone's evening does not repeat the reminder", async () => {
   await sendReminders(DUE_AT);
-  await sendReminders("2027-04-10T16:10:00Z");
+  await sendReminders("2027-04-10T21:00:00Z");
 
   expect(await readCollection("recorded_pushes")).toHaveLength(1);
+});
+
+test("a run during Réunion's evening does not suppress the reminder of Paris", async () => {
+  await sendReminders("2027-04-10T15:50:00Z");
+
+  await sendReminders(DUE_AT);
+
+  expect(await readReminders("max")).toHaveLength(1);
 });
 
 test("a new start time gets a new reminder", async () => {
