@@ -29,6 +29,13 @@ export function buildPagedQuery({ fetchPage, ...options }) {
   };
 }
 
+/** Keeps the first `pageCount` pages of a paged query's `data`. Other data is returned unchanged. */
+export function truncatePages(data, pageCount) {
+  return data?.pages
+    ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
+    : data;
+}
+
 // Cached data is a document, an array of documents or the pages of a paged query.
 function listDocuments(data) {
   return data?.pages ? flattenPages(data) : [data].flat();
@@ -113,4 +120,10 @@ export function updateCachedDocument(queryClient, collection, id, fields) {
       Promise.allSettled([query.promise]).then(() => mergeIntoQuery(queryClient, query, id, fields));
     }
   }
+}
+
+/** Invalidates the paged queries that match `queryFilters`. Those on display read only their first page again. */
+export function reloadFirstPages(queryClient, queryFilters) {
+  queryClient.setQueriesData({ ...queryFilters, type: "active" }, (data) => truncatePages(data, 1));
+  return queryClient.invalidateQueries(queryFilters);
 }

@@ -2,6 +2,7 @@ import { DAY_MS, SECOND_MS } from "@pleins-phares/functions/domain/durations";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { persistQueryClientSave, removeOldestQuery } from "@tanstack/react-query-persist-client";
 import { createAccountStorage } from "./accountStorage";
+import { truncatePages } from "./queryClient";
 
 const STORAGE_KEY = "queries";
 // Increment when the shape of cached data changes: a cache of another version is discarded and fetched again.
@@ -12,12 +13,6 @@ const MAX_CACHE_LENGTH = 1_600_000;
 // A paged query refetches all of its pages, one after another, so each stored page is read again at every launch.
 const MAX_STORED_PAGE_COUNT = 3;
 const SAVE_DELAY_MS = SECOND_MS;
-
-function truncatePages(data) {
-  return data?.pages
-    ? { pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT) }
-    : data;
-}
 
 /** Serializes the most recently fetched queries that fit in MAX_CACHE_LENGTH. */
 function serializeCache({ clientState, ...metadata }) {
@@ -51,7 +46,7 @@ export function buildPersistOptions({ queryClient, storage }) {
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, although it still holds data.
       shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isEphemeral,
-      serializeData: truncatePages,
+      serializeData: (data) => truncatePages(data, MAX_STORED_PAGE_COUNT),
     },
   };
 }
