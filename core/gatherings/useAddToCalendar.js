@@ -3,8 +3,6 @@ import { AppError } from "@core/lib/errors";
 import { buildShareUrl } from "@core/lib/links";
 import { useServices } from "@core/lib/services";
 import { useAction } from "@core/lib/useWrite";
-import { openSettings } from "expo-linking";
-import { useTranslation } from "react-i18next";
 
 function buildCalendarEvent(gathering) {
   const url = buildShareUrl(`gatherings/${gathering.id}`);
@@ -22,21 +20,12 @@ function buildCalendarEvent(gathering) {
 
 /** Returns the function that opens the phone's event form, filled from `gathering`. */
 export function useAddToCalendar(gathering) {
-  const { t } = useTranslation();
   const { calendar } = useServices();
-  const { showMenu } = useActionMenu();
-
-  function explainDenial() {
-    showMenu({
-      title: t("gatherings.calendar.deniedTitle"),
-      message: t("gatherings.calendar.deniedMessage"),
-      actions: [{ label: t("permissions.openSettings"), icon: "settings-outline", onPress: openSettings }],
-    });
-  }
+  const { explainPermission } = useActionMenu();
 
   const { runAction } = useAction(async () => {
     if (!(await calendar.requestAccess())) {
-      explainDenial();
+      explainPermission("calendar");
       return;
     }
     try {

@@ -3,8 +3,6 @@ import { useServices } from "@core/lib/services";
 import { usePermission } from "@core/lib/usePermission";
 import { MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { useQuery } from "@tanstack/react-query";
-import { openSettings } from "expo-linking";
-import { useTranslation } from "react-i18next";
 
 const POSITION_STALE_TIME_MS = 5 * MINUTE_MS;
 
@@ -23,17 +21,18 @@ export function usePosition() {
   return isGranted ? position : undefined;
 }
 
-/** Returns the function that asks for the location permission and resolves to whether it is granted. A denial shows `message`. */
+/**
+ * Returns the function that asks for the location permission and resolves to whether it is granted.
+ * A denial is explained by `message`, or by the map's text without one.
+ */
 export function useLocationRequest(message) {
-  const { t } = useTranslation();
-  const { showMenu } = useActionMenu();
+  const { explainPermission } = useActionMenu();
   const { requestPermission } = usePermission("location");
 
   return async function requestLocation() {
     const isGranted = await requestPermission();
     if (!isGranted) {
-      const actions = [{ label: t("permissions.openSettings"), icon: "settings-outline", onPress: openSettings }];
-      showMenu({ title: t("permissions.location.title"), message, actions });
+      explainPermission("location", message);
     }
     return isGranted;
   };

@@ -1,10 +1,8 @@
 import { ALL_FRANCE, getAreaBounds, getHomeArea, isAllFrance } from "@core/areas/area";
-import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useGatheringFilters } from "@core/gatherings/hooks";
 import { useServices } from "@core/lib/services";
-import { usePermission } from "@core/lib/usePermission";
 import { useAction } from "@core/lib/useWrite";
-import { usePosition } from "@core/location/hooks";
+import { useLocationRequest, usePosition } from "@core/location/hooks";
 import { buildViewport, buildViewportAround } from "@core/location/viewport";
 import { useOwnProfile } from "@core/profiles/hooks";
 import { containsPoint } from "@pleins-phares/functions/domain/geometry";
@@ -23,8 +21,7 @@ export function useMapCamera(mapRef) {
   const { location } = useServices();
   const profile = useOwnProfile();
   const { filters, isAreaChosen, setFilters } = useGatheringFilters();
-  const { requestPermission } = usePermission("location");
-  const { explainPermission } = useActionMenu();
+  const requestLocation = useLocationRequest();
   const position = usePosition();
   const areaBounds = getAreaBounds(filters.area);
   const isCenteredOnUser = !isAreaChosen && position !== undefined && containsPoint(areaBounds, position);
@@ -64,11 +61,10 @@ export function useMapCamera(mapRef) {
   }
 
   const { runAction: recenterMap, isPending: isLocating } = useAction(async () => {
-    if (await requestPermission()) {
+    if (await requestLocation()) {
       showSurroundings(await location.getPosition());
     } else {
       mapRef.current.animateToRegion(buildViewport(getAreaBounds(getHomeArea(profile)), AREA_MARGIN_SCALE));
-      explainPermission("location");
     }
   });
 

@@ -1,7 +1,7 @@
 import { Card } from "@core/components/ui/Card";
 import { Text } from "@core/components/ui/Text";
 import { UserRow } from "@core/profiles/components/UserRow";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { formatVehicleName } from "@core/vehicles/format";
 import { useNavigation } from "@react-navigation/native";
 
@@ -9,7 +9,7 @@ export const AVATAR_SIZE = 52;
 
 export function CrossingCard({ userId, subtitle, style }) {
   const navigation = useNavigation();
-  const { data: user } = useProfile(userId);
+  const user = useListedProfile(userId);
   if (!user) {
     return null;
   }

@@ -5,7 +5,7 @@ import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { useIsExcluded } from "@core/friends/relations";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -15,7 +15,7 @@ const AVATAR_SIZE = 48;
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.md);
 
 function MemberAvatar({ userId }) {
-  const { data: user } = useProfile(userId);
+  const user = useListedProfile(userId);
   return <Avatar user={useIsExcluded(userId) ? null : user} size={AVATAR_SIZE} />;
 }
 

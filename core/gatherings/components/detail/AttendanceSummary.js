@@ -5,7 +5,7 @@ import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { formatCount } from "@core/i18n/format";
 import { useSession } from "@core/lib/session";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { useReaction } from "@core/reactions/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { colors, sizes, spacing } from "@themes";
@@ -17,7 +17,7 @@ const MAX_AVATAR_COUNT = 3;
 const AVATAR_OVERLAP = 10;
 
 function FriendAvatar({ userId }) {
-  const { data: user } = useProfile(userId);
+  const user = useListedProfile(userId);
   return <Avatar user={user} size={34} style={styles.avatar} />;
 }
 

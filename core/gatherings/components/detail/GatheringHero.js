@@ -7,13 +7,16 @@ import { TypeBadge } from "../TypeBadge";
 
 const TITLE_OVERLAP = 72;
 const MAX_DISPLAY_TITLE_LENGTH = 48;
+// The shade is opaque before the photo's edge, which would otherwise show as a line.
+const SHADE_COLORS = [colors.backgroundTransparent, colors.backdrop, colors.background];
+const SHADE_LOCATIONS = [0, 0.5, 0.92];
 
 export function GatheringHero({ gathering }) {
   return (
     <View>
       <View>
         <GatheringCover gathering={gathering} rendition="medium" style={styles.cover} />
-        <LinearGradient colors={[colors.backgroundTransparent, colors.background]} style={styles.shade} />
+        <LinearGradient colors={SHADE_COLORS} locations={SHADE_LOCATIONS} style={styles.shade} />
       </View>
       <View style={styles.texts}>
         <TypeBadge type={gathering.type} />

@@ -1,7 +1,7 @@
 import { Avatar } from "@core/components/ui/Avatar";
 import { Section } from "@core/components/ui/Section";
 import { Text } from "@core/components/ui/Text";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { StoryThumbnail } from "@core/stories/components/StoryThumbnail";
 import { useNavigation } from "@react-navigation/native";
 import { colors, spacing } from "@themes";
@@ -13,7 +13,7 @@ import { useLinkedStories } from "../../hooks";
 function LinkedStory({ story }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: author } = useProfile(story.author_id);
+  const author = useListedProfile(story.author_id);
   if (!author) {
     return null;
   }

@@ -1,0 +1,46 @@
+import {
+  expect,
+  fillField,
+  pressButton,
+  pressMenuItem,
+  submitSignUp,
+  test,
+  waitForOnboardingStep,
+} from "../support/browser.js";
+import { selectTab } from "../support/gatheringScreenshots.js";
+import { captureBothSizes, captureScreen } from "../support/screenshots.js";
+
+test("onboarding", async ({ page }) => {
+  await submitSignUp(page, "Alex");
+  await waitForOnboardingStep(page, 1);
+  await captureBothSizes(page, "onboarding.department");
+  await pressButton(page, "Continuer");
+  await captureScreen(page, "onboarding.invalid");
+  await pressButton(page, /^Département, /);
+  await fillField(page, "Nom ou numéro", "69");
+  await page.getByRole("radio", { name: "Rhône" }).click();
+  await pressButton(page, "Continuer");
+  await pressButton(page, "Ajouter Karim");
+  await expect(page.getByText("Envoyée", { exact: true })).toBeVisible();
+  await captureBothSizes(page, "onboarding.friends");
+  await pressButton(page, "Continuer");
+  await captureBothSizes(page, "onboarding.vehicle");
+  await pressButton(page, "Ajouter un véhicule");
+  await fillField(page, "Marque", "Peugeot");
+  await fillField(page, "Modèle", "106 Rallye");
+  await fillField(page, "Année", "1996");
+  await pressButton(page, "Ajouter au garage");
+  await waitForOnboardingStep(page, 3);
+  await expect(page.getByText("Ajouté à ton garage")).toBeHidden();
+  await captureBothSizes(page, "onboarding.vehicle-added");
+  await pressButton(page, "Continuer");
+  await captureBothSizes(page, "onboarding.crossings");
+  // Playwright dismisses the preview's permission dialog.
+  await pressButton(page, "Activer les croisements");
+  await captureBothSizes(page, "onboarding.denied");
+  await pressMenuItem(page, "Plus tard");
+  await pressButton(page, "Plus tard");
+  await selectTab(page, "Croisements");
+  await expect(page.getByText("Ouvre l’appli quand tu es de sortie")).toBeVisible();
+  await captureBothSizes(page, "crossings.denied");
+});
