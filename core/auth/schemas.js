@@ -3,7 +3,7 @@ import * as z from "zod";
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email("email_invalid"));
+const emailSchema = z.string().trim().toLowerCase().min(1, "email_required").pipe(z.email("email_invalid"));
 const currentPasswordSchema = z.string().min(1, "password_required");
 const newPasswordSchema = z
   .string()

@@ -1,5 +1,5 @@
-// A decision is `{ kind, commandName, input, invalidatedKeys }`: the key of its texts and appearance, the command that
-// applies it, and the keys of the queries whose results it changes.
+// A decision is `{ kind, subjectId, commandName, input, invalidatedKeys }`: the key of its texts and appearance, the
+// user whom it is about, the command that applies it, and the queries that it changes besides that user's profile.
 const CASES_KEY = ["moderation_cases"];
 const USER_DECISION_KINDS = { hide: "suspend", restore: "lift_suspension" };
 const CONTENT_KEYS_BY_TARGET_TYPE = {
@@ -11,10 +11,6 @@ const CONTENT_KEYS_BY_TARGET_TYPE = {
   user: [["users", "popular"], ["gatherings"], ["map_regions"], ["stories"], ["vehicles"], ["listings"]],
 };
 
-function getProfileKey(userId) {
-  return ["users", "document", userId];
-}
-
 /** Returns the `kind` of a decision: its `action`, except that hiding a user is a suspension. */
 export function getDecisionKind(action, targetType) {
   return (targetType === "user" && USER_DECISION_KINDS[action]) || action;
@@ -22,21 +18,22 @@ export function getDecisionKind(action, targetType) {
 
 /** `action` is a key of CASE_TRANSITIONS. */
 export function buildCaseDecision({ id: caseId, target_type: targetType, owner_id: ownerId }, action) {
-  const contentKeys = action === "dismiss" ? [] : [getProfileKey(ownerId), ...CONTENT_KEYS_BY_TARGET_TYPE[targetType]];
   return {
     kind: getDecisionKind(action, targetType),
+    subjectId: ownerId,
     commandName: "decideCase",
     input: { caseId, action },
-    invalidatedKeys: [CASES_KEY, ...contentKeys],
+    invalidatedKeys: [CASES_KEY, ...(action === "dismiss" ? [] : CONTENT_KEYS_BY_TARGET_TYPE[targetType])],
   };
 }
 
 export function buildSuspension(otherUserId) {
   return {
     kind: "suspend",
+    subjectId: otherUserId,
     commandName: "suspendUser",
     input: { otherUserId },
-    invalidatedKeys: [CASES_KEY, getProfileKey(otherUserId), ...CONTENT_KEYS_BY_TARGET_TYPE.user],
+    invalidatedKeys: [CASES_KEY, ...CONTENT_KEYS_BY_TARGET_TYPE.user],
   };
 }
 
@@ -44,26 +41,29 @@ export function buildSuspension(otherUserId) {
 export function buildCertificationDecision(applicantId, status) {
   return {
     kind: status === "approved" ? "approve_certification" : "refuse_certification",
+    subjectId: applicantId,
     commandName: "decideCertification",
     input: { applicantId, status },
-    invalidatedKeys: [["certification_requests", "list"], getProfileKey(applicantId)],
+    invalidatedKeys: [["certification_requests", "list"]],
   };
 }
 
 export function buildCertificationRevocation(otherUserId) {
   return {
     kind: "revoke_certification",
+    subjectId: otherUserId,
     commandName: "revokeCertification",
     input: { otherUserId },
-    invalidatedKeys: [getProfileKey(otherUserId)],
+    invalidatedKeys: [],
   };
 }
 
 export function buildRoleChange(otherUserId, role) {
   return {
     kind: role === "moderator" ? "grant_role" : "revoke_role",
+    subjectId: otherUserId,
     commandName: "setRole",
     input: { otherUserId, role },
-    invalidatedKeys: [getProfileKey(otherUserId)],
+    invalidatedKeys: [],
   };
 }

@@ -4,6 +4,7 @@ import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { useWrite } from "@core/lib/useWrite";
 import { useOwnProfile } from "@core/profiles/hooks";
+import { buildProfileQuery } from "@core/profiles/service";
 import { SIGNED_URL_LIFETIME_MS } from "@pleins-phares/functions/domain/media";
 import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
@@ -72,8 +73,9 @@ export function useSignProof() {
 }
 
 /** Returns the function that sends `decision`, and takes `{ reason }` when the decision needs one. */
-export function useSendDecision({ commandName, input, invalidatedKeys }) {
-  const runWrite = useWrite(service.sendDecision, [["moderation_decisions"], ...invalidatedKeys]);
+export function useSendDecision({ subjectId, commandName, input, invalidatedKeys }) {
+  const subjectKey = buildProfileQuery(useSession(), subjectId).queryKey;
+  const runWrite = useWrite(service.sendDecision, [["moderation_decisions"], subjectKey, ...invalidatedKeys]);
   return (fields) => runWrite({ commandName, ...input, ...fields });
 }
 

@@ -8,12 +8,18 @@ const CROPS_BY_KIND = {
   avatar: { region: { left: 500, top: 170, width: 560, height: 560 }, outputWidth: 240 },
   banner: { region: { left: 0, top: 90, width: 1200, height: 720 }, outputWidth: 900 },
 };
-const HANDLES_WITH_BANNER = ["camille.flat", "cc.lyon", "lea.desmo", "v10.max"];
+const HANDLES_WITH_BANNER = ["camille.flat", "cc.lyon", "lea.desmo", "v10.max", "karim_sti", "gti.nico", "miata.zoe"];
+const HUE_STEP_DEGREES = -40;
 
 async function uploadCrop({ uploadMedia }, { handle, artwork }, kind) {
   const { region, outputWidth } = CROPS_BY_KIND[kind];
-  const image = sharp(await readArtwork(artwork));
-  return uploadMedia(handle, kind, await image.extract(region).resize(outputWidth).jpeg({ quality: 90 }).toBuffer());
+  // The users who share an artwork get it in different colours.
+  const variantIndex = USERS.filter((user) => user.artwork === artwork).findIndex((user) => user.handle === handle);
+  const image = sharp(await readArtwork(artwork))
+    .extract(region)
+    .resize(outputWidth)
+    .modulate({ hue: variantIndex * HUE_STEP_DEGREES });
+  return uploadMedia(handle, kind, await image.jpeg({ quality: 90 }).toBuffer());
 }
 
 async function seedUser(seeder, user) {

@@ -144,6 +144,15 @@ describe("search", () => {
     expect(await screen.findByText("Léa Desmo")).toBeOnTheScreen();
   });
 
+  test("is cleared by its button", async () => {
+    await renderFriends("friends");
+    await typeText("Search by handle", "le");
+
+    await pressButton("Clear search");
+
+    expect(await screen.findByText("No friends yet")).toBeOnTheScreen();
+  });
+
   test("leaves out blocked users", async () => {
     await renderFriends("friends", { excluded_user_ids: ["leo"] });
 

@@ -37,7 +37,7 @@ describe("another user's profile", () => {
     expect(await screen.findByText("@lea.desmo")).toBeOnTheScreen();
     expect(screen.getByText("Rhône")).toBeOnTheScreen();
     expect(screen.getByText("312")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Certified profile")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Léa, Certified profile" })).toBeOnTheScreen();
   });
 
   test("lists the gatherings that the user organises", async () => {

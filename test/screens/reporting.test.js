@@ -151,7 +151,7 @@ describe("certification", () => {
     const request = { status: "refused", moderator_note: "Justificatif illisible", decided_at: NOW.getTime() };
     await renderScreen("Certification", { documents: { [REQUEST_PATH]: request } });
 
-    expect(await screen.findByText("You can send a new one from 8 May 2027 at 10:00.")).toBeOnTheScreen();
+    expect(await screen.findByText("You can apply again from 8 May 2027 at 10:00.")).toBeOnTheScreen();
     expect(screen.getByText("Justificatif illisible")).toBeOnTheScreen();
   });
 });

@@ -4,12 +4,14 @@ import { colors, spacing } from "@themes";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 const HALO_TO_WINDOW_HEIGHT_RATIO = 0.15;
+// In a shorter window, the halo would push the fields under the submit button.
+const MIN_HALO_WINDOW_HEIGHT = 640;
 
 export function AuthIntro({ icon, title, message }) {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.intro}>
-      <Halo icon={icon} size={height * HALO_TO_WINDOW_HEIGHT_RATIO} />
+      {height >= MIN_HALO_WINDOW_HEIGHT && <Halo icon={icon} size={height * HALO_TO_WINDOW_HEIGHT_RATIO} />}
       <Text variant="display" role="heading" align="center">
         {title}
       </Text>

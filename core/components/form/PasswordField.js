@@ -1,8 +1,6 @@
-import { colors, spacing } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { IconButton } from "../ui/IconButton";
+import { InputButton } from "../ui/Input";
 import { TextField } from "./TextField";
 
 export function PasswordField({ isNewPassword = false, ...props }) {
@@ -17,20 +15,13 @@ export function PasswordField({ isNewPassword = false, ...props }) {
       hint={isNewPassword && t("form.newPasswordHint")}
       enterKeyHint="done"
       trailing={
-        <IconButton
+        <InputButton
           icon={isVisible ? "eye-off-outline" : "eye-outline"}
-          iconSize={20}
-          color={colors.textSecondary}
           label={t(isVisible ? "form.hidePassword" : "form.showPassword")}
           onPress={() => setIsVisible(!isVisible)}
-          style={styles.toggle}
         />
       }
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: { marginRight: -spacing.md },
-});

@@ -38,12 +38,14 @@ export function QueryList({
   skeleton = <ListSkeleton />,
   empty,
   horizontalPadding = spacing.lg,
+  isFallbackCentered = true,
   onRefresh,
   ...listProps
 }) {
   const listRef = useRef(null);
   const isOnline = useIsOnline();
   const paddingBottom = useBottomInset() + (isOnline ? 0 : OFFLINE_BANNER_HEIGHT);
+  const flexGrow = isFallbackCentered && items.length === 0 ? 1 : 0;
   const refreshControl = useRefreshControl(query, onRefresh);
   const { fetchNextPage } = query;
   const canFetchNextPage = Boolean(query.hasNextPage) && query.fetchStatus === "idle" && !query.isError;
@@ -62,7 +64,7 @@ export function QueryList({
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
-        contentContainerStyle={{ paddingHorizontal: horizontalPadding, paddingBottom }}
+        contentContainerStyle={{ flexGrow, paddingHorizontal: horizontalPadding, paddingBottom }}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <QueryFallback query={query} skeleton={skeleton} empty={query.isFetchingNextPage ? null : empty} />

@@ -7,6 +7,7 @@ import { Touchable } from "./Touchable";
 const VARIANTS = {
   primary: { backgroundColor: colors.accent, color: colors.textOnAccent },
   secondary: { backgroundColor: colors.surfaceRaised, color: colors.textPrimary },
+  tonal: { backgroundColor: colors.surfaceRaised, color: colors.accent },
   danger: { backgroundColor: colors.danger, color: colors.textOnAccent },
   link: { color: colors.accent },
   quiet: { color: colors.textSecondary },

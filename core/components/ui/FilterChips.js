@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
 
-/** Chips above a list, of which exactly one is selected. `options` is a list of `{ value, label }`. */
+/** Chips above a list, of which exactly one is selected. `options` is a list of `{ value, label, leading? }`. */
 export function FilterChips({ options, value, onChange }) {
   return (
     <ChipRow style={styles.row}>
@@ -12,6 +12,7 @@ export function FilterChips({ options, value, onChange }) {
           key={option.label}
           role="radio"
           label={option.label}
+          leading={option.leading}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,6 +1,7 @@
 import { colors, fonts, radius, sizes, spacing } from "@themes";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE } from "./Text";
 
 /** The box of a form control. */
@@ -39,6 +40,11 @@ export function Input({ label, leading, trailing, isInvalid, onBlur, style, ...p
   );
 }
 
+/** An icon button for the `trailing` of an Input. */
+export function InputButton(props) {
+  return <IconButton iconSize={20} color={colors.textSecondary} style={styles.button} {...props} />;
+}
+
 const styles = StyleSheet.create({
   frame: {
     flexDirection: "row",
@@ -62,5 +68,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
     color: colors.textPrimary,
   },
+  button: { marginRight: -spacing.md },
   multiline: { minHeight: 112, textAlignVertical: "top" },
 });

@@ -59,7 +59,7 @@ export function FriendRowActions({ user }) {
       return (
         <Button
           isCompact
-          variant="secondary"
+          variant="quiet"
           icon="checkmark"
           label={t("friends.row.sent")}
           aria-label={t("friends.cancel.title", { name })}
@@ -70,6 +70,7 @@ export function FriendRowActions({ user }) {
       return (
         <Button
           isCompact
+          variant="tonal"
           icon="person-add"
           label={t("friends.row.add")}
           aria-label={t("friends.row.addLabel", { name })}

@@ -1,4 +1,5 @@
-import { formatDepartment } from "@core/areas/area";
+import { getAreaName } from "@core/areas/area";
+import { DepartmentBadge } from "@core/areas/components/DepartmentBadge";
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { FilterChips } from "@core/components/ui/FilterChips";
 import { useOwnProfile, useShareProfile } from "@core/profiles/hooks";
@@ -11,16 +12,17 @@ import { UserList } from "./UserList";
 export function FriendSuggestions() {
   const { t } = useTranslation();
   const profile = useOwnProfile();
+  const homeDept = profile.home_dept;
   const shareProfile = useShareProfile(profile);
-  const [dept, setDept] = useState(profile.home_dept);
+  const [dept, setDept] = useState(homeDept);
   const { query, items } = useFriendSuggestions(dept);
 
   return (
     <>
-      {profile.home_dept && (
+      {homeDept && (
         <FilterChips
           options={[
-            { value: profile.home_dept, label: formatDepartment(profile.home_dept) },
+            { value: homeDept, label: getAreaName({ dept: homeDept }), leading: <DepartmentBadge dept={homeDept} /> },
             { value: null, label: t("areas.allFrance") },
           ]}
           value={dept}

@@ -10,6 +10,8 @@ export function UserSearchResults({ handlePrefix }) {
     <UserList
       query={query}
       items={items}
+      // The keyboard covers the centre of the screen.
+      isFallbackCentered={false}
       empty={
         <EmptyState isCompact icon="search" title={t("common.noResult")} message={t("friends.search.emptyMessage")} />
       }

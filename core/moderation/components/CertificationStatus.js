@@ -1,18 +1,27 @@
+import { Card } from "@core/components/ui/Card";
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { Notice } from "@core/components/ui/Notice";
 import { formatDate, formatTime } from "@core/i18n/format";
+import { UserRow } from "@core/profiles/components/UserRow";
+import { useOwnProfile } from "@core/profiles/hooks";
 import { getCooldownEnd } from "@pleins-phares/functions/domain/moderation";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 
 function CertifiedStatus() {
   const { t } = useTranslation();
+  const profile = useOwnProfile();
   return (
-    <EmptyState
-      icon="mdi:check-decagram"
-      title={t("moderation.certification.certified.title")}
-      message={t("moderation.certification.certified.message")}
-    />
+    <>
+      <EmptyState
+        icon="mdi:check-decagram"
+        title={t("moderation.certification.certified.title")}
+        message={t("moderation.certification.certified.message")}
+      />
+      <Card>
+        <UserRow user={profile} />
+      </Card>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { ScrollScreen } from "@core/components/layout/ScrollScreen";
+import { FormScreen } from "@core/components/form/FormScreen";
 import { Button } from "@core/components/ui/Button";
 import { Card } from "@core/components/ui/Card";
 import { EmptyState } from "@core/components/ui/EmptyState";
@@ -40,14 +40,13 @@ export function ReportConfirmation({ ownerId }) {
   const navigation = useNavigation();
   const { data: owner } = useProfile(ownerId);
   return (
-    <ScrollScreen>
+    <FormScreen isModal submitLabel={t("moderation.report.finish")} onSubmit={() => navigation.goBack()}>
       <EmptyState
         icon="shield-checkmark-outline"
         title={t("moderation.report.sent")}
         message={t("moderation.report.sentHint")}
       />
       {owner && <BlockOffer user={owner} />}
-      <Button label={t("moderation.report.finish")} onPress={() => navigation.goBack()} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,6 @@
-import { getAreaName } from "@core/areas/area";
-import { DepartmentBadge } from "@core/areas/components/DepartmentBadge";
 import { Avatar } from "@core/components/ui/Avatar";
 import { Figures } from "@core/components/ui/Figures";
+import { Icon } from "@core/components/ui/Icon";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { formatCount } from "@core/i18n/format";
@@ -10,13 +9,29 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CertifiedBadge } from "./CertifiedBadge";
+import { DepartmentLabel } from "./DepartmentLabel";
 import { ProfileBanner } from "./ProfileBanner";
 
 const BANNER_HEIGHT = 170;
 const AVATAR_SIZE = 92;
 const AVATAR_OVERLAP = 54;
+const MAX_LARGE_NAME_LENGTH = 22;
 const COUNT_FIELDS = ["friend_count", "vehicle_count", "gathering_count"];
+
+// The badge is part of the text, so that it follows the last word of a name that wraps.
+function ProfileName({ user: { display_name: name, certified: isCertified } }) {
+  const { t } = useTranslation();
+  return (
+    <Text
+      variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
+      role="heading"
+      aria-label={isCertified ? `${name}, ${t("common.certified")}` : name}
+    >
+      {isCertified ? `${name}\u00a0` : name}
+      {isCertified && <Icon name="mdi:check-decagram" size={22} color={colors.accent} />}
+    </Text>
+  );
+}
 
 /** The banner, avatar, counts, name and bio of `user`. The banner extends over its parent's screen margins. */
 export function ProfileHeader({ user }) {
@@ -39,24 +54,12 @@ export function ProfileHeader({ user }) {
         </View>
         <Figures figures={figures} style={styles.figures} />
       </Row>
-      <Row>
-        <Text variant="display" role="heading" style={styles.shrinkable}>
-          {user.display_name}
-        </Text>
-        {user.certified && <CertifiedBadge size={24} />}
-      </Row>
+      <ProfileName user={user} />
       <Row gap={6} style={styles.details}>
         <Text variant="caption" color={colors.textSecondary} selectable>
           {`@${user.handle}`}
         </Text>
-        {user.home_dept && (
-          <>
-            <DepartmentBadge dept={user.home_dept} />
-            <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.shrinkable}>
-              {getAreaName({ dept: user.home_dept })}
-            </Text>
-          </>
-        )}
+        {user.home_dept && <DepartmentLabel dept={user.home_dept} />}
       </Row>
       {user.bio !== "" && (
         <Text selectable style={styles.bio}>
@@ -79,7 +82,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   figures: { flex: 1 },
-  shrinkable: { flexShrink: 1 },
-  details: { marginTop: 2 },
+  details: { flexWrap: "wrap", marginTop: 2 },
   bio: { marginTop: 10 },
 });

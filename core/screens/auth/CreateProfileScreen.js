@@ -53,6 +53,7 @@ export default function CreateProfileScreen() {
           control={form.control}
           name="handle"
           label={t("auth.profile.handle")}
+          hint={t("auth.profile.handleHint")}
           placeholder={t("auth.profile.handlePlaceholder")}
           leading={<Text color={colors.accent}>@</Text>}
           maxLength={MAX_HANDLE_LENGTH}

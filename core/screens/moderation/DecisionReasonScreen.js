@@ -7,6 +7,8 @@ import { Notice } from "@core/components/ui/Notice";
 import { showToast } from "@core/lib/toast";
 import { DECISION_APPEARANCES } from "@core/moderation/appearance";
 import { useSendDecision } from "@core/moderation/hooks";
+import { UserRow } from "@core/profiles/components/UserRow";
+import { useProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { decisionReasonSchema, MAX_DECISION_REASON_LENGTH } from "@pleins-phares/functions/domain/moderation";
 import { useForm } from "react-hook-form";
@@ -16,6 +18,7 @@ export default function DecisionReasonScreen({ navigation, route }) {
   const { decision } = route.params;
   const { kind } = decision;
   const { t } = useTranslation();
+  const { data: subject } = useProfile(decision.subjectId);
   const sendDecision = useSendDecision(decision);
   const form = useForm({ defaultValues: { reason: "" }, resolver: zodResolver(decisionReasonSchema) });
   const markSaved = useDiscardGuard(form.formState.isDirty);
@@ -40,6 +43,7 @@ export default function DecisionReasonScreen({ navigation, route }) {
         {...DECISION_APPEARANCES[kind]}
       />
       <Card>
+        {subject && <UserRow user={subject} />}
         <TextField
           multiline
           control={form.control}

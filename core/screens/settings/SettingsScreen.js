@@ -41,15 +41,7 @@ export default function SettingsScreen({ navigation }) {
         <RouteRow icon="swap-horizontal" title={t("auth.accounts.open")} routeName="Accounts" />
         <RouteRow icon="key-outline" title={t("settings.password.title")} routeName="ChangePassword" />
         <RouteRow icon="ban-outline" title={t("friends.blocked.title")} routeName="BlockedAccounts" />
-      </SettingsGroup>
-      <SettingsGroup title={t("account.title")}>
         <ExportDataRow />
-        <RouteRow
-          icon="trash-outline"
-          title={t("account.deletion.title")}
-          titleColor={colors.danger}
-          routeName="DeleteAccount"
-        />
       </SettingsGroup>
       <SettingsGroup title={t("settings.about")}>
         <RouteRow icon="document-text-outline" title={t("settings.terms")} routeName="Terms" />
@@ -58,12 +50,12 @@ export default function SettingsScreen({ navigation }) {
         <RouteRow icon="ribbon-outline" title={t("settings.credits.title")} routeName="Credits" />
       </SettingsGroup>
       <Card>
-        <SettingsRow
-          icon="log-out-outline"
-          title={t("auth.signOut.action")}
+        <SettingsRow icon="log-out-outline" title={t("auth.signOut.action")} trailing={null} onPress={confirmSignOut} />
+        <RouteRow
+          icon="trash-outline"
+          title={t("account.deletion.title")}
           titleColor={colors.danger}
-          trailing={null}
-          onPress={confirmSignOut}
+          routeName="DeleteAccount"
         />
       </Card>
       <Text variant="caption" color={colors.textSecondary} align="center" selectable>

@@ -1,6 +1,6 @@
-import { formatDepartment } from "@core/areas/area";
 import { DepartmentPicker } from "@core/areas/components/AreaPickers";
 import { useAction } from "@core/lib/useWrite";
+import { DepartmentLabel } from "@core/profiles/components/DepartmentLabel";
 import { useOwnProfile, useUpdateProfile } from "@core/profiles/hooks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,10 +16,12 @@ export function HomeDepartmentRow() {
       <SettingsRow
         icon="location-outline"
         title={t("profiles.homeDepartment")}
-        subtitle={homeDept ? formatDepartment(homeDept) : t("settings.noDepartment")}
+        subtitle={!homeDept && t("settings.noDepartment")}
         isLoading={isPending}
         onPress={() => setIsPickerOpen(true)}
-      />
+      >
+        {homeDept && <DepartmentLabel dept={homeDept} />}
+      </SettingsRow>
       {isPickerOpen && (
         <DepartmentPicker
           dept={homeDept}

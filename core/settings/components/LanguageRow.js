@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   dropdown: {
     width: 136,
     minHeight: sizes.button,
+    marginVertical: (sizes.touchTarget - sizes.button) / 2,
     borderWidth: 0,
     fontFamily: fonts.medium,
     fontSize: 16,
