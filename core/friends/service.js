@@ -6,20 +6,17 @@ const PAGE_SIZE = 20;
 
 /** The users listed in `indexField` of the relations index, most recent first, each as `{ id, isRemoved }`. */
 export function buildRelatedUsersQuery(session, indexField) {
-  async function fetchUserIds() {
-    const relations = await session.queryClient.fetchQuery(buildRelationsQuery(session));
-    return [...relations[indexField]].reverse();
-  }
-
   return buildPagedQuery({
     queryKey: getRelatedUsersKey(indexField),
-    // The cursor is the list of ids still to fetch.
-    async fetchPage(cursor) {
-      const userIds = cursor ?? (await fetchUserIds());
-      const profiles = await fetchProfiles(session, userIds.slice(0, PAGE_SIZE));
+    initialPageParam: 0,
+    async fetchPage(startIndex) {
+      const relations = await session.queryClient.fetchQuery(buildRelationsQuery(session));
+      const endIndex = startIndex + PAGE_SIZE;
+      const userIds = [...relations[indexField]].reverse().slice(startIndex, endIndex);
+      const profiles = await fetchProfiles(session, userIds);
       return {
-        items: profiles.map((profile, index) => ({ id: userIds[index], isRemoved: profile === null })),
-        nextCursor: userIds.length > PAGE_SIZE ? userIds.slice(PAGE_SIZE) : null,
+        items: userIds.map((id, index) => ({ id, isRemoved: profiles[index] === null })),
+        nextCursor: endIndex < relations[indexField].length ? endIndex : null,
       };
     },
   });

@@ -41,9 +41,9 @@ export function useCreateProfile() {
 export function useUpdateProfile() {
   return useOwnProfileWrite(async (session, changes) => {
     await updateProfile(session, changes);
-    // Story summaries hold a copy of their author's name and avatar.
+    // A story summary holds a copy of its author's name and avatar.
     if ("display_name" in changes || "avatar_url" in changes) {
-      session.queryClient.invalidateQueries({ queryKey: ["stories", "summaries"] });
+      session.queryClient.invalidateQueries({ queryKey: ["stories", "summaries", "own"] });
     }
   });
 }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { buildUser, NOW, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { WAVEFORM } from "../support/messages";
@@ -87,6 +88,15 @@ test("a moderator opens the queue from their profile, with reports grouped by ta
   expect(
     await screen.findByLabelText("Listing, 3, Audi R8, Scam or fraud · Spam or advertising, @lea.desmo · Just now"),
   ).toBeOnTheScreen();
+});
+
+test("the queue replaces a thumbnail that fails to load", async () => {
+  await renderScreen("ModerationQueue", { documents: DOCUMENTS });
+  await screen.findByText("Audi R8");
+
+  fireEvent(screen.UNSAFE_getByType(Image), "error");
+
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
 
 test("the queue leaves out a case about the moderator", async () => {

@@ -118,8 +118,8 @@ describe("editing", () => {
 
   test.each([
     ["Bio", ["users", "document", "lea"], false],
-    ["Bio", ["stories", "summaries"], false],
-    ["Display name", ["stories", "summaries"], true],
+    ["Bio", ["stories", "summaries", "own"], false],
+    ["Display name", ["stories", "summaries", "own"], true],
   ])("a change of %s leaves the query %j with isInvalidated %s", async (label, queryKey, expectedIsInvalidated) => {
     const { session } = await renderScreen("EditProfile");
     session.queryClient.setQueryData(queryKey, null);
@@ -163,6 +163,16 @@ describe("editing", () => {
     await pickGifAvatar();
 
     expect(await screen.findByText("This GIF is longer than 5 seconds.")).toBeOnTheScreen();
+  });
+
+  test("a failed avatar upload is retried from its row", async () => {
+    const finalizeUpload = jest.fn(() => ({ url: PHOTO_URL })).mockRejectedValueOnce(buildCommandError("timeout"));
+    await renderScreen("EditProfile", { commands: { finalizeUpload } });
+    await pickGifAvatar();
+
+    await pressButton("Retry");
+
+    await waitFor(() => expect(finalizeUpload).toHaveBeenCalledTimes(2));
   });
 
   test("offline, saving keeps the draft", async () => {

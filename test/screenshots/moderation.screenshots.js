@@ -77,6 +77,9 @@ test("the other states of the queue", async ({ page }) => {
   await pressButton(page, "Classer");
   await captureScreen(page, "case.confirmation");
   await pressMenuItem(page, "Annuler");
+  await setOffline(page);
+  await captureScreen(page, "case.offline");
+  await setOffline(page, false);
   await pressButton(page, "Retour");
   await page.getByRole("radio", { name: "Masqués et suspendus" }).click();
   await expect(page.getByText("Promo Jantes")).toBeVisible();
@@ -124,6 +127,19 @@ test("the queue in English with large text", async ({ openPhone }) => {
   await expect(page.getByRole("button", { name: /^Listing.*Audi/ })).toBeVisible();
   await enlargeText(page);
   await captureScreen(page, "moderation.large-english");
+});
+
+test("a certification request that does not load", async ({ page }) => {
+  await openAsCamille(page);
+  await expect(page.getByRole("button", { name: "Mon profil" })).toBeVisible();
+  await setReadFault(page, "failing");
+  await pressButton(page, "Mon profil");
+  await pressButton(page, "Demander la certification");
+  await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
+  await captureScreen(page, "certification.error");
+  await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "certification.loading");
 });
 
 for (const [name, handle, path, expectedText] of [

@@ -38,7 +38,7 @@ test.each([
 test("friends are listed most recent first, with hidden accounts marked as removed", async () => {
   await writeDocuments({ "users/max/indexes/relations": { friend_ids: ["hidden", "lea"] } });
 
-  const page = await buildRelatedUsersQuery(createServiceSession("max"), "friend_ids").queryFn({ pageParam: null });
+  const page = await buildRelatedUsersQuery(createServiceSession("max"), "friend_ids").queryFn({ pageParam: 0 });
 
   expect(page.items).toEqual([
     { id: "lea", isRemoved: false },
@@ -46,13 +46,14 @@ test("friends are listed most recent first, with hidden accounts marked as remov
   ]);
 });
 
-test("the 21st friend is left for the next page", async () => {
+test("the 21st friend is on the second page", async () => {
   const friendIds = Array.from({ length: 21 }, (value, index) => `friend${index}`);
   await writeDocuments({ "users/max/indexes/relations": { friend_ids: friendIds } });
 
-  const page = await buildRelatedUsersQuery(createServiceSession("max"), "friend_ids").queryFn({ pageParam: null });
+  const { queryFn } = buildRelatedUsersQuery(createServiceSession("max"), "friend_ids");
+  const { nextCursor } = await queryFn({ pageParam: 0 });
 
-  expect(page.nextCursor).toEqual(["friend0"]);
+  expect(await queryFn({ pageParam: nextCursor })).toMatchObject({ items: [{ id: "friend0" }], nextCursor: null });
 });
 
 test("an organiser's visible gatherings are listed latest first", async () => {

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 // At a smaller height, the texts overlap the mountains and the car of the picture.
-const MIN_HEIGHT = 350;
+const MIN_HEIGHT = 370;
 
 export function WelcomeHero() {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useIsOnline } from "@core/lib/network";
+import { canFetchNextPage, usePageRequest } from "@core/lib/usePageRequest";
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { colors, spacing } from "@themes";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Button } from "../ui/Button";
@@ -37,7 +38,6 @@ export function QueryList({
   items = query.data ?? [],
   skeleton = <ListSkeleton />,
   empty,
-  horizontalPadding = spacing.lg,
   isFallbackCentered = true,
   onRefresh,
   ...listProps
@@ -47,16 +47,10 @@ export function QueryList({
   const paddingBottom = useBottomInset() + (isOnline ? 0 : OFFLINE_BANNER_HEIGHT);
   const flexGrow = isFallbackCentered && items.length === 0 ? 1 : 0;
   const refreshControl = useRefreshControl(query, onRefresh);
-  const { fetchNextPage } = query;
-  const canFetchNextPage = Boolean(query.hasNextPage) && query.fetchStatus === "idle" && !query.isError;
   useScrollToTop(listRef);
 
   // Filtering on the device can leave too few rows for the user to scroll to the end of the list.
-  useEffect(() => {
-    if (canFetchNextPage && items.length < MIN_SCROLLABLE_ITEM_COUNT) {
-      fetchNextPage();
-    }
-  }, [canFetchNextPage, items.length, query.data, fetchNextPage]);
+  usePageRequest(query, items.length < MIN_SCROLLABLE_ITEM_COUNT);
 
   return (
     <View style={styles.container}>
@@ -64,14 +58,14 @@ export function QueryList({
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
-        contentContainerStyle={{ flexGrow, paddingHorizontal: horizontalPadding, paddingBottom }}
+        contentContainerStyle={{ flexGrow, paddingHorizontal: spacing.lg, paddingBottom }}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <QueryFallback query={query} skeleton={skeleton} empty={query.isFetchingNextPage ? null : empty} />
         }
         ListFooterComponent={<ListFooter query={query} />}
         refreshControl={refreshControl}
-        onEndReached={() => canFetchNextPage && fetchNextPage()}
+        onEndReached={() => canFetchNextPage(query) && query.fetchNextPage()}
         // Enabled, it would keep a row inserted at the top out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ export function ScreenHeader({ title, isModal, leading = <BackButton isModal={is
   return (
     <Row style={styles.header}>
       <View style={styles.side}>{leading}</View>
-      <Text variant="title" role="heading" align="center" numberOfLines={1} style={styles.title}>
+      <Text variant="title" role="heading" align="center" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
         {title}
       </Text>
       <View style={styles.side}>{trailing}</View>

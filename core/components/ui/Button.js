@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
   compact: { minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: spacing.md, borderRadius: 12 },

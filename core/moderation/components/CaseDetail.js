@@ -1,3 +1,4 @@
+import { OFFLINE_BANNER_HEIGHT, OfflineBanner } from "@core/components/layout/OfflineBanner";
 import { useRefreshControl } from "@core/components/layout/useRefreshControl";
 import { Card } from "@core/components/ui/Card";
 import { Notice } from "@core/components/ui/Notice";
@@ -7,7 +8,7 @@ import { Text } from "@core/components/ui/Text";
 import { useNow } from "@core/lib/useNow";
 import { colors, sizes, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { DECISION_APPEARANCES } from "../appearance";
 import { getDecisionKind } from "../decisions";
 import { AuthorCard } from "./AuthorCard";
@@ -40,36 +41,40 @@ export function CaseDetail({ query }) {
 
   return (
     <>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        {moderationCase.status !== "open" && <DecisionNotice moderationCase={moderationCase} />}
-        {moderationCase.is_target_deleted && (
-          <Notice
-            icon="trash-outline"
-            title={t("moderation.case.deleted")}
-            message={t("moderation.case.deletedHint")}
-          />
-        )}
-        <Card>
-          <Text variant="overline" color={colors.accent}>
-            {t("moderation.case.copy", { typeName: t(`moderation.targetTypes.${targetType}`) })}
-          </Text>
-          <ContentCopy content={moderationCase.content} />
-        </Card>
-        <AuthorCard userId={moderationCase.owner_id} hasSuspendButton={targetType !== "user"} />
-        {query.isPlaceholderData && <ListSkeleton rowCount={2} pictureSize={sizes.touchTarget} />}
-        {reports.length > 0 && (
-          <Section title={t("moderation.case.reportCount", { count: reports.length })}>
-            {reports.map((report) => (
-              <ReportCard key={report.id} report={report} now={now} />
-            ))}
-          </Section>
-        )}
-      </ScrollView>
+      <View style={styles.body}>
+        <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+          {moderationCase.status !== "open" && <DecisionNotice moderationCase={moderationCase} />}
+          {moderationCase.is_target_deleted && (
+            <Notice
+              icon="trash-outline"
+              title={t("moderation.case.deleted")}
+              message={t("moderation.case.deletedHint")}
+            />
+          )}
+          <Card>
+            <Text variant="overline" color={colors.accent}>
+              {t("moderation.case.copy", { typeName: t(`moderation.targetTypes.${targetType}`) })}
+            </Text>
+            <ContentCopy content={moderationCase.content} />
+          </Card>
+          <AuthorCard userId={moderationCase.owner_id} hasSuspendButton={targetType !== "user"} />
+          {query.isPlaceholderData && <ListSkeleton rowCount={2} pictureSize={sizes.touchTarget} />}
+          {reports.length > 0 && (
+            <Section title={t("moderation.case.reportCount", { count: reports.length })}>
+              {reports.map((report) => (
+                <ReportCard key={report.id} report={report} now={now} />
+              ))}
+            </Section>
+          )}
+        </ScrollView>
+        <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      </View>
       {isDecidable && !query.isPlaceholderData && <CaseActions moderationCase={moderationCase} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl + spacing.lg },
+  body: { flex: 1 },
+  content: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: OFFLINE_BANNER_HEIGHT + spacing.xxl },
 });

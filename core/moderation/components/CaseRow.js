@@ -7,6 +7,7 @@ import { Touchable } from "@core/components/ui/Touchable";
 import { formatCount, formatElapsedTime } from "@core/i18n/format";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ICONS_BY_TARGET_TYPE } from "../appearance";
@@ -16,8 +17,10 @@ import { useHandle } from "../useHandle";
 
 function CaseThumbnail({ moderationCase }) {
   const [url] = moderationCase.content.image_urls;
-  return url && !needsSignedMedia(moderationCase) ? (
-    <Photo url={url} style={styles.thumbnail} />
+  // The public URL of a photo stops working once its author deletes it.
+  const [failedUrl, setFailedUrl] = useState(null);
+  return url && url !== failedUrl && !needsSignedMedia(moderationCase) ? (
+    <Photo url={url} onError={() => setFailedUrl(url)} style={styles.thumbnail} />
   ) : (
     <View style={[styles.thumbnail, styles.placeholder]}>
       <Icon name={ICONS_BY_TARGET_TYPE[moderationCase.target_type]} size={32} color={colors.textSecondary} />

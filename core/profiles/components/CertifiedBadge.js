@@ -3,11 +3,11 @@ import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-export function CertifiedBadge({ size = 16 }) {
+export function CertifiedBadge() {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t("common.certified")}>
-      <Icon name="mdi:check-decagram" size={size} color={colors.accent} />
+      <Icon name="mdi:check-decagram" size={16} color={colors.accent} />
     </View>
   );
 }

@@ -16,6 +16,7 @@ const BANNER_HEIGHT = 170;
 const AVATAR_SIZE = 92;
 const AVATAR_OVERLAP = 54;
 const MAX_LARGE_NAME_LENGTH = 22;
+const MAX_BIO_LINE_COUNT = 15;
 const COUNT_FIELDS = ["friend_count", "vehicle_count", "gathering_count"];
 
 // The badge is part of the text, so that it follows the last word of a name that wraps.
@@ -62,7 +63,7 @@ export function ProfileHeader({ user }) {
         {user.home_dept && <DepartmentLabel dept={user.home_dept} />}
       </Row>
       {user.bio !== "" && (
-        <Text selectable style={styles.bio}>
+        <Text selectable numberOfLines={MAX_BIO_LINE_COUNT} style={styles.bio}>
           {user.bio}
         </Text>
       )}
