@@ -6,7 +6,7 @@ import { truncatePages } from "./queryClient";
 
 const STORAGE_KEY = "queries";
 // Increment when the shape of cached data changes: a cache of another version is discarded and fetched again.
-const CACHE_VERSION = "1";
+const CACHE_VERSION = "2";
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 // Android cannot read back an AsyncStorage value of more than about 2 MB.
 const MAX_CACHE_LENGTH = 1_600_000;
