@@ -20,14 +20,11 @@ export function formatTimeZoneLabel(instant, timeZone, language = i18n.language)
   return isPhoneTime ? null : getTimeZoneName(timeZone, language);
 }
 
-function appendLabel(text, label) {
-  return label ? `${text} (${label})` : text;
-}
-
 /** "dim. 11 avr. · 9 h", followed by "(heure de La Réunion)" when the phone shows another time. */
 export function formatZonedDateTime(instant, timeZone, language = i18n.language) {
   const text = formatDateTime(instant, { language, timeZone, separator: " · " });
-  return appendLabel(text, formatTimeZoneLabel(instant, timeZone, language));
+  const label = formatTimeZoneLabel(instant, timeZone, language);
+  return label ? `${text} (${label})` : text;
 }
 
 export function formatStart({ starts_at, dept }) {
@@ -70,21 +67,19 @@ function formatCountdown(dayCount) {
     : i18n.t("gatherings.countdown.days", { count: dayCount });
 }
 
-/** Returns `{ days: "Dimanche 11 avril", hours: "9 h – 16 h 30 · dans 3 jours" }`. */
+/** Returns `{ days: "Dimanche 11 avril", hours: "9 h – 16 h 30 · dans 3 jours" }`. A zone label is a second line. */
 export function formatSchedule({ starts_at, ends_at, status, time_zone: timeZone }, now) {
   const isSingleDay = countCalendarDays(ends_at, starts_at, timeZone) === 0;
   const days = isSingleDay
     ? formatDate(starts_at, { timeZone, style: "long" })
     : `${formatDate(starts_at, { timeZone })} – ${formatDate(ends_at, { timeZone })}`;
-  const hours = appendLabel(
-    `${formatTime(starts_at, { timeZone })} – ${formatTime(ends_at, { timeZone })}`,
-    formatTimeZoneLabel(starts_at, timeZone),
-  );
+  const timeRange = `${formatTime(starts_at, { timeZone })} – ${formatTime(ends_at, { timeZone })}`;
   const hasCountdown = status === "published" && starts_at > now;
-  return {
-    days: capitalizeText(days),
-    hours: hasCountdown ? `${hours} · ${formatCountdown(countCalendarDays(starts_at, now, timeZone))}` : hours,
-  };
+  const hours = hasCountdown
+    ? `${timeRange} · ${formatCountdown(countCalendarDays(starts_at, now, timeZone))}`
+    : timeRange;
+  const label = formatTimeZoneLabel(starts_at, timeZone);
+  return { days: capitalizeText(days), hours: label ? `${hours}\n${capitalizeText(label)}` : hours };
 }
 
 export function formatShareMessage(gathering) {

@@ -11,11 +11,11 @@ export function useEmptyStateActions() {
   const { filters, setFilters } = useGatheringFilters();
 
   function buildWidenAction() {
-    if (!isAllFrance(filters.area)) {
-      return { label: t("gatherings.empty.showAllFrance"), onPress: () => setFilters({ area: ALL_FRANCE }) };
-    }
     if (filters.category || filters.period.preset !== "all") {
       return { label: t("common.clearFilters"), onPress: () => setFilters(UNFILTERED) };
+    }
+    if (!isAllFrance(filters.area)) {
+      return { label: t("gatherings.empty.showAllFrance"), onPress: () => setFilters({ area: ALL_FRANCE }) };
     }
     return null;
   }

@@ -11,6 +11,8 @@ const MIN_REGION_SUMMARY_SPAN_DEGREES = 12;
 const MAX_COLOCATED_DISTANCE_KM = 0.03;
 const CLUSTER_MARGIN_SCALE = 1.6;
 const MIN_CLUSTER_ZOOM_FACTOR = 3;
+// On the smallest phones, the preview card starts this far below the centre, as a share of the height.
+const PREVIEW_OFFSET_RATIO = 0.05;
 
 /** Returns the bounds whose pins are put on the map for `viewport`: a margin around it absorbs short pans. */
 export function getLoadedBounds(viewport) {
@@ -56,6 +58,10 @@ export function findColocatedPins(pins, origin) {
   return pins
     .filter((pin) => computeDistanceKm(pin, origin) <= MAX_COLOCATED_DISTANCE_KM)
     .sort((first, second) => first.starts_at - second.starts_at);
+}
+
+export function isCoveredByPreview(pin, { latitude, latitudeDelta }) {
+  return pin.lat < latitude - latitudeDelta * PREVIEW_OFFSET_RATIO;
 }
 
 /** Returns the viewport after a press on a cluster of `pins`. Fitting a wide cluster would not zoom enough to split it. */

@@ -5,7 +5,15 @@ import { Children, createContext, use, useImperativeHandle, useMemo, useRef, use
 import { View } from "react-native";
 import Supercluster from "supercluster";
 import { BaseMap } from "./BaseMap";
-import { convertFromPixel, convertToPixel, fitCamera, getCameraRegion, getZoomLevel } from "./mapProjection";
+import {
+  convertFromPixel,
+  convertToPixel,
+  fitCamera,
+  getCameraRegion,
+  getZoomLevel,
+  projectCoordinate,
+} from "./mapProjection";
+import { TownLabels } from "./TownLabels";
 
 const WHEEL_ZOOM_RATE = 0.003;
 const METERS_PER_LATITUDE_DEGREE = 111_195;
@@ -62,6 +70,7 @@ export function MapView({
   }
 
   useImperativeHandle(ref, () => ({
+    animateCamera: ({ center }) => moveCamera({ ...camera, ...projectCoordinate(center) }),
     animateToRegion: (region) => (size ? moveCamera(fitCamera(region, size)) : setView({ region })),
   }));
 
@@ -99,6 +108,7 @@ export function MapView({
               <BaseMap />
             </g>
           </svg>
+          <TownLabels camera={camera} size={size} />
           <MapContext value={{ camera, size }}>
             {clusteringEnabled ? <ClusteredMarkers {...clusterProps} /> : clusterProps.children}
           </MapContext>

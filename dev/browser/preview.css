@@ -47,6 +47,16 @@ div:has(+ [role="switch"]:checked) {
   vector-effect: non-scaling-stroke;
   stroke-linejoin: round;
 }
+.map-label {
+  position: absolute;
+  font-size: 11px;
+  white-space: nowrap;
+  opacity: 0.7;
+  transform: translate(-50%, 2px);
+}
+.map-label::after {
+  content: attr(data-name);
+}
 .map-marker {
   position: absolute;
   padding: 0;

@@ -1,4 +1,4 @@
-// `weekday` counts from Sunday (0). A format without `artwork` uses the app's default cover.
+// `weekday` counts from Sunday (0). Venues use the `artworks` in turn; without any, the app's default cover.
 export const GATHERING_FORMATS = [
   {
     title: "Cars & Coffee",
@@ -6,7 +6,7 @@ export const GATHERING_FORMATS = [
     weekday: 6,
     startTime: "09:30",
     durationHours: 3,
-    artwork: "car-911",
+    artworks: ["car-911", "car-a110", "car-r8"],
     description:
       "Café et croissants dès l’ouverture. Sportives, anciennes et youngtimers : toutes les belles mécaniques sont les bienvenues. On arrive et on repart au calme, les riverains nous accueillent.",
   },
@@ -16,7 +16,7 @@ export const GATHERING_FORMATS = [
     weekday: 0,
     startTime: "09:00",
     durationHours: 7.5,
-    artwork: "moto-sportbike",
+    artworks: ["moto-sportbike", "moto-roadster"],
     description:
       "Café à 9 h, départ à 9 h 30 avec le plein fait. 140 km de petites routes, rythme tranquille, permis A2 bienvenus. Pique-nique tiré du sac.",
   },
@@ -26,7 +26,7 @@ export const GATHERING_FORMATS = [
     weekday: 5,
     startTime: "20:00",
     durationHours: 3.5,
-    artwork: "car-impreza-wrx-sti",
+    artworks: ["car-impreza-wrx-sti", "car-mx5-na"],
     description:
       "Les japonaises sous les lampadaires, d’origine ou préparées. Food truck sur place et coin photo. Ni burn ni rupteur.",
   },
@@ -36,7 +36,7 @@ export const GATHERING_FORMATS = [
     weekday: 6,
     startTime: "14:00",
     durationHours: 4,
-    artwork: null,
+    artworks: [],
     description:
       "On gare les motos en épi et on refait le monde en terrasse. Anciennes, café racers et néo-rétro à l’honneur, petite bourse aux pièces.",
   },
@@ -46,7 +46,7 @@ export const GATHERING_FORMATS = [
     weekday: 0,
     startTime: "10:00",
     durationHours: 6,
-    artwork: null,
+    artworks: [],
     description:
       "Deux roues ou quatre, peu importe tant que la passion est là. Buvette, stands des clubs et coup de cœur du public à 15 h.",
   },
@@ -56,7 +56,7 @@ export const GATHERING_FORMATS = [
     weekday: 0,
     startTime: "10:00",
     durationHours: 3,
-    artwork: null,
+    artworks: [],
     description:
       "Véhicules de plus de trente ans, restaurés ou dans leur jus. Capots ouverts et conseils de mécanique entre propriétaires.",
   },
@@ -66,7 +66,7 @@ export const GATHERING_FORMATS = [
     weekday: 6,
     startTime: "08:30",
     durationHours: 8,
-    artwork: "moto-adventure",
+    artworks: ["moto-adventure"],
     description:
       "Routes étroites et quelques pistes ouvertes à la circulation. Pneus mixtes conseillés, la trace est partagée au départ.",
   },
@@ -76,7 +76,7 @@ export const GATHERING_FORMATS = [
     weekday: 6,
     startTime: "17:30",
     durationHours: 3,
-    artwork: null,
+    artworks: [],
     description:
       "On se retrouve pour la plus belle lumière de la journée. Photographes bienvenus, dîner ensemble pour ceux qui veulent.",
   },
@@ -86,7 +86,7 @@ export const GATHERING_FORMATS = [
     weekday: 0,
     startTime: "14:00",
     durationHours: 4,
-    artwork: "car-205-gti",
+    artworks: ["car-205-gti", "car-m3-e30"],
     description:
       "GTI, turbos et cassettes dans l’autoradio : les années 80 et 90 sont de sortie. Petite boucle de 40 km en fin d’après-midi.",
   },
@@ -96,7 +96,7 @@ export const GATHERING_FORMATS = [
     weekday: 6,
     startTime: "10:00",
     durationHours: 32,
-    artwork: "car-r5-turbo",
+    artworks: ["car-r5-turbo", "car-ds"],
     description:
       "Deux jours d’exposition, de balades et de rencontres entre clubs. Concert le samedi soir, parade le dimanche.",
   },

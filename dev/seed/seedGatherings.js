@@ -36,7 +36,7 @@ function planUpcomingGathering(venue, index, now) {
 // One gathering in each other phase, among the favourites of the main test account.
 function planOtherPhases(now) {
   const currentHourMs = Math.floor(now / HOUR_MS) * HOUR_MS;
-  const fanHandles = USERS.slice(0, 9).map(({ handle }) => handle);
+  const handles = USERS.map(({ handle }) => handle);
   function getMorning(dayOffset) {
     return fromLocalDateTime(`${addDaysToLocalDate(toLocalDate(now), dayOffset)}T10:00`, "Europe/Paris");
   }
@@ -46,21 +46,21 @@ function planOtherPhases(now) {
       venue: VENUES[6],
       format: GATHERING_FORMATS[9],
       startsAt: new Date(currentHourMs - HOUR_MS),
-      fanHandles,
+      fanHandles: handles.slice(0, 12),
     },
     {
       id: "seed-gathering-ended",
       venue: VENUES[0],
       format: GATHERING_FORMATS[8],
       startsAt: getMorning(-6),
-      fanHandles,
+      fanHandles: handles.slice(0, 17),
     },
     {
       id: "seed-gathering-cancelled",
       venue: VENUES[3],
       format: GATHERING_FORMATS[5],
       startsAt: getMorning(9),
-      fanHandles,
+      fanHandles: handles.slice(0, 7),
       cancellationReason: "Les quais sont fermés à cause de la crue. On se rattrape le mois prochain !",
     },
   ];
@@ -68,6 +68,8 @@ function planOtherPhases(now) {
 
 async function publishGathering({ runCommand, uploadMedia }, { id, venue, format, startsAt }, publishedAt) {
   const { dept, lat, lng } = findCommune(venue);
+  const round = Math.floor(VENUES.indexOf(venue) / GATHERING_FORMATS.length);
+  const artwork = format.artworks[round % format.artworks.length];
   const gathering = {
     title: `${format.title} ${venue.titleSuffix}`,
     type: format.type,
@@ -79,10 +81,17 @@ async function publishGathering({ runCommand, uploadMedia }, { id, venue, format
     address: venue.address,
     lat,
     lng,
-    cover_url: format.artwork && (await uploadMedia(venue.organiser, "cover", await readArtwork(format.artwork))),
+    cover_url: artwork ? await uploadMedia(venue.organiser, "cover", await readArtwork(artwork)) : null,
     description: format.description,
   };
   await runCommand(venue.organiser, "createGathering", { gatheringId: id, gathering }, publishedAt);
+}
+
+// Simultaneous publications by one organiser would contend for their profile.
+async function publishOwnGatherings(seeder, handle, plans, publishedAt) {
+  for (const plan of plans.filter(({ venue }) => venue.organiser === handle)) {
+    await publishGathering(seeder, plan, publishedAt);
+  }
 }
 
 async function seedReactions({ runCommand }, handle, plans, reactedAt) {
@@ -104,9 +113,10 @@ export async function seedGatherings(seeder) {
   const { context, now, runCommand } = seeder;
   const publishedAt = new Date(now - PUBLICATION_AGE_MS);
   const upcomingPlans = VENUES.map((venue, index) => planUpcomingGathering(venue, index, now));
-  const plans = [...upcomingPlans, ...planOtherPhases(now)];
+  // Favourites list the latest reaction first.
+  const plans = [...upcomingPlans, ...planOtherPhases(now)].reverse();
 
-  await Promise.all(plans.map((plan) => publishGathering(seeder, plan, publishedAt)));
+  await Promise.all(USERS.map(({ handle }) => publishOwnGatherings(seeder, handle, plans, publishedAt)));
   await Promise.all(USERS.map(({ handle }) => seedReactions(seeder, handle, plans, publishedAt)));
   for (const { id, venue, cancellationReason } of plans.filter((plan) => plan.cancellationReason)) {
     await runCommand(venue.organiser, "cancelGathering", { gatheringId: id, cancellationReason });

@@ -75,6 +75,14 @@ test("shows a cancelled gathering whose organiser deleted their account", async 
   expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
 });
 
+test("a cancelled gathering leads to the map", async () => {
+  await renderDetail({ status: "cancelled" });
+
+  await pressButton("Other meets");
+
+  expect(await screen.findByTestId("map")).toBeOnTheScreen();
+});
+
 test("shows the reason of a cancellation", async () => {
   await renderDetail({ status: "cancelled", cancellation_reason: "Orage." });
 
@@ -214,6 +222,14 @@ describe("for the organiser", () => {
 
     await screen.findByText("Your meet is cancelled");
     expect(screen.getByText("Place Guichard")).toBeOnTheScreen();
+  });
+
+  test("offers to duplicate a cancelled gathering", async () => {
+    await renderDetail({ organiser_id: "camille", status: "cancelled" });
+
+    await pressButton("Duplicate");
+
+    expect(await screen.findByDisplayValue("Balade du Beaujolais")).toBeOnTheScreen();
   });
 
   test("cancels with a reason", async () => {

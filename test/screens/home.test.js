@@ -49,6 +49,24 @@ test("a new home département replaces the chosen area", async () => {
   expect(await screen.findByText("Cars & Coffee des quais")).toBeOnTheScreen();
 });
 
+test("the area picker starts with the home département and its region", async () => {
+  await renderHome({ "users/camille": buildUser({ home_dept: "33" }) });
+
+  await pressButton("Area: 33 Gironde");
+
+  expect(screen.getAllByRole("radio")[1]).toHaveTextContent(/Gironde/);
+  expect(screen.getAllByRole("radio")[2]).toHaveTextContent(/Nouvelle-Aquitaine/);
+});
+
+test("an empty list offers to clear the category before leaving the area", async () => {
+  await renderHome({ "users/camille": buildUser({ home_dept: "33" }) });
+  await pressControl("checkbox", "Moto");
+
+  await pressButton("Clear filters");
+
+  expect(await screen.findByText("Cars & Coffee des quais")).toBeOnTheScreen();
+});
+
 test("ignores stored dates that are over", async () => {
   await storeFilters({ category: "car", period: { preset: "custom", firstDay: "2027-04-03", lastDay: "2027-04-07" } });
 

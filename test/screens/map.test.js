@@ -1,7 +1,7 @@
 import { encodePin } from "@pleins-phares/functions/domain/mapPins";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
-import { BORDEAUX, buildGathering, buildUser } from "../support/builders";
+import { BORDEAUX, buildGathering, buildUser, MARSEILLE } from "../support/builders";
 import { pressButton, pressControl, selectArea } from "../support/interactions";
 import { renderScreen, setOnline } from "../support/renderScreen";
 
@@ -70,6 +70,14 @@ test("a pin's preview shows its date offline", async () => {
   await pressButton("Balade du Beaujolais");
 
   expect(screen.getByText("Sun 11 Apr · 09:00")).toBeOnTheScreen();
+});
+
+test("centres a pressed pin that the preview card would cover", async () => {
+  await renderMap({ ride: buildGathering(MARSEILLE) });
+
+  await pressButton("Balade du Beaujolais");
+
+  expect(getMapLongitude()).toBe(5.38);
 });
 
 test("pressing the map closes the preview card", async () => {

@@ -1,7 +1,7 @@
 import { updateDocument } from "./seededData.js";
 
 export const LARGE_ENGLISH_PHONE = { viewport: { width: 430, height: 932 }, locale: "en-GB" };
-export const LONG_TITLE = "Grand rassemblement mensuel des anciennes, youngtimers et sportives du lac du Der";
+export const LONG_TITLE = "Grand rassemblement annuel des anciennes, youngtimers et sportives du lac du Der";
 
 const LONG_FIELDS = {
   title: LONG_TITLE,

@@ -1,9 +1,11 @@
 import { Icon } from "@core/components/ui/Icon";
 import { PickerSheet } from "@core/components/ui/PickerSheet";
+import { useOwnProfile } from "@core/profiles/hooks";
 import { DEPARTMENTS, REGIONS } from "@pleins-phares/functions/domain/areas";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ALL_FRANCE } from "../area";
+import { isDepartmentInArea } from "../areaFilters";
 import { DepartmentBadge } from "./DepartmentBadge";
 
 function buildOption(area, label, leading) {
@@ -34,9 +36,12 @@ export function DepartmentPicker({ dept, onSelect, onClose }) {
   );
 }
 
-/** Picks all of France, a département or a region. */
+/** Picks all of France, a département or a region. Those of the user's home come first. */
 export function AreaPicker({ area, onSelect, onClose }) {
   const { t } = useTranslation();
+  const { home_dept: homeDept } = useOwnProfile();
+  const options = [...DEPARTMENT_OPTIONS, ...REGION_OPTIONS];
+  const homeOptions = homeDept ? options.filter((option) => isDepartmentInArea(homeDept, option.area)) : [];
   const allFranceOption = buildOption(
     ALL_FRANCE,
     t("areas.allFrance"),
@@ -46,7 +51,7 @@ export function AreaPicker({ area, onSelect, onClose }) {
     <PickerSheet
       title={t("areas.pickerTitle")}
       searchLabel={t("areas.searchArea")}
-      options={[allFranceOption, ...DEPARTMENT_OPTIONS, ...REGION_OPTIONS]}
+      options={[...new Set([allFranceOption, ...homeOptions, ...options])]}
       selectedKey={JSON.stringify(area)}
       onSelect={(option) => onSelect(option.area)}
       onClose={onClose}

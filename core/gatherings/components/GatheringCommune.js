@@ -16,7 +16,11 @@ export function GatheringCommune({ gathering }) {
         {gathering.commune}
       </Text>
       {position && (
-        <Text variant="caption" color={colors.textSecondary}>{` · ${formatDistance(position, gathering)}`}</Text>
+        <Text
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.distance}
+        >{` · ${formatDistance(position, gathering)}`}</Text>
       )}
     </Row>
   );
@@ -25,4 +29,5 @@ export function GatheringCommune({ gathering }) {
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   commune: { flexShrink: 1, marginLeft: 6 },
+  distance: { flexShrink: 0 },
 });

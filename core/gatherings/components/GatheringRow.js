@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     padding: spacing.sm,
-    paddingRight: 0,
+    paddingRight: 2,
   },
   cover: { width: "31%", aspectRatio: 1, borderRadius: radius.field },
   texts: { flex: 1, gap: 3 },

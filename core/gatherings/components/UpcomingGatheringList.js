@@ -14,6 +14,7 @@ import { useEmptyStateActions } from "../useEmptyStateActions";
 import { FeaturedGatheringCard } from "./FeaturedGatheringCard";
 import { GatheringFilterBar } from "./GatheringFilterBar";
 import { GatheringRow } from "./GatheringRow";
+import { UpcomingSkeleton } from "./UpcomingSkeleton";
 
 function renderGathering({ item, index }) {
   return index === 0 ? <FeaturedGatheringCard gathering={item} /> : <GatheringRow gathering={item} />;
@@ -35,15 +36,17 @@ export function UpcomingGatheringList({ header, onRefresh }) {
       renderItem={renderGathering}
       getItemType={(item, index) => (index === 0 ? "featured" : "row")}
       onRefresh={onRefresh}
+      skeleton={<UpcomingSkeleton />}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <Row gap={2} style={styles.titleRow}>
+          <Row gap={6} style={styles.titleRow}>
             <Text variant="title" role="heading" style={styles.title}>
               {t("gatherings.upcoming")}
             </Text>
             {isOrganiser && (
               <IconButton
+                isFilled
                 icon="mdi:flag-checkered"
                 label={t("gatherings.mine.title")}
                 onPress={() => navigation.navigate("MyGatherings")}

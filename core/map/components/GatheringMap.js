@@ -7,7 +7,7 @@ import { getBoundsCenter } from "@pleins-phares/functions/domain/geometry";
 import { createContext, use, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useMapContent } from "../hooks";
-import { buildClusterViewport, findColocatedPins } from "../mapContent";
+import { buildClusterViewport, findColocatedPins, isCoveredByPreview } from "../mapContent";
 import { ClusterMarker } from "./ClusterMarker";
 
 const CLUSTER_RADIUS_PIXELS = 64;
@@ -70,6 +70,9 @@ export function GatheringMap({ mapRef, pins, initialViewport, selectedPinId, onS
 
   function selectPin(pin) {
     onSelect(findColocatedPins(pins, pin));
+    if (isCoveredByPreview(pin, viewportRef.current)) {
+      mapRef.current.animateCamera({ center: convertToCoordinate(pin) });
+    }
   }
 
   function expandPins(clusteredPins) {

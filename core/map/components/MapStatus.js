@@ -72,7 +72,7 @@ export function MapStatus({ query, pinCount }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.border },
+  card: { borderWidth: 1, borderColor: colors.border, boxShadow: `0 6px 18px ${colors.shadow}` },
   actions: { flexWrap: "wrap" },
   action: { flexGrow: 1 },
   inlineBanner: { position: "relative", left: 0, right: 0, bottom: 0 },

@@ -38,7 +38,13 @@ export function PreviewCard({ pin }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, backgroundColor: colors.surface },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
   actions: { padding: spacing.sm, paddingTop: 0 },
   action: { flex: 1 },
 });

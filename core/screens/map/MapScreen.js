@@ -16,6 +16,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+const SHADE_HEIGHT = 88;
+
 export default function MapScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -39,7 +41,10 @@ export default function MapScreen() {
         onSelect={setPressedPins}
         onReady={handleMapReady}
       />
-      <LinearGradient colors={[colors.background, colors.backgroundTransparent]} style={styles.shade} />
+      <LinearGradient
+        colors={[colors.background, colors.backgroundTransparent]}
+        style={[styles.shade, { height: insets.top + SHADE_HEIGHT }]}
+      />
       <GatheringFilterBar style={{ marginTop: insets.top + spacing.sm }} />
       <View style={[styles.footer, { bottom: bottomInset }]}>
         <IconButton
@@ -60,7 +65,7 @@ export default function MapScreen() {
 }
 
 const styles = StyleSheet.create({
-  shade: { position: "absolute", width: "100%", height: "24%", pointerEvents: "none" },
+  shade: { position: "absolute", width: "100%", pointerEvents: "none" },
   footer: { position: "absolute", left: spacing.lg, right: spacing.lg, gap: 10, pointerEvents: "box-none" },
-  recenter: { alignSelf: "flex-end", borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  recenter: { alignSelf: "flex-end", borderWidth: 1, borderColor: colors.border },
 });

@@ -14,6 +14,7 @@ jest.mock("react-native-maps", () => {
   function MapView({ ref, ...props }) {
     const [region, setRegion] = useState(props.initialRegion);
     useImperativeHandle(ref, () => ({
+      animateCamera: ({ center }) => setRegion({ ...region, ...center }),
       animateToRegion(nextRegion) {
         setRegion(nextRegion);
         props.onRegionChangeComplete(nextRegion);

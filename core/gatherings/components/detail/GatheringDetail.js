@@ -20,11 +20,11 @@ import { useGatheringSharing } from "../../useGatheringSharing";
 import { GatheringMenuButton } from "../GatheringMenuButton";
 import { GatheringReactions } from "../GatheringReactions";
 import { Announcements } from "./Announcements";
-import { AttendanceButton } from "./AttendanceButton";
 import { AttendanceSummary } from "./AttendanceSummary";
 import { GatheringFacts } from "./GatheringFacts";
 import { GatheringHero } from "./GatheringHero";
 import { LinkedStories } from "./LinkedStories";
+import { MainAction } from "./MainAction";
 import { PhaseNotice } from "./PhaseNotice";
 
 /** The page of the gathering that `query` has loaded. */
@@ -38,8 +38,7 @@ export function GatheringDetail({ query }) {
   const { scrollOffset, scrollProps } = useOverlayScroll();
   const refreshControl = useRefreshControl(query, useRefreshGatheringActivity(gathering.id));
   const isActive = isGatheringActive(gathering, now);
-  const isEditable = isActive && gathering.organiser_id === userId;
-  const routeParams = { gatheringId: gathering.id };
+  const isOwn = gathering.organiser_id === userId;
 
   return (
     <Screen isFullBleed>
@@ -50,12 +49,12 @@ export function GatheringDetail({ query }) {
             <PhaseNotice gathering={gathering} />
             <GatheringFacts gathering={gathering} />
             <AttendanceSummary gathering={gathering} isActive={isActive} />
-            {isEditable && (
+            {isActive && isOwn && (
               <Button
                 variant="secondary"
                 icon="megaphone-outline"
                 label={t("gatherings.announcements.post")}
-                onPress={() => navigation.navigate("PostAnnouncement", routeParams)}
+                onPress={() => navigation.navigate("PostAnnouncement", { gatheringId: gathering.id })}
               />
             )}
             <Announcements announcements={gathering.announcements} />
@@ -78,15 +77,7 @@ export function GatheringDetail({ query }) {
       </OverlayHeader>
       <BottomBar>
         <GatheringReactions gathering={gathering} layout="tile" />
-        {isEditable && (
-          <Button
-            icon="create-outline"
-            label={t("common.edit")}
-            onPress={() => navigation.navigate("EditGathering", routeParams)}
-            style={styles.mainAction}
-          />
-        )}
-        {isActive && !isEditable && <AttendanceButton gathering={gathering} style={styles.mainAction} />}
+        <MainAction gathering={gathering} isActive={isActive} isOwn={isOwn} />
       </BottomBar>
     </Screen>
   );
@@ -100,6 +91,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: OFFLINE_BANNER_HEIGHT + spacing.lg,
   },
-  mainAction: { flex: 1, paddingHorizontal: spacing.xs },
   banner: { bottom: spacing.md },
 });

@@ -7,16 +7,19 @@ import { TypeBadge } from "../TypeBadge";
 
 const TITLE_OVERLAP = 72;
 const MAX_DISPLAY_TITLE_LENGTH = 48;
-// The shade is opaque before the photo's edge, which would otherwise show as a line.
-const SHADE_COLORS = [colors.backgroundTransparent, colors.backdrop, colors.background];
-const SHADE_LOCATIONS = [0, 0.5, 0.92];
+// The shade is opaque from the title down, so that no line of the photo runs through the text.
+const SHADE_LOCATIONS = [0, 0.58];
 
 export function GatheringHero({ gathering }) {
   return (
     <View>
       <View>
         <GatheringCover gathering={gathering} rendition="medium" style={styles.cover} />
-        <LinearGradient colors={SHADE_COLORS} locations={SHADE_LOCATIONS} style={styles.shade} />
+        <LinearGradient
+          colors={[colors.backgroundTransparent, colors.background]}
+          locations={SHADE_LOCATIONS}
+          style={styles.shade}
+        />
       </View>
       <View style={styles.texts}>
         <TypeBadge type={gathering.type} />
@@ -34,6 +37,6 @@ export function GatheringHero({ gathering }) {
 
 const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 1.2 },
-  shade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "42%" },
+  shade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "35%" },
   texts: { gap: spacing.sm, marginTop: -TITLE_OVERLAP, paddingHorizontal: spacing.lg },
 });

@@ -29,7 +29,7 @@ export function CommuneField({ control, communes, isPickerOpen, onPickerToggle, 
         label={t("gatherings.form.commune")}
         text={name}
         accessibleText={dept && `${dept} ${name}`}
-        placeholder={hasCommunes ? t("common.choose") : null}
+        placeholder={t(hasCommunes ? "common.choose" : "gatherings.form.communePlaceholder")}
         leading={dept && <DepartmentBadge dept={dept} />}
         error={hasCommunes ? error : undefined}
         disabled={!hasCommunes}

@@ -42,6 +42,7 @@ export function LocationFields({ form }) {
           control={control}
           name="postal_code"
           label={t("gatherings.form.postalCode")}
+          placeholder={t("gatherings.form.postalCodePlaceholder")}
           inputMode="numeric"
           autoComplete="postal-code"
           onChangeText={resolvePostalCode}

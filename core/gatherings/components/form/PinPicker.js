@@ -60,7 +60,14 @@ export function PinPicker({ point: { lat, lng }, type, isApproximate, onChange }
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 220, alignItems: "center", margin: -spacing.md, marginTop: 0 },
+  frame: {
+    height: 220,
+    alignItems: "center",
+    margin: -spacing.md,
+    marginTop: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   hint: {
     margin: spacing.sm,
     paddingHorizontal: spacing.md,
