@@ -1,0 +1,88 @@
+import {
+  expect,
+  fillField,
+  openAsCamille,
+  pickFromLibrary,
+  pressButton,
+  pressMenuItem,
+  setOffline,
+  test,
+} from "../support/browser.js";
+import { captureScreen, enlargeText } from "../support/screenshots.js";
+import { pressTab, SMALL_PHONE } from "../support/vehicleScreenshots.js";
+
+async function dragPointer(page, start, offset) {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 20 });
+  await page.mouse.up();
+}
+
+function waitForUploads(page) {
+  return expect(page.getByRole("progressbar")).toHaveCount(0);
+}
+
+test("vehicle editor", async ({ page }) => {
+  await openAsCamille(page);
+  await pressTab(page, "Garage");
+  await pressButton(page, "Ajouter");
+  await captureScreen(page, "vehicle-editor.empty");
+  await pressButton(page, "Ajouter au garage");
+  await fillField(page, "Plaque d’immatriculation", "1234ab69");
+  await pressButton(page, "Remplir avec la plaque");
+  await captureScreen(page, "vehicle-editor.invalid");
+  await fillField(page, "Plaque d’immatriculation", "xy456zt");
+  await pressButton(page, "Remplir avec la plaque");
+  await expect(page.getByText("Plaque introuvable")).toBeVisible();
+  await captureScreen(page, "vehicle-editor.plate-not-found");
+  await fillField(page, "Plaque d’immatriculation", "aa123aa");
+  await pressButton(page, "Remplir avec la plaque");
+  await expect(page.getByLabel("Marque")).toHaveValue("Subaru");
+  await pressButton(page, "Ajouter une photo");
+  await pickFromLibrary(page, ["dev/seed/media/car-impreza-wrx-sti.jpg"]);
+  await captureScreen(page, "vehicle-editor.uploading");
+  await waitForUploads(page);
+  await captureScreen(page, "vehicle-editor.filled");
+  await setOffline(page);
+  await pressButton(page, "Ajouter une photo");
+  await pickFromLibrary(page, ["dev/seed/media/story-1.jpg"]);
+  await captureScreen(page, "vehicle-editor.upload-failed");
+  await setOffline(page, false);
+  await page.route("**/runCommand", () => {});
+  await pressButton(page, "Ajouter au garage");
+  await page.getByLabel("Description").scrollIntoViewIfNeeded();
+  await captureScreen(page, "vehicle-editor.submitting");
+});
+
+test("plate mask", async ({ page }) => {
+  await openAsCamille(page, "/vehicles/seed-vehicle-camille-flat");
+  await pressButton(page, "Plus d’options");
+  await pressMenuItem(page, "Modifier le véhicule");
+  await expect(page.getByLabel("Marque")).toHaveValue("Porsche");
+  await pressButton(page, "Photo 1 sur 3");
+  await captureScreen(page, "vehicle-editor.photo-menu");
+  await pressMenuItem(page, "Masquer la plaque");
+  await captureScreen(page, "plate-mask.default");
+  const { x, y, width, height } = await page.getByRole("dialog").locator("img").last().boundingBox();
+  await dragPointer(page, { x: x + width * 0.65, y: y + height * 0.72 }, { x: -40, y: 20 });
+  await dragPointer(page, { x: x + width * 0.4, y: y + height * 0.65 }, { x: 95, y: -20 });
+  await pressButton(page, "Ajuster avec les boutons");
+  await captureScreen(page, "plate-mask.controls");
+  await pressButton(page, "Appliquer");
+  await waitForUploads(page);
+  await captureScreen(page, "vehicle-editor.masked");
+});
+
+test("small phone", async ({ openPhone }) => {
+  const page = await openPhone(SMALL_PHONE);
+  await openAsCamille(page, "/vehicles/seed-vehicle-camille-flat-2");
+  await pressButton(page, "Plus d’options");
+  await pressMenuItem(page, "Modifier le véhicule");
+  await captureScreen(page, "vehicle-editor.small");
+  await pressButton(page, "Masquer la plaque");
+  await captureScreen(page, "plate-mask.small");
+  await pressButton(page, "Annuler");
+  await enlargeText(page);
+  await fillField(page, "Couple", "54");
+  await captureScreen(page, "vehicle-editor.large-text");
+});
