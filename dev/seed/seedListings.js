@@ -1,6 +1,5 @@
-import sharp from "sharp";
 import { HOUR_MS } from "../../functions/domain/durations.js";
-import { readArtwork } from "./createSeeder.js";
+import { getVehicleId, uploadPhotos } from "./seedVehicles.js";
 import { USERS } from "./users.js";
 
 const PUBLICATION_INTERVAL_MS = 7 * HOUR_MS;
@@ -86,27 +85,17 @@ const LISTINGS = [
   },
 ];
 
-async function uploadCloseUps(seeder, { handle, artwork }) {
-  const image = await readArtwork(artwork);
-  return Promise.all(
-    CLOSE_UP_REGIONS.map(async (region) =>
-      seeder.uploadMedia(handle, "vehicle_photo", await sharp(image).extract(region).toBuffer()),
-    ),
-  );
-}
-
 async function seedListing(seeder, { handle, hasCloseUps, ...fields }, index) {
   const seller = USERS.find((user) => user.handle === handle);
-  const idSuffix = handle.replaceAll(".", "-");
   const listing = {
     ...fields,
     dept: seller.dept,
-    extra_photo_urls: hasCloseUps ? await uploadCloseUps(seeder, seller) : [],
+    extra_photo_urls: hasCloseUps ? await uploadPhotos(seeder, seller, CLOSE_UP_REGIONS) : [],
   };
   await seeder.runCommand(
     handle,
     "createListing",
-    { listingId: `seed-listing-${idSuffix}`, vehicleId: `seed-vehicle-${idSuffix}`, listing },
+    { listingId: `seed-listing-${handle.replaceAll(".", "-")}`, vehicleId: getVehicleId(handle), listing },
     new Date(seeder.now - (index + 1) * PUBLICATION_INTERVAL_MS),
   );
 }

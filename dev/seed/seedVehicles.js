@@ -12,14 +12,17 @@ const CLOSE_UP_REGIONS = [
   { left: 100, top: 220, width: 680, height: 510 },
 ];
 
-function getVehicleId(handle, vehicleIndex = 0) {
+export function getVehicleId(handle, vehicleIndex = 0) {
   return `seed-vehicle-${handle.replaceAll(".", "-")}${vehicleIndex === 0 ? "" : `-${vehicleIndex + 1}`}`;
 }
 
-async function uploadPhotos(seeder, handle, artwork, regions) {
+/** Uploads one photo per item of `regions`: that region of `artwork`, or all of it for null. */
+export async function uploadPhotos(seeder, { handle, artwork }, regions) {
   const buffer = await readArtwork(artwork);
-  const closeUps = await Promise.all(regions.map((region) => sharp(buffer).extract(region).toBuffer()));
-  return Promise.all([buffer, ...closeUps].map((photo) => seeder.uploadMedia(handle, "vehicle_photo", photo)));
+  const photos = await Promise.all(
+    regions.map((region) => (region ? sharp(buffer).extract(region).toBuffer() : buffer)),
+  );
+  return Promise.all(photos.map((photo) => seeder.uploadMedia(handle, "vehicle_photo", photo)));
 }
 
 async function seedGarage(seeder, handle, ownerIndex) {
@@ -28,7 +31,7 @@ async function seedGarage(seeder, handle, ownerIndex) {
     const [power_hp, torque_nm, zero_to_100_s, top_speed_kmh] = figures;
     const [category] = artwork.split("-");
     const regions = vehicleIndex === 0 && HANDLES_WITH_CLOSE_UPS.includes(handle) ? CLOSE_UP_REGIONS : [];
-    const photo_urls = await uploadPhotos(seeder, handle, artwork, regions);
+    const photo_urls = await uploadPhotos(seeder, { handle, artwork }, [null, ...regions]);
     const vehicle = {
       category,
       make,
@@ -51,13 +54,15 @@ async function seedGarage(seeder, handle, ownerIndex) {
   }
 }
 
-async function seedLikes(seeder, ownerHandle, ownerIndex) {
-  const likeCount = HANDLES_WITH_CLOSE_UPS.includes(ownerHandle) ? 7 : ownerIndex % 3;
+async function seedLikes(seeder, ownerHandle, vehicleIndex) {
+  const ownerIndex = HANDLES.indexOf(ownerHandle);
+  const likeCount = HANDLES_WITH_CLOSE_UPS.includes(ownerHandle) ? 12 - 4 * vehicleIndex : 1 + (ownerIndex % 3);
+  const otherHandles = HANDLES.filter((handle) => handle !== ownerHandle && handle !== MAIN_HANDLE);
   const likerHandles = [
-    ...HANDLES.slice(ownerIndex + 1, ownerIndex + 1 + likeCount),
+    ...otherHandles.slice(Math.floor(ownerIndex / 2)).slice(0, likeCount),
     ...(HANDLES_LIKED_BY_MAIN_ACCOUNT.includes(ownerHandle) ? [MAIN_HANDLE] : []),
   ];
-  const like = { type: "vehicle_like", targetId: getVehicleId(ownerHandle), isActive: true };
+  const like = { type: "vehicle_like", targetId: getVehicleId(ownerHandle, vehicleIndex), isActive: true };
   for (const likerHandle of likerHandles) {
     await seeder.runCommand(likerHandle, "setReaction", like, new Date(seeder.now - DAY_MS));
   }
@@ -65,5 +70,7 @@ async function seedLikes(seeder, ownerHandle, ownerIndex) {
 
 export async function seedVehicles(seeder) {
   await Promise.all(HANDLES.map((handle, index) => seedGarage(seeder, handle, index)));
-  await Promise.all(HANDLES.map((handle, index) => seedLikes(seeder, handle, index)));
+  await Promise.all(
+    HANDLES.flatMap((handle) => GARAGES_BY_HANDLE[handle].map((vehicle, index) => seedLikes(seeder, handle, index))),
+  );
 }

@@ -5,7 +5,7 @@ import { buildPageUrl } from "./urls.js";
 
 export function renderHero(imageUrl, content) {
   return html`<div class="hero">
-    <img class="cover" src="${imageUrl}" alt="" />
+    ${imageUrl && html`<img class="cover" src="${imageUrl}" alt="" />`}
     <div class="hero-content">${content}</div>
   </div>`;
 }

@@ -78,6 +78,21 @@ test.each([
   expect(await fetchPage(path)).toEqual({ status: 200, body: expect.not.stringContaining("<script") });
 });
 
+test("a count of one has a singular label", async () => {
+  await writeDocuments({ "users/lea": { vehicle_count: 1 } });
+
+  expect((await fetchPage("users/lea")).body).toContain("<small>véhicule</small>");
+});
+
+test("a vehicle without a photo has no cover", async () => {
+  await writeDocuments({ "vehicles/ducati": { photo_urls: [] } });
+
+  expect(await fetchPage("vehicles/ducati")).toEqual({
+    status: 200,
+    body: expect.not.stringContaining('class="cover"'),
+  });
+});
+
 test("a profile does not show its role", async () => {
   expect((await fetchPage("users/lea")).body).not.toContain("moderator");
 });

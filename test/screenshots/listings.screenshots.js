@@ -115,7 +115,7 @@ test("long content on a small phone", async ({ openPhone }) => {
   await expect(page.getByText("10 000 000 €")).toBeVisible();
   await captureScreen(page, "listings.long-content");
   await pressButton(page, /^Mercedes/);
-  await page.getByText("En vente depuis").scrollIntoViewIfNeeded();
+  await page.getByText("Excellent état").scrollIntoViewIfNeeded();
   await captureScreen(page, "listing.long-content");
   await enlargeText(page);
   await captureScreen(page, "listing.large-text");

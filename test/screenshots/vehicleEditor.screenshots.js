@@ -22,25 +22,41 @@ function waitForUploads(page) {
   return expect(page.getByRole("progressbar")).toHaveCount(0);
 }
 
-test("vehicle editor", async ({ page }) => {
+async function openEditor(page) {
   await openAsCamille(page);
   await pressTab(page, "Garage");
   await pressButton(page, "Ajouter");
+}
+
+async function fillFromPlate(page, plate) {
+  await fillField(page, "Plaque d’immatriculation", plate);
+  await pressButton(page, "Remplir avec la plaque");
+}
+
+test("invalid vehicle", async ({ page }) => {
+  await openEditor(page);
   await captureScreen(page, "vehicle-editor.empty");
+  await fillFromPlate(page, "1234ab69");
+  await captureScreen(page, "vehicle-editor.old-plate");
   await pressButton(page, "Ajouter au garage");
-  await fillField(page, "Plaque d’immatriculation", "1234ab69");
-  await pressButton(page, "Remplir avec la plaque");
+  await page.getByLabel("Description").scrollIntoViewIfNeeded();
   await captureScreen(page, "vehicle-editor.invalid");
-  await fillField(page, "Plaque d’immatriculation", "xy456zt");
-  await pressButton(page, "Remplir avec la plaque");
+  await fillFromPlate(page, "xy456zt");
   await expect(page.getByText("Plaque introuvable")).toBeVisible();
   await captureScreen(page, "vehicle-editor.plate-not-found");
-  await fillField(page, "Plaque d’immatriculation", "aa123aa");
-  await pressButton(page, "Remplir avec la plaque");
-  await expect(page.getByLabel("Marque")).toHaveValue("Subaru");
+});
+
+test("new vehicle", async ({ page }) => {
+  await openEditor(page);
+  await fillFromPlate(page, "aa123aa");
+  await expect(page.getByText("Véhicule trouvé")).toBeVisible();
+  await expect(page.getByText("Véhicule trouvé")).toBeHidden();
+  const interceptedRoute = new Promise((resolve) => page.route("**/processMedia", resolve, { times: 1 }));
   await pressButton(page, "Ajouter une photo");
   await pickFromLibrary(page, ["dev/seed/media/car-impreza-wrx-sti.jpg"]);
+  const route = await interceptedRoute;
   await captureScreen(page, "vehicle-editor.uploading");
+  await route.continue();
   await waitForUploads(page);
   await captureScreen(page, "vehicle-editor.filled");
   await setOffline(page);

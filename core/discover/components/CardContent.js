@@ -4,7 +4,7 @@ import { Badge } from "@core/components/ui/Badge";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { CertifiedBadge } from "@core/profiles/components/CertifiedBadge";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { VehicleFigures } from "@core/vehicles/components/VehicleFigures";
 import { VehiclePhoto } from "@core/vehicles/components/VehiclePhoto";
 import { formatVehicleName } from "@core/vehicles/format";
@@ -13,6 +13,8 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsCompactDeck } from "../useIsCompactDeck";
+
+const MAX_LARGE_NAME_LENGTH = 20;
 
 function OwnerRow({ owner }) {
   const { t } = useTranslation();
@@ -34,7 +36,8 @@ function OwnerRow({ owner }) {
 export const CardContent = memo(function CardContent({ vehicle }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactDeck();
-  const { data: owner } = useProfile(vehicle.owner_id);
+  const owner = useListedProfile(vehicle.owner_id);
+  const name = formatVehicleName(vehicle);
   return (
     <View style={styles.content}>
       <View style={styles.photo}>
@@ -49,13 +52,11 @@ export const CardContent = memo(function CardContent({ vehicle }) {
       <View style={[styles.details, isCompact && styles.compactDetails]}>
         <Row>
           <Text
-            variant={isCompact ? "title" : "display"}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
+            variant={isCompact || name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
+            numberOfLines={isCompact ? 1 : 2}
             style={styles.name}
           >
-            {formatVehicleName(vehicle)}
+            {name}
           </Text>
           <Text variant="overline" color={colors.accent}>
             {vehicle.year}

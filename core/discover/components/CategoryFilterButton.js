@@ -1,26 +1,28 @@
+import { Icon } from "@core/components/ui/Icon";
 import { IconButton } from "@core/components/ui/IconButton";
 import { PickerSheet } from "@core/components/ui/PickerSheet";
 import { CATEGORY_APPEARANCES } from "@core/vehicles/appearance";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+const ALL_KEY = "all";
+const APPEARANCES = { [ALL_KEY]: { icon: "options-outline" }, ...CATEGORY_APPEARANCES };
+
 /** `category` is "car", "moto" or null for both. */
 export function CategoryFilterButton({ category, onChange }) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const options = [
-    { key: "all", category: null, label: t("discover.filter.all") },
-    { key: "car", category: "car", label: t("common.categories.car") },
-    { key: "moto", category: "moto", label: t("common.categories.moto") },
-  ];
-  const selectedOption = options.find((option) => option.category === category);
-  const { icon, color } = CATEGORY_APPEARANCES[category] ?? { icon: "options-outline" };
+  const options = Object.entries(APPEARANCES).map(([key, { icon, color }]) => ({
+    key,
+    label: t(key === ALL_KEY ? "discover.filter.all" : `common.categories.${key}`),
+    leading: <Icon name={icon} color={color} />,
+  }));
+  const selectedOption = options.find(({ key }) => key === (category ?? ALL_KEY));
   return (
     <>
       <IconButton
         isFilled
-        icon={icon}
-        color={color}
+        {...APPEARANCES[selectedOption.key]}
         label={t("discover.filter.label", { name: selectedOption.label })}
         onPress={() => setIsPickerOpen(true)}
       />
@@ -29,7 +31,7 @@ export function CategoryFilterButton({ category, onChange }) {
           title={t("discover.filter.title")}
           options={options}
           selectedKey={selectedOption.key}
-          onSelect={(option) => onChange(option.category)}
+          onSelect={({ key }) => onChange(key === ALL_KEY ? null : key)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { hasFilters, NO_FILTERS } from "../filters";
 import { useListings } from "../hooks";
-import { ListingRow } from "./ListingRow";
+import { ListingRow, ListingRowsSkeleton } from "./ListingRow";
 import { PriceChip } from "./PriceChip";
 
 function renderListing({ item }) {
@@ -44,7 +44,14 @@ export function ListingList({ filters, onChangeFilters }) {
         <CategoryChips category={filters.category} onChange={(category) => onChangeFilters({ category })} />
       </ChipRow>
       {/* The key resets the scroll offset when the filters change. */}
-      <QueryList key={JSON.stringify(filters)} query={query} items={items} renderItem={renderListing} empty={empty} />
+      <QueryList
+        key={JSON.stringify(filters)}
+        query={query}
+        items={items}
+        renderItem={renderListing}
+        skeleton={<ListingRowsSkeleton />}
+        empty={empty}
+      />
     </>
   );
 }

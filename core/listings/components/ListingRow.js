@@ -1,5 +1,6 @@
 import { DepartmentBadge } from "@core/areas/components/DepartmentBadge";
 import { Row } from "@core/components/ui/Row";
+import { Skeleton, SkeletonBlock } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { VehiclePhoto } from "@core/vehicles/components/VehiclePhoto";
@@ -9,6 +10,8 @@ import { colors, radius, spacing } from "@themes";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatMileage, formatPrice } from "../format";
+
+const SKELETON_ROW_COUNT = 5;
 
 export const ListingRow = memo(function ListingRow({ listing }) {
   const navigation = useNavigation();
@@ -37,6 +40,23 @@ export const ListingRow = memo(function ListingRow({ listing }) {
   );
 });
 
+export function ListingRowsSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (value, index) => (
+        <View key={index} style={styles.card}>
+          <SkeletonBlock height="auto" style={styles.photo} />
+          <View style={[styles.texts, styles.skeletonLines]}>
+            <SkeletonBlock width="85%" height={16} />
+            <SkeletonBlock width="55%" height={12} />
+            <SkeletonBlock width="45%" height={24} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
@@ -49,5 +69,6 @@ const styles = StyleSheet.create({
   },
   photo: { width: "42%", aspectRatio: 4 / 3, borderRadius: radius.field },
   texts: { flex: 1, gap: 2 },
+  skeletonLines: { gap: spacing.sm },
   priceRow: { flexWrap: "wrap", justifyContent: "space-between", marginTop: 6 },
 });

@@ -18,7 +18,9 @@ function Tag({ label, leading }) {
   return (
     <Row gap={6} style={styles.tag}>
       {leading}
-      <Text variant="label">{label}</Text>
+      <Text variant="label" numberOfLines={1} style={styles.tagLabel}>
+        {label}
+      </Text>
     </Row>
   );
 }
@@ -82,7 +84,9 @@ const styles = StyleSheet.create({
   header: { flexWrap: "wrap", justifyContent: "space-between" },
   badge: { alignSelf: "center" },
   tags: { flexWrap: "wrap" },
+  tagLabel: { flexShrink: 1 },
   tag: {
+    maxWidth: "100%",
     minHeight: 30,
     paddingHorizontal: spacing.md,
     borderRadius: radius.full,

@@ -1,24 +1,23 @@
 import { QueryList } from "@core/components/layout/QueryList";
 import { Screen } from "@core/components/layout/Screen";
 import { TabHeader } from "@core/components/layout/TabHeader";
-import { Button } from "@core/components/ui/Button";
 import { useSession } from "@core/lib/session";
+import { AddVehicleButton } from "@core/vehicles/components/AddVehicleButton";
 import { EmptyGarage } from "@core/vehicles/components/EmptyGarage";
 import { GarageTotals } from "@core/vehicles/components/GarageTotals";
 import { ADD_TILE_ITEM, VEHICLE_GRID_PROPS } from "@core/vehicles/components/VehicleGrid";
-import { useAddVehicle, useGarage } from "@core/vehicles/hooks";
+import { useGarage } from "@core/vehicles/hooks";
 import { useTranslation } from "react-i18next";
 
 export default function GarageScreen() {
   const { t } = useTranslation();
-  const addVehicle = useAddVehicle();
   const query = useGarage(useSession().userId);
   const vehicles = query.data ?? [];
   const hasVehicles = vehicles.length > 0;
   return (
     <Screen>
       <TabHeader title={t("vehicles.garage.title")}>
-        <Button isCompact icon="add" label={t("vehicles.add")} onPress={addVehicle} />
+        <AddVehicleButton />
       </TabHeader>
       <QueryList
         {...VEHICLE_GRID_PROPS}

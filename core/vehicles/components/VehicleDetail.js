@@ -24,6 +24,7 @@ import { VehicleMenuButton } from "./VehicleMenuButton";
 import { VehicleOwner } from "./VehicleOwner";
 import { VehicleReportButton } from "./VehicleReportButton";
 
+const MAX_LARGE_NAME_LENGTH = 40;
 const FIGURES_CARD_HEIGHT = 69;
 
 /** The page of the vehicle that `query` has loaded, with the listing `listingId` if there is one. */
@@ -47,7 +48,7 @@ export function VehicleDetail({ query, listingId }) {
               <Text variant="overline" color={colors.accent}>
                 {`${t(`common.categories.${vehicle.category}`)} · ${vehicle.year}`}
               </Text>
-              <Text variant="display" role="heading" selectable>
+              <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"} role="heading" selectable>
                 {name}
               </Text>
             </View>

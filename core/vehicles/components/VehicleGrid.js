@@ -1,17 +1,16 @@
 import { Icon } from "@core/components/ui/Icon";
-import { Skeleton, SkeletonBlock } from "@core/components/ui/Skeleton";
+import { Skeleton } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAddVehicle } from "../hooks";
-import { VehicleTile } from "./VehicleTile";
+import { VehicleTile, VehicleTileSkeleton } from "./VehicleTile";
 
 const COLUMN_COUNT = 2;
 const GAP = 10;
-const TILE_HEIGHT = 190;
-const SKELETON_ROW_COUNT = 3;
+const SKELETON_TILE_COUNT = 6;
 
 /** The list item that is rendered as the tile for adding a vehicle. */
 export const ADD_TILE_ITEM = { id: "_add" };
@@ -29,25 +28,28 @@ function AddTile() {
   );
 }
 
+function Cell({ index, style, children }) {
+  return (
+    <View style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell, style]}>
+      {children}
+    </View>
+  );
+}
+
 function GridSkeleton() {
   return (
-    <Skeleton>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (value, index) => (
-        <View key={index} style={styles.skeletonRow}>
-          <SkeletonBlock height={TILE_HEIGHT} borderRadius={radius.card} style={styles.skeletonTile} />
-          <SkeletonBlock height={TILE_HEIGHT} borderRadius={radius.card} style={styles.skeletonTile} />
-        </View>
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: SKELETON_TILE_COUNT }, (value, index) => (
+        <Cell key={index} index={index} style={styles.skeletonCell}>
+          <VehicleTileSkeleton />
+        </Cell>
       ))}
     </Skeleton>
   );
 }
 
 function renderCell({ item, index }) {
-  return (
-    <View style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell]}>
-      {item === ADD_TILE_ITEM ? <AddTile /> : <VehicleTile vehicle={item} />}
-    </View>
-  );
+  return <Cell index={index}>{item === ADD_TILE_ITEM ? <AddTile /> : <VehicleTile vehicle={item} />}</Cell>;
 }
 
 /** The QueryList props that show vehicles as a grid. */
@@ -74,6 +76,6 @@ const styles = StyleSheet.create({
     borderColor: colors.mapLine,
     borderRadius: radius.card,
   },
-  skeletonRow: { flexDirection: "row", gap: GAP },
-  skeletonTile: { flex: 1 },
+  skeleton: { flexDirection: "row", flexWrap: "wrap", gap: 0 },
+  skeletonCell: { width: "50%" },
 });

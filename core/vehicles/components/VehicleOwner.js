@@ -55,5 +55,5 @@ export function VehicleOwner({ vehicle }) {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: 10, paddingHorizontal: spacing.lg },
-  cell: { width: 164 },
+  cell: { width: 174 },
 });

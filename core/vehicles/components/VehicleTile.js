@@ -1,4 +1,5 @@
 import { Badge } from "@core/components/ui/Badge";
+import { SkeletonBlock } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { useSession } from "@core/lib/session";
@@ -7,7 +8,7 @@ import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatVehicleName, formatVehicleSummary } from "../format";
+import { formatVehicleSummary } from "../format";
 import { VehiclePhoto } from "./VehiclePhoto";
 
 export function VehicleTile({ vehicle }) {
@@ -19,8 +20,9 @@ export function VehicleTile({ vehicle }) {
       <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: vehicle.id })}>
         <VehiclePhoto url={vehicle.photo_urls[0]} category={vehicle.category} style={styles.photo} />
         <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={2}>
-            {formatVehicleName(vehicle)}
+          <Text variant="subtitle" numberOfLines={3}>
+            <Text variant="overline" color={colors.textSecondary}>{`${vehicle.make}\n`}</Text>
+            {vehicle.model}
           </Text>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
             {formatVehicleSummary(vehicle)}
@@ -37,11 +39,25 @@ export function VehicleTile({ vehicle }) {
   );
 }
 
+export function VehicleTileSkeleton() {
+  return (
+    <View style={styles.tile}>
+      <SkeletonBlock height="auto" borderRadius={0} style={styles.photo} />
+      <View style={[styles.texts, styles.skeletonLines]}>
+        <SkeletonBlock width="40%" height={12} />
+        <SkeletonBlock width="85%" height={18} />
+        <SkeletonBlock width="55%" height={12} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radius.card, backgroundColor: colors.surface, overflow: "hidden" },
   photo: { width: "100%", aspectRatio: 4 / 3 },
   badge: { position: "absolute", top: spacing.sm, left: spacing.sm },
   texts: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  skeletonLines: { gap: spacing.sm },
   like: {
     position: "absolute",
     top: spacing.xs,

@@ -15,8 +15,15 @@
   display: grid;
   justify-items: start;
   gap: 8px;
-  margin-top: -64px;
   padding: 0 16px;
+}
+
+.cover + .hero-content {
+  margin-top: -64px;
+}
+
+.hero-content > h1:first-child {
+  margin-top: 32px;
 }
 
 .card {

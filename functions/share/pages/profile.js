@@ -10,7 +10,11 @@ export function buildProfilePage(view, user) {
   const heading = html`${renderAvatar(user)}
     <h1>${renderUserName(view, user)}</h1>
     <p>@${user.handle}</p>`;
-  const figures = COUNT_FIELDS.map((field) => ({ value: user[field], label: texts.counts[field] }));
+  const pluralRules = new Intl.PluralRules(view.language);
+  const figures = COUNT_FIELDS.map((field) => {
+    const [singular, plural] = texts.counts[field];
+    return { value: user[field], label: pluralRules.select(user[field]) === "one" ? singular : plural };
+  });
   return {
     title: `${user.display_name} (@${user.handle})`,
     description: user.bio || texts.defaultDescription,

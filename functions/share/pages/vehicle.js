@@ -8,7 +8,9 @@ export function buildVehiclePage(view, vehicle, owner) {
   const { make, model, year, category } = vehicle;
   const texts = view.texts.vehicle;
   const title = `${make} ${model}`;
-  const imageUrl = buildImageUrl(view, vehicle.photo_urls[0], `${category}-1.jpg`);
+  const [photoUrl] = vehicle.photo_urls;
+  // A default cover shows other vehicles, which a reader would take for this one.
+  const imageUrl = buildImageUrl(view, photoUrl, "icon.png");
   const figures = FIGURE_FIELDS.filter((field) => vehicle[field]).map((field) => ({
     value: vehicle[field],
     ...texts.figures[field],
@@ -21,7 +23,7 @@ export function buildVehiclePage(view, vehicle, owner) {
     appPath: view.path,
     content: [
       renderHero(
-        imageUrl,
+        photoUrl && imageUrl,
         html`<span class="badge ${category}">${year}</span>
           <h1>${title}</h1>`,
       ),

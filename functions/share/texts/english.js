@@ -28,7 +28,11 @@ export const ENGLISH_TEXTS = {
   },
   profile: {
     defaultDescription: "See their garage and their meets on Pleins Phares.",
-    counts: { vehicle_count: "Vehicles", gathering_count: "Meets", friend_count: "Friends" },
+    counts: {
+      vehicle_count: ["vehicle", "vehicles"],
+      gathering_count: ["meet", "meets"],
+      friend_count: ["friend", "friends"],
+    },
   },
   vehicle: {
     figures: {

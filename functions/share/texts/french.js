@@ -28,7 +28,11 @@ export const FRENCH_TEXTS = {
   },
   profile: {
     defaultDescription: "Découvre son garage et ses rassos sur Pleins Phares.",
-    counts: { vehicle_count: "Véhicules", gathering_count: "Rassos", friend_count: "Amis" },
+    counts: {
+      vehicle_count: ["véhicule", "véhicules"],
+      gathering_count: ["rasso", "rassos"],
+      friend_count: ["ami", "amis"],
+    },
   },
   vehicle: {
     figures: {
