@@ -3,6 +3,7 @@ import { playHaptic } from "@core/lib/haptics";
 import { buildPagedQuery } from "@core/lib/queryClient";
 import { useGeneratedId, useSession } from "@core/lib/session";
 import { showErrorToast } from "@core/lib/toast";
+import { usePageRequest } from "@core/lib/usePageRequest";
 import { useReactionQueue } from "@core/reactions/hooks";
 import { buildReactionIndexQuery, getTargetIds } from "@core/reactions/service";
 import { getRenditionUrl } from "@pleins-phares/functions/domain/media";
@@ -60,22 +61,12 @@ function useDeckQuery(category) {
   );
 }
 
-/** Loads the next page before `vehicles` run out, and the photos of the next cards. */
-function usePrefetch(query, vehicles) {
-  const { data, fetchNextPage } = query;
-  const isNextPageNeeded =
-    vehicles.length < PREFETCHED_CARD_COUNT && query.hasNextPage && query.fetchStatus === "idle" && !query.isError;
+function usePhotoPrefetch(vehicles) {
   // Joined into one string, the URLs are a dependency that changes only with the cards.
   const joinedPhotoUrls = vehicles
     .slice(0, PREFETCHED_CARD_COUNT)
     .flatMap((vehicle) => vehicle.photo_urls.slice(0, 1))
     .join(" ");
-
-  useEffect(() => {
-    if (isNextPageNeeded) {
-      fetchNextPage();
-    }
-  }, [isNextPageNeeded, data, fetchNextPage]);
 
   useEffect(() => {
     if (joinedPhotoUrls) {
@@ -99,7 +90,8 @@ export function useDeck(category) {
   const vehicles = (query.data?.vehicles ?? []).filter(
     ({ id, owner_id }) => !swipedIds.has(id) && !likedIds.has(id) && !skippedOwnerIds.includes(owner_id),
   );
-  usePrefetch(query, vehicles);
+  usePageRequest(query, vehicles.length < PREFETCHED_CARD_COUNT);
+  usePhotoPrefetch(vehicles);
 
   function saveSwipes(nextSwipes) {
     setSwipes(nextSwipes);

@@ -47,7 +47,7 @@ export function buildListingQuery(session, listingId) {
 /** Fetches a listing again, and restarts the lists at their first page, since it may now match other filters. */
 export function reloadListing({ queryClient }, listingId) {
   queryClient.invalidateQueries({ queryKey: ["listings", "document", listingId] });
-  queryClient.resetQueries({ queryKey: LIST_KEY });
+  queryClient.invalidateQueries({ queryKey: LIST_KEY });
 }
 
 export async function createListing(session, { listingId, vehicleId, listing }) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { buildUser, buildVehicle, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { renderScreen, setOnline } from "../support/renderScreen";
@@ -29,6 +29,14 @@ function renderDetail(documents) {
   });
 }
 
+async function addVehicle() {
+  await pressButton("Add a vehicle");
+  await typeText("Make", "Facel Vega");
+  await typeText("Model", "HK500");
+  await typeText("Year", "1959");
+  await pressButton("Add to garage");
+}
+
 describe("Garage", () => {
   test("sums the power of the user's own vehicles", async () => {
     await renderGarage({
@@ -42,14 +50,20 @@ describe("Garage", () => {
 
   test("shows a vehicle as soon as it is added", async () => {
     await renderGarage();
-    await pressButton("Add a vehicle");
-    await typeText("Make", "Facel Vega");
-    await typeText("Model", "HK500");
-    await typeText("Year", "1959");
 
-    await pressButton("Add to garage");
+    await addVehicle();
 
     expect(await screen.findByText("Facel Vega HK500")).toBeOnTheScreen();
+  });
+
+  test("a tile that moves to the other column takes that column's padding", async () => {
+    await renderGarage({ "vehicles/ducati": OWN_VEHICLE });
+
+    await addVehicle();
+
+    await screen.findByText("Facel Vega HK500");
+    const addCell = screen.getAllByTestId("vehicle-cell").find((cell) => within(cell).queryByText("Add a vehicle"));
+    expect(addCell).toHaveStyle({ paddingRight: 5 });
   });
 
   test("shows an edit without reading the garage again", async () => {

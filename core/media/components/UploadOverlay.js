@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.backdrop,
     pointerEvents: "box-none",
   },
-  progress: { width: "60%" },
+  progress: { width: "60%", pointerEvents: "none" },
 });

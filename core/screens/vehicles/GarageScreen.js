@@ -5,7 +5,7 @@ import { useSession } from "@core/lib/session";
 import { AddVehicleButton } from "@core/vehicles/components/AddVehicleButton";
 import { EmptyGarage } from "@core/vehicles/components/EmptyGarage";
 import { GarageTotals } from "@core/vehicles/components/GarageTotals";
-import { ADD_TILE_ITEM, VEHICLE_GRID_PROPS } from "@core/vehicles/components/VehicleGrid";
+import { ADD_TILE_ITEM, buildVehicleGridProps } from "@core/vehicles/components/VehicleGrid";
 import { useGarage } from "@core/vehicles/hooks";
 import { useTranslation } from "react-i18next";
 
@@ -20,9 +20,8 @@ export default function GarageScreen() {
         <AddVehicleButton />
       </TabHeader>
       <QueryList
-        {...VEHICLE_GRID_PROPS}
+        {...buildVehicleGridProps(hasVehicles ? [...vehicles, ADD_TILE_ITEM] : [])}
         query={query}
-        items={hasVehicles ? [...vehicles, ADD_TILE_ITEM] : vehicles}
         ListHeaderComponent={hasVehicles ? <GarageTotals vehicles={vehicles} /> : null}
         empty={<EmptyGarage isOwn />}
       />

@@ -3,7 +3,7 @@ import { EmptyState } from "@core/components/ui/EmptyState";
 import { useFavourites } from "@core/reactions/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { VEHICLE_GRID_PROPS } from "./VehicleGrid";
+import { buildVehicleGridProps } from "./VehicleGrid";
 
 export function FavouriteVehicleList() {
   const { t } = useTranslation();
@@ -11,9 +11,8 @@ export function FavouriteVehicleList() {
   const { query, items } = useFavourites("vehicle_like");
   return (
     <QueryList
-      {...VEHICLE_GRID_PROPS}
+      {...buildVehicleGridProps(items)}
       query={query}
-      items={items}
       empty={
         <EmptyState
           icon="mdi:car-sports"

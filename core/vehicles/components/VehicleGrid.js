@@ -30,7 +30,10 @@ function AddTile() {
 
 function Cell({ index, style, children }) {
   return (
-    <View style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell, style]}>
+    <View
+      testID="vehicle-cell"
+      style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell, style]}
+    >
       {children}
     </View>
   );
@@ -52,13 +55,18 @@ function renderCell({ item, index }) {
   return <Cell index={index}>{item === ADD_TILE_ITEM ? <AddTile /> : <VehicleTile vehicle={item} />}</Cell>;
 }
 
-/** The QueryList props that show vehicles as a grid. */
-export const VEHICLE_GRID_PROPS = {
-  numColumns: COLUMN_COUNT,
-  renderItem: renderCell,
-  skeleton: <GridSkeleton />,
-  ItemSeparatorComponent: null,
-};
+/** Returns the QueryList props that show `items` as a grid of vehicles. */
+export function buildVehicleGridProps(items = []) {
+  return {
+    items,
+    // FlashList does not render a cell again when only its index changes, and the index decides its padding.
+    extraData: items.map(({ id }) => id).join(),
+    numColumns: COLUMN_COUNT,
+    renderItem: renderCell,
+    skeleton: <GridSkeleton />,
+    ItemSeparatorComponent: null,
+  };
+}
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, paddingBottom: GAP },

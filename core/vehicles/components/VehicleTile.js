@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radius.card, backgroundColor: colors.surface, overflow: "hidden" },
   photo: { width: "100%", aspectRatio: 4 / 3 },
   badge: { position: "absolute", top: spacing.sm, left: spacing.sm },
-  texts: { paddingHorizontal: spacing.md, paddingVertical: 10 },
-  skeletonLines: { gap: spacing.sm },
+  texts: { paddingHorizontal: spacing.md, paddingTop: 6, paddingBottom: 10 },
+  skeletonLines: { gap: spacing.sm, paddingTop: spacing.md },
   like: {
     position: "absolute",
     top: spacing.xs,
