@@ -1,5 +1,5 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
-import { buildDocumentQuery, buildPagedQuery, updateCachedDocument } from "@core/lib/queryClient";
+import { buildDocumentQuery, buildPagedQuery, reloadFirstPages, updateCachedDocument } from "@core/lib/queryClient";
 import { hasPriceRange } from "./filters";
 
 const PAGE_SIZE = 20;
@@ -47,7 +47,7 @@ export function buildListingQuery(session, listingId) {
 /** Fetches a listing again, and restarts the lists at their first page, since it may now match other filters. */
 export function reloadListing({ queryClient }, listingId) {
   queryClient.invalidateQueries({ queryKey: ["listings", "document", listingId] });
-  queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  reloadFirstPages(queryClient, { queryKey: LIST_KEY });
 }
 
 export async function createListing(session, { listingId, vehicleId, listing }) {

@@ -7,7 +7,7 @@ import { showErrorToast } from "@core/lib/toast";
 import { useAction, useWrite } from "@core/lib/useWrite";
 import { buildVehicleCopy } from "@core/listings/vehicleCopy";
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
+import { notifyManager, useQuery } from "@tanstack/react-query";
 import { formatVehicleName } from "./format";
 import { createVehicle, deleteVehicle, fetchGarage, lookUpPlate, updateVehicle } from "./service";
 
@@ -43,14 +43,19 @@ export function useUpdateVehicle() {
   return useWrite(updateVehicle);
 }
 
-/** `onDeleted` runs before the cached document is cleared, so that its screen closes without showing it as removed. */
+/**
+ * `onDeleted` runs after the garage has rendered without the vehicle and before the cached document is cleared, so that
+ * its screen closes on the new garage, without showing the vehicle as removed.
+ */
 export function useDeleteVehicle(onDeleted) {
   const { queryClient, userId } = useSession();
   const runDelete = useWrite(deleteVehicle, [getGarageKey(userId)]);
   return useAction(async (vehicle) => {
     await runDelete(vehicle);
-    onDeleted();
-    queryClient.setQueryData(["vehicles", "document", vehicle.id], null);
+    notifyManager.schedule(() => {
+      onDeleted();
+      queryClient.setQueryData(["vehicles", "document", vehicle.id], null);
+    });
   });
 }
 
