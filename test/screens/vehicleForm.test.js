@@ -12,11 +12,11 @@ function renderCreateForm(commands) {
   return renderScreen("CreateVehicle", { commands: { createVehicle: saveVehicle, ...commands } });
 }
 
-async function renderEditForm(overrides) {
+async function renderEditForm(overrides, commands) {
   const result = await renderScreen("EditVehicle", {
     params: { vehicleId: "ducati" },
     documents: { "vehicles/ducati": buildVehicle({ owner_id: "camille", photo_urls: [], ...overrides }) },
-    commands: { updateVehicle: saveVehicle },
+    commands: { updateVehicle: saveVehicle, ...commands },
   });
   await screen.findByLabelText("Make");
   return result;
@@ -170,6 +170,16 @@ describe("photos", () => {
     await pressButton("Retry");
 
     expect((await submitForm()).vehicle.photo_urls).toEqual([PHOTO_URL]);
+  });
+
+  test("a refused file can be removed", async () => {
+    await renderEditForm({}, { finalizeUpload: () => Promise.reject(buildCommandError("media_corrupt")) });
+    await pressButton("Add a photo");
+    await pressButton("Take a photo");
+
+    await pressButton("Remove");
+
+    expect((await submitForm()).vehicle.photo_urls).toEqual([]);
   });
 
   test("a stored photo is replaced by its masked copy at the same index", async () => {

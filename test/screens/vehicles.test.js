@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { buildUser, buildVehicle, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { renderScreen, setOnline } from "../support/renderScreen";
@@ -142,4 +143,12 @@ describe("Vehicle detail", () => {
 
     expect(await screen.findByText("This vehicle is no longer here")).toBeOnTheScreen();
   });
+});
+
+test("the photo viewer draws the full rendition over the thumbnail", async () => {
+  await renderScreen("PhotoViewer", { params: { urls: [PHOTO_URL] } });
+
+  const fileNames = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri.split("/").at(-1));
+
+  expect(fileNames).toEqual(["thumbnail.webp", "full.webp"]);
 });

@@ -94,6 +94,7 @@ export function PhotoListField({ uploads, maxCount, hasCover = false }) {
               isCover={hasCover && index === 0 && items.length > 1}
               onPress={() => (isSelectingPhoto ? openMaskEditor(item) : showItemMenu(item, index))}
               onRetry={uploads.retryItem}
+              onRemove={uploads.removeItem}
             />
           </View>
         ))}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { UploadOverlay } from "./UploadOverlay";
 
 /** The preview of a useUploads `item`. Once a masked photo is stored, it shows the server's pixels. */
-export function PhotoListTile({ item, label, isCover, onPress, onRetry }) {
+export function PhotoListTile({ item, label, isCover, onPress, onRetry, onRemove }) {
   const { t } = useTranslation();
   return (
     <View style={styles.tile}>
@@ -15,7 +15,7 @@ export function PhotoListTile({ item, label, isCover, onPress, onRetry }) {
         <Photo url={item.masks && item.url ? item.url : item.previewUrl} style={styles.flexible} />
       </Touchable>
       {isCover && <Badge label={t("photos.cover")} style={styles.badge} />}
-      <UploadOverlay item={item} onRetry={onRetry} />
+      <UploadOverlay item={item} onRetry={onRetry} onRemove={onRemove} />
     </View>
   );
 }

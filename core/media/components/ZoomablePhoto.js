@@ -1,10 +1,9 @@
-import { Photo } from "@core/components/ui/Photo";
-import { colors } from "@themes";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useZoomGesture } from "../useZoomGesture";
+import { ProgressivePhoto } from "./ProgressivePhoto";
 
 export function ZoomablePhoto({ url, label, frameSize, isZoomed, onZoomChange }) {
   const [aspectRatio, setAspectRatio] = useState(frameSize.width / frameSize.height);
@@ -15,7 +14,7 @@ export function ZoomablePhoto({ url, label, frameSize, isZoomed, onZoomChange })
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={frameSize}>
         <Animated.View style={[frameSize, zoomStyle]}>
-          <Photo
+          <ProgressivePhoto
             url={url}
             label={label}
             rendition="full"
@@ -23,14 +22,9 @@ export function ZoomablePhoto({ url, label, frameSize, isZoomed, onZoomChange })
             // A local file is the camera's original, whose bitmap can be too large for Android to draw.
             allowDownscaling={url.startsWith("file:")}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={styles.photo}
           />
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { flex: 1, backgroundColor: colors.backgroundTransparent },
-});

@@ -1,8 +1,8 @@
-import { Photo } from "@core/components/ui/Photo";
 import { Touchable } from "@core/components/ui/Touchable";
 import { PageCounter, PhotoPager } from "@core/media/components/PhotoPager";
+import { ProgressivePhoto } from "@core/media/components/ProgressivePhoto";
 import { useNavigation } from "@react-navigation/native";
-import { colors, spacing } from "@themes";
+import { spacing } from "@themes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -33,10 +33,9 @@ export function VehicleGallery({ urls, category }) {
             label={t("photos.position", { position: index + 1, total: urls.length })}
             unstable_pressDelay={PRESS_DELAY_MS}
             onPress={() => navigation.navigate("PhotoViewer", { urls, index })}
+            style={size}
           >
-            {/* Offline, only the thumbnail that a list showed may be in the image cache. */}
-            <Photo url={url} style={size} />
-            <Photo url={url} rendition="medium" placeholder={null} style={styles.mediumPhoto} />
+            <ProgressivePhoto url={url} rendition="medium" />
           </Touchable>
         )}
       />
@@ -46,6 +45,5 @@ export function VehicleGallery({ urls, category }) {
 }
 
 const styles = StyleSheet.create({
-  mediumPhoto: { position: "absolute", inset: 0, backgroundColor: colors.backgroundTransparent },
   counter: { position: "absolute", right: spacing.lg, bottom: spacing.md },
 });
