@@ -4,7 +4,7 @@ import { DEFAULT_LANGUAGE } from "../domain/languages.js";
 import { buildLiveActivityProps, LIVE_ACTIVITY_RENEWAL_AGE_MS, selectLiveGathering } from "../domain/liveActivities.js";
 import { isPushEnabled } from "../domain/notifications.js";
 import { getRelationsReference } from "../friends/relations.js";
-import { parseSnapshot } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
 import { createPushTokenStore } from "../notifications/pushTokenStore.js";
 import { sendLiveActivityEvent } from "./sendLiveActivityEvent.js";
 
@@ -58,13 +58,12 @@ export async function syncUserLiveActivities(context, userId, dueGatherings) {
   if (devices.length === 0) {
     return;
   }
-  const snapshots = await db.getAll(
+  const [settings, preferences, reactions, relations] = await findDocuments(db, [
     db.doc(`users/${userId}/private/settings`),
     db.doc(`users/${userId}/private/push_preferences`),
     db.doc(`users/${userId}/indexes/reactions`),
     getRelationsReference(db, userId),
-  );
-  const [settings, preferences, reactions, relations] = snapshots.map(parseSnapshot);
+  ]);
   const savedGatherings = dueGatherings.filter(
     ({ id, organiser_id }) =>
       reactions?.saved_gathering_ids?.includes(id) && !relations?.excluded_user_ids?.includes(organiser_id),
