@@ -80,7 +80,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["functions/**", "dev/**", "scripts/**", "test/**", "bench/**", "*.config.js"],
+    files: ["functions/**", "dev/**", "scripts/**", "test/**", "bench/**", "*.config.{js,cjs}"],
     languageOptions: { globals: globals.node },
   },
   {

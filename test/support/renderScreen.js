@@ -80,14 +80,17 @@ export async function renderScreen(name, { params, documents, commands, prepareD
     return <Text>{PREVIOUS_SCREEN_TEXT}</Text>;
   }
 
-  render(
+  const app = (
     <AppProviders services={{ ...createDeviceAdapters(), backend }}>
       <SessionProviders session={session}>
         <Navigator opensLinks routes={[{ name: "Previous", component: PreviousScreen }, ...signedInRoutes]} />
       </SessionProviders>
-    </AppProviders>,
+    </AppProviders>
   );
+  render(app);
   await waitFor(() => expect(onOpen).toHaveBeenCalled());
   await waitFor(() => expect(screen.queryByText(PREVIOUS_SCREEN_TEXT)).not.toBeOnTheScreen());
+  // Rendering again, inside act(), also completes the transition in which a tab mounts.
+  screen.rerender(app);
   return { database, runCommand, session };
 }

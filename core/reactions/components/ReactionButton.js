@@ -6,16 +6,11 @@ import { playHaptic } from "@core/lib/haptics";
 import { useSession } from "@core/lib/session";
 import { REACTIONS } from "@pleins-phares/functions/domain/reactions";
 import { colors, radius, sizes, spacing } from "@themes";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
 import { useReaction } from "../hooks";
+import { PopAnimation } from "./PopAnimation";
 
 const LIKE_APPEARANCE = { icon: "heart", color: colors.like, labelKey: "reactions.like" };
 const SAVE_APPEARANCE = { icon: "bookmark", color: colors.accent, labelKey: "reactions.save" };
@@ -28,8 +23,7 @@ export function ReactionButton({ type, target, layout = "inline", hasCount = tru
   const { t } = useTranslation();
   const { userId } = useSession();
   const { isActive, count, setIsActive } = useReaction(type, target);
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [pressCount, setPressCount] = useState(0);
   const { isLike, ownerField } = REACTIONS[type];
   const { icon, color, labelKey } = isLike ? LIKE_APPEARANCE : SAVE_APPEARANCE;
   const label = hasCount ? `${t(labelKey)}, ${count}` : t(labelKey);
@@ -42,7 +36,7 @@ export function ReactionButton({ type, target, layout = "inline", hasCount = tru
 
   function toggleReaction() {
     playHaptic();
-    scale.set(withSequence(withTiming(1.35, { duration: 90 }), withSpring(1)));
+    setPressCount(pressCount + 1);
     setIsActive(!isActive);
   }
 
@@ -56,6 +50,7 @@ export function ReactionButton({ type, target, layout = "inline", hasCount = tru
       )
     );
   }
+  const toggleIcon = <Icon name={isActive ? icon : `${icon}-outline`} color={isActive ? color : colors.textPrimary} />;
   return (
     <Touchable
       role="checkbox"
@@ -64,9 +59,8 @@ export function ReactionButton({ type, target, layout = "inline", hasCount = tru
       onPress={toggleReaction}
       style={[styles.button, styles[layout]]}
     >
-      <Animated.View style={scaleStyle}>
-        <Icon name={isActive ? icon : `${icon}-outline`} color={isActive ? color : colors.textPrimary} />
-      </Animated.View>
+      {/* An animated view is slow to mount, and each row of a list has two buttons. */}
+      {pressCount === 0 ? toggleIcon : <PopAnimation key={pressCount}>{toggleIcon}</PopAnimation>}
       {countText}
     </Touchable>
   );
