@@ -8,6 +8,7 @@ import { Navigator } from "./Navigator";
 import { signedOutRoutes } from "./routes";
 import { SessionProviders } from "./SessionProviders";
 import { SignedInApp } from "./SignedInApp";
+import { useSplashScreenDismissal } from "./useSplashScreenDismissal";
 import { useStartup } from "./useStartup";
 
 function AccountRoot() {
@@ -16,6 +17,7 @@ function AccountRoot() {
   usePushTapListener();
   useTokenRevocation(session === null);
   useWidgetReset();
+  useSplashScreenDismissal(session === null);
 
   if (session === undefined) {
     return null;

@@ -9,10 +9,12 @@ import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { colors } from "@themes";
 import { StatusBar } from "expo-status-bar";
 import { ErrorBoundary } from "react-error-boundary";
+import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useSplashScreenDismissal } from "./useSplashScreenDismissal";
 
 // Stored data that caused the crash would cause it again after every restart.
 function discardActiveCache() {
@@ -20,6 +22,7 @@ function discardActiveCache() {
 }
 
 function CrashScreen({ resetErrorBoundary }) {
+  useSplashScreenDismissal(true);
   return (
     <Screen>
       <EmptyState
@@ -35,19 +38,21 @@ function CrashScreen({ resetErrorBoundary }) {
 export function AppProviders({ services, children }) {
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <StatusBar style="light" />
-            <ActionSheetProvider useCustomActionSheet>
-              <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardActiveCache}>
-                {children}
-              </ErrorBoundary>
-            </ActionSheetProvider>
-            <ToastHost />
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="light" />
+              <ActionSheetProvider useCustomActionSheet>
+                <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardActiveCache}>
+                  {children}
+                </ErrorBoundary>
+              </ActionSheetProvider>
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

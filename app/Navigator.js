@@ -13,6 +13,8 @@ import { useEffect, useState } from "react";
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent } };
+// From iOS 26 the back swipe starts anywhere by default, and cancels the touch that records or drags something.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 // A native modal presentation would cover the toasts and the action sheet, which are drawn by the root view.
 const MODAL_OPTIONS = { animation: "slide_from_bottom" };
 
@@ -75,7 +77,7 @@ export function Navigator({ routes, opensLinks = false }) {
       onReady={handleReady}
       onStateChange={storeCurrentLink}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={ignoreClosedScreens}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_router={ignoreClosedScreens}>
         {routes.map(({ name, component, isModal, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={isModal ? MODAL_OPTIONS : options} />
         ))}

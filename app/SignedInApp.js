@@ -12,8 +12,10 @@ import { useReactionQueue } from "@core/reactions/hooks";
 import ProfileLoadingScreen from "@core/screens/auth/ProfileLoadingScreen";
 import { useLanguageSync } from "@core/settings/hooks";
 import { useWidgetSync } from "@core/widgets/hooks";
+import { useDeferredValue } from "react";
 import { Navigator } from "./Navigator";
 import { newAccountRoutes, profileCreationRoutes, signedInRoutes, suspendedRoutes } from "./routes";
+import { useSplashScreenDismissal } from "./useSplashScreenDismissal";
 
 // The work that runs for every account with a profile, a suspended one included.
 function AccountTasks({ profile }) {
@@ -40,8 +42,12 @@ export function SignedInApp() {
   const query = useProfile(useSession().userId);
   const profile = query.data;
   const onboardingStatus = useOnboardingStatus(profile === null);
+  const hasScreen = onboardingStatus !== "restoring";
+  // The first screen does not wait for the tasks: they mount in a later render.
+  const isScreenCommitted = useDeferredValue(hasScreen);
+  useSplashScreenDismissal(hasScreen);
 
-  if (onboardingStatus === "restoring") {
+  if (!hasScreen) {
     return null;
   }
   if (profile === undefined) {
@@ -60,8 +66,8 @@ export function SignedInApp() {
   }
   return (
     <>
-      <AccountTasks profile={profile} />
-      <BackgroundTasks />
+      {isScreenCommitted && <AccountTasks profile={profile} />}
+      {isScreenCommitted && <BackgroundTasks />}
       {onboardingStatus === "active" ? (
         <Navigator key="onboarding" routes={newAccountRoutes} />
       ) : (

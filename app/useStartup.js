@@ -1,4 +1,5 @@
 import { useSavedAccountsStore } from "@core/auth/savedAccounts";
+import { formatDateTime } from "@core/i18n/format";
 import { restoreLanguage } from "@core/i18n/language";
 import { openLinkUrl } from "@core/lib/links";
 import Ionicons from "@expo/vector-icons/Ionicons";
@@ -11,7 +12,6 @@ import { BarlowCondensed_700Bold_Italic } from "@expo-google-fonts/barlow-conden
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import * as Linking from "expo-linking";
-import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
@@ -24,8 +24,6 @@ const FONT_SOURCES = {
   ...Ionicons.font,
   ...MaterialCommunityIcons.font,
 };
-
-SplashScreen.preventAutoHideAsync();
 
 async function restoreInitialLink() {
   const url = await Linking.getInitialURL();
@@ -45,13 +43,14 @@ export function useStartup({ network }) {
       useSavedAccountsStore.persist.rehydrate(),
       restoreInitialLink(),
     ];
-    Promise.all(tasks.map((task) => task.catch(console.error))).then(() => {
-      setIsReady(true);
-      SplashScreen.hide();
-    });
+    Promise.all(tasks.map((task) => task.catch(console.error))).then(() => setIsReady(true));
+    // The first date is slow to format, since Intl loads its data. Here the thread would only wait for the fonts.
+    formatDateTime(Date.now());
   }, []);
 
   useEffect(() => {
+    // The JavaScript runtime can outlive the Android activity, and iOS can launch the app in the background.
+    focusManager.setFocused(AppState.currentState !== "background");
     const unsubscribeFromNetwork = network.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline));
     const appStateSubscription = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state === "active"),
