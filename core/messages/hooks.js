@@ -3,7 +3,6 @@ import { buildPagedQuery } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
 import { useMediaStore } from "@core/media/hooks";
-import { useProfile } from "@core/profiles/hooks";
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -46,12 +45,6 @@ export function useConversations() {
   }, [session, unreadCounts]);
 
   return { query, items: useUnblockedItems(query.data, "other_user_id"), unreadCounts };
-}
-
-/** Returns the profile of a participant: undefined while it loads, and null once the account is gone. */
-export function useParticipant(userId) {
-  const { data: profile } = useProfile(userId);
-  return profile?.deleted_at ? null : profile;
 }
 
 export function useOutboxActions() {

@@ -2,9 +2,9 @@ import { buildRelationsQuery } from "@core/friends/relations";
 import { useSession } from "@core/lib/session";
 import { useLiveQuery } from "@core/lib/useLiveQuery";
 import { useListing } from "@core/listings/hooks";
+import { useProfile } from "@core/profiles/hooks";
 import { findMessagingRefusal, selectListing } from "@pleins-phares/functions/domain/messages";
 import { useQuery } from "@tanstack/react-query";
-import { useParticipant } from "./hooks";
 import { buildConversationQuery } from "./service";
 
 /**
@@ -15,7 +15,7 @@ export function useConversation(otherUserId, requestedListingId) {
   const session = useSession();
   const { data: conversation } = useLiveQuery(buildConversationQuery(session, otherUserId));
   const { data: relations } = useQuery(buildRelationsQuery(session));
-  const participant = useParticipant(otherUserId);
+  const { data: participant } = useProfile(otherUserId);
   const requestedQuery = useListing(requestedListingId);
   const pinnedQuery = useListing(conversation?.listing_id);
 

@@ -37,6 +37,15 @@ const CONVERSATIONS = [
     ],
   },
   {
+    handle: "ines.mt",
+    ageMinutes: 320,
+    unreadCount: 0,
+    messages: [
+      { text: "Tu as l’adresse de ton sellier\u00a0?" },
+      { isOwn: true, text: "À Vaise, derrière la gare. Viens de ma part." },
+    ],
+  },
+  {
     handle: "e30.julien",
     listingId: "seed-listing-e30-julien",
     ageMinutes: 1500,
@@ -55,6 +64,15 @@ const CONVERSATIONS = [
       { text: "On part en convoi pour le prochain rasso\u00a0? Promis, je reste à 80." },
       { isOwn: true, text: "Avec plaisir, j’apporte les croissants." },
       { text: "Et moi le thermos\u00a0!" },
+    ],
+  },
+  {
+    handle: "cc.lyon",
+    ageMinutes: 3000,
+    unreadCount: 0,
+    messages: [
+      { isOwn: true, text: "Il reste de la place pour une 911\u00a0?" },
+      { text: "Toujours. On te garde le premier rang." },
     ],
   },
 ];

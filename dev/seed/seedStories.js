@@ -34,6 +34,9 @@ async function seedAuthor(seeder, plans) {
   for (const plan of plans) {
     await publishStory(seeder, plan);
     await Promise.all(Array.from({ length: plan.viewerCount ?? 0 }, (value, index) => viewStory(seeder, plan, index)));
+    if (plan.isSeen) {
+      await seeder.runCommand("camille.flat", "recordStoryView", { storyId: plan.storyId });
+    }
   }
 }
 

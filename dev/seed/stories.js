@@ -1,4 +1,5 @@
-// `artwork` names a picture in media/. The first `viewerCount` of VIEWER_HANDLES have seen the story.
+// `artwork` names a picture in media/. The first `viewerCount` of VIEWER_HANDLES have seen the story,
+// and camille.flat too if `isSeen`.
 export const STORIES = [
   {
     handle: "camille.flat",
@@ -56,8 +57,14 @@ export const STORIES = [
     style: "plate",
     gatheringId: "seed-gathering-2",
   },
-  { handle: "odile.deuche", artwork: "car-2cv", ageHours: 7, caption: "300 000 km ce matin, et toujours le sourire." },
-  { handle: "paul.thruxton", artwork: "story-2", ageHours: 15, text: "Dernier café", style: "plain" },
+  {
+    handle: "odile.deuche",
+    artwork: "car-2cv",
+    ageHours: 7,
+    caption: "300 000 km ce matin, et toujours le sourire.",
+    isSeen: true,
+  },
+  { handle: "paul.thruxton", artwork: "story-2", ageHours: 15, text: "Dernier café", style: "plain", isSeen: true },
   {
     handle: "v10.max",
     artwork: "car-r8",
@@ -66,6 +73,13 @@ export const STORIES = [
     vehicleId: "seed-vehicle-v10-max",
   },
   { handle: "miata.zoe", artwork: "story-3", ageHours: 9, caption: "La lavande, les montgolfières et pas de toit." },
+  { handle: "petru.corsa", artwork: "car-a110", ageHours: 6, text: "Calanques de Piana", style: "light" },
+  {
+    handle: "manon.gs",
+    artwork: "moto-adventure",
+    ageHours: 11,
+    caption: "Trois cols avant midi, et un de plus au dessert.",
+  },
 ];
 
 // The friends of camille.flat come first, since only they may see her friends-only story.

@@ -43,7 +43,7 @@ test("a story seen by two users and liked by one shows 2 views and 1 like, and l
 
   await launchApp(lea);
   await pressButton("Your story, new");
-  await pressButton(/See stats/);
+  await pressButton(/Stats$/);
   expect(await screen.findByLabelText("2 views, 1 like", { exact: false })).toBeOnTheScreen();
   expect(await screen.findByLabelText("max liked it")).toBeOnTheScreen();
   expect(screen.getByText("zoe")).toBeOnTheScreen();

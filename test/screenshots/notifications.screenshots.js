@@ -1,5 +1,5 @@
 import { expect, openAsCamille, pressButton, setOffline, signUp, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
 
 test("inbox and settings", async ({ page }) => {
   await openAsCamille(page);
@@ -18,6 +18,20 @@ test("inbox and settings", async ({ page }) => {
   await captureScreen(page, "notification-settings.denied");
   await setOffline(page);
   await captureScreen(page, "notification-settings.offline");
+  await pressButton(page, "Retour");
+  await captureScreen(page, "notifications.offline");
+});
+
+test("inbox and settings in English, with large text", async ({ openPhone }) => {
+  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
+  await openAsCamille(page, "/notifications");
+  await pressButton(page, "Not now");
+  await pressButton(page, "Notification settings");
+  await expect(page.getByText("Reminders")).toBeVisible();
+  await enlargeText(page);
+  await captureScreen(page, "notification-settings.large-text");
+  await pressButton(page, "Back");
+  await captureScreen(page, "notifications.large-text");
 });
 
 test("inbox without data", async ({ page }) => {
@@ -27,7 +41,13 @@ test("inbox without data", async ({ page }) => {
   await pressButton(page, /^Notifications/);
   await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
   await captureScreen(page, "notifications.error");
+  await pressButton(page, "Réglages des notifications");
+  await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
+  await captureScreen(page, "notification-settings.error");
   await setReadFault(page, "pending");
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "notification-settings.loading");
+  await pressButton(page, "Retour");
   await pressButton(page, "Réessayer");
   await captureScreen(page, "notifications.loading");
 });

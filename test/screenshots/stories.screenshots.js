@@ -1,14 +1,10 @@
-import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signInAs, test } from "../support/browser.js";
-import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { getTestUserId } from "../../dev/testLogins.js";
+import { expect, fillField, openAsCamille, pressButton, pressMenuItem, setOffline, test } from "../support/browser.js";
+import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { updateDocument } from "../support/seededData.js";
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
-
-async function pickMedia(page, file) {
-  await pressButton(page, "Ajouter une story");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choisir dans la galerie");
-  await (await fileChooser).setFiles(file);
-}
+const CAMILLE_STORY_PATH = "stories/seed-story-1";
+const KARIM_STORY_PATH = "stories/seed-story-6";
 
 test("story viewer", async ({ page }) => {
   await openAsCamille(page);
@@ -29,7 +25,7 @@ test("story viewer", async ({ page }) => {
   await captureScreen(page, "story-viewer.error");
   await pressButton(page, "Fermer");
   await setReadFault(page, "pending");
-  await pressButton(page, /^Story de paul.thruxton/);
+  await pressButton(page, /^Story de manon.gs/);
   await captureScreen(page, "story-viewer.loading");
 });
 
@@ -38,7 +34,12 @@ test("story stats and grid", async ({ page }) => {
   await pressButton(page, /^Ta story/);
   await pressButton(page, "Mettre en pause");
   await captureScreen(page, "story-viewer.own");
-  await pressButton(page, /Voir les stats/);
+  await setReadFault(page, "failing");
+  await pressButton(page, /Stats$/);
+  await expect(page.getByText("Chargement impossible")).toBeVisible();
+  await captureScreen(page, "story-stats.error");
+  await setReadFault(page, null);
+  await pressButton(page, "Réessayer");
   await expect(page.getByText("Léa Desmo")).toBeVisible();
   await captureScreen(page, "story-stats.default");
   await page
@@ -46,6 +47,9 @@ test("story stats and grid", async ({ page }) => {
     .last()
     .click();
   await captureScreen(page, "story-stats.expired");
+  await setOffline(page);
+  await captureScreen(page, "story-stats.offline");
+  await setOffline(page, false);
   await pressButton(page, "Fermer");
   await pressButton(page, /camille.flat/);
   await page.getByRole("tab", { name: "Stories" }).click();
@@ -54,11 +58,11 @@ test("story stats and grid", async ({ page }) => {
 });
 
 test("stories in English, with large text", async ({ openPhone }) => {
-  const page = await openPhone({ locale: "en-GB" });
+  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
   await openAsCamille(page);
   await pressButton(page, /^Your story/);
   await pressButton(page, "Pause");
-  await pressButton(page, /stats/);
+  await pressButton(page, /Stats$/);
   await expect(page.getByText("Seen by")).toBeVisible();
   await enlargeText(page);
   await captureScreen(page, "story-stats.large-text");
@@ -66,51 +70,35 @@ test("stories in English, with large text", async ({ openPhone }) => {
   await captureScreen(page, "story-viewer.large-text");
 });
 
-test("story editor", async ({ page }) => {
+test("stories that cannot be played", async ({ page }) => {
+  await updateDocument(KARIM_STORY_PATH, { is_hidden: true });
   await openAsCamille(page);
-  await pressButton(page, "Ajouter une story");
-  await captureScreen(page, "story-editor.empty");
+  await pressButton(page, /^Story de karim_sti/);
+  await expect(page.getByText("Cette story n’est plus disponible")).toBeVisible();
+  await captureScreen(page, "story-viewer.removed");
   await pressButton(page, "Fermer");
-  await pickMedia(page, "dev/seed/media/story-3.jpg");
-  await pressButton(page, "Texte sur l’image");
-  await fillField(page, "Texte", "Capote baissée");
-  await captureScreen(page, "story-editor.text");
-  await pressButton(page, "Valider");
-  await pressButton(page, "Lier un rasso ou un véhicule");
-  const gathering = page.getByRole("dialog").getByText("Balade du Beaujolais");
-  await expect(gathering).toBeVisible();
-  await captureScreen(page, "story-editor.link");
-  await gathering.click();
-  await fillField(page, "Légende", "Qui vient dimanche ?");
-  await captureScreen(page, "story-editor.default");
-  await page.route("**/uploads/*", (route) => route.abort());
-  await pressButton(page, "Publier");
-  await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
-  await captureScreen(page, "story-editor.failed");
+  await setOffline(page);
+  await pressButton(page, /^Ta story/);
+  await captureScreen(page, "story-viewer.offline");
 });
 
-test("a tall screenshot with long texts, on a small phone", async ({ page, openPhone }) => {
-  await openAsCamille(page, "/gatherings/seed-gathering-1");
-  await expect(page.getByText("Place des Arts")).toBeVisible();
-  const screenshot = { name: "screenshot.png", mimeType: "image/png", buffer: await page.screenshot() };
-  const smallPhone = await openPhone(SMALL_PHONE);
-  await signInAs(smallPhone, "nina.roadster");
-  await pickMedia(smallPhone, screenshot);
-  await pressButton(smallPhone, "Texte sur l’image");
-  await fillField(smallPhone, "Texte", "Rendez-vous dimanche matin, avec le plein fait et les pneus chauds");
-  await pressButton(smallPhone, "Valider");
-  await fillField(smallPhone, "Légende", "Départ à 9 h 30 de la place des Arts, retour par les cols. ".repeat(3));
-  await captureScreen(smallPhone, "story-editor.small");
-  await pressButton(smallPhone, "Publier");
-  await pressButton(smallPhone, /^Ta story/);
-  await pressButton(smallPhone, "Mettre en pause");
-  await expect(smallPhone.getByText("Ta story est publiée")).toBeHidden();
-  await captureScreen(smallPhone, "story-viewer.small");
-  await pressButton(smallPhone, /Voir les stats/);
-  await expect(smallPhone.getByText("Aucune vue")).toBeVisible();
-  await captureScreen(smallPhone, "story-stats.small");
-  await pressButton(smallPhone, "Supprimer la story");
-  await pressMenuItem(smallPhone, "Supprimer");
-  await expect(smallPhone.getByText("Pas de story en ce moment")).toBeVisible();
-  await captureScreen(smallPhone, "story-stats.empty");
+test("stories with five-digit counts and long names", async ({ page }) => {
+  await updateDocument(CAMILLE_STORY_PATH, { view_count: 48_250, like_count: 12_480 });
+  await updateDocument(`users/${getTestUserId("v10.max")}`, {
+    display_name: "Maximilien de La Rochefoucauld",
+    avatar_url: null,
+  });
+  await openAsCamille(page);
+  await pressButton(page, /^Ta story/);
+  await pressButton(page, "Mettre en pause");
+  await captureBothSizes(page, "story-viewer.long");
+  await pressButton(page, "Plus d’options");
+  await captureScreen(page, "story-viewer.menu");
+  await pressMenuItem(page, "Annuler");
+  await setReadFault(page, "pending");
+  await pressButton(page, /Stats$/);
+  await captureScreen(page, "story-stats.loading");
+  await page.goto(`/${CAMILLE_STORY_PATH}/stats`);
+  await expect(page.getByText(/^Maximilien/)).toBeVisible();
+  await captureBothSizes(page, "story-stats.long");
 });

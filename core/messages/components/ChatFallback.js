@@ -33,7 +33,7 @@ export function ChatFallback({ query, canWrite, onAskAvailability }) {
           <EmptyState
             isCompact
             icon="chatbubbles-outline"
-            title={t("messages.emptyChat.title")}
+            title={t(canWrite ? "messages.emptyChat.title" : "messages.emptyChat.closedTitle")}
             message={canWrite && t("messages.emptyChat.message")}
             action={
               canWrite &&

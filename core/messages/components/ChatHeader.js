@@ -27,7 +27,7 @@ function ChatMenuButton({ participant, onOpenProfile }) {
 export function ChatHeader({ participant, isBlocked }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isReachable = Boolean(participant) && !isBlocked;
+  const isReachable = Boolean(participant) && !participant.deleted_at && !isBlocked;
 
   function openProfile() {
     navigation.push("Profile", { userId: participant.id });

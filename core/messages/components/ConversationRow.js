@@ -5,11 +5,12 @@ import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { formatElapsedTime } from "@core/i18n/format";
 import { useSession } from "@core/lib/session";
+import { CertifiedBadge } from "@core/profiles/components/CertifiedBadge";
+import { useListedProfile } from "@core/profiles/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useParticipant } from "../hooks";
 import { ParticipantRow } from "./ParticipantRow";
 
 const ICONS_BY_KIND = { photo: "image-outline", voice: "mic-outline", hidden: "eye-off-outline" };
@@ -18,7 +19,7 @@ export function ConversationRow({ conversation, unreadCount = 0, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
-  const participant = useParticipant(conversation.other_user_id);
+  const participant = useListedProfile(conversation.other_user_id);
   const { kind, text, sender_id: senderId } = conversation.last_message;
   const summary = text || t(`messages.kinds.${kind}`);
   const preview = senderId === userId ? t("messages.ownPreview", { summary }) : summary;
@@ -31,27 +32,26 @@ export function ConversationRow({ conversation, unreadCount = 0, now }) {
         participant={participant}
         avatarSize={52}
         subtitle={null}
-        trailing={
-          <View style={styles.trailing}>
-            <Text variant="caption" color={isUnread ? colors.accent : colors.textSecondary}>
+        titleAccessory={
+          <>
+            {participant?.certified && <CertifiedBadge />}
+            <Text variant="caption" color={isUnread ? colors.accent : colors.textSecondary} style={styles.time}>
               {formatElapsedTime(conversation.updated_at, now)}
             </Text>
-            <Row gap={6} style={styles.indicators}>
-              {conversation.listing_id && <Icon name="pricetag-outline" size={15} color={colors.textSecondary} />}
-              {isUnread && (
-                <View role="img" aria-label={t("messages.unread", { count: unreadCount })}>
-                  <CountBadge count={unreadCount} />
-                </View>
-              )}
-            </Row>
-          </View>
+          </>
         }
       >
-        <Row gap={spacing.xs}>
+        <Row gap={6}>
           {kind !== "text" && <Icon name={ICONS_BY_KIND[kind]} size={16} color={previewColor} />}
           <Text color={previewColor} numberOfLines={1} style={styles.preview}>
             {preview}
           </Text>
+          {conversation.listing_id && <Icon name="pricetag-outline" size={15} color={colors.textSecondary} />}
+          {isUnread && (
+            <View role="img" aria-label={t("messages.unread", { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </Row>
       </ParticipantRow>
     </Touchable>
@@ -60,7 +60,6 @@ export function ConversationRow({ conversation, unreadCount = 0, now }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.surface },
-  trailing: { alignItems: "flex-end", gap: spacing.xs },
-  indicators: { minHeight: 19 },
-  preview: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: "auto" },
+  preview: { flex: 1 },
 });

@@ -5,10 +5,10 @@ import { colors, radius } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-/** A UserRow for the result of useParticipant, which may be loading or deleted. */
+/** A UserRow for a `participant` who may be loading (undefined), unreadable (null) or deleted. */
 export function ParticipantRow({ participant, avatarSize, ...rowProps }) {
   const { t } = useTranslation();
-  if (participant) {
+  if (participant && !participant.deleted_at) {
     return <UserRow user={participant} avatarSize={avatarSize} {...rowProps} />;
   }
   return (
@@ -18,7 +18,7 @@ export function ParticipantRow({ participant, avatarSize, ...rowProps }) {
           <Icon name="person" size={avatarSize / 2} color={colors.textSecondary} />
         </View>
       }
-      title={participant === null ? t("messages.deletedAccount") : ""}
+      title={participant === undefined ? "" : t("messages.deletedAccount")}
       titleColor={colors.textSecondary}
       titleLineCount={1}
       {...rowProps}

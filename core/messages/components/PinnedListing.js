@@ -14,7 +14,7 @@ export function PinnedListing({ listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: listing.vehicle_id })} style={styles.card}>
+    <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: listing.vehicle_id })} style={styles.bar}>
       <ListRow
         leading={<VehiclePhoto url={listing.vehicle.photo_url} category={listing.category} style={styles.photo} />}
         title={formatVehicleName(listing.vehicle)}
@@ -39,15 +39,13 @@ export function PinnedListing({ listing }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginHorizontal: spacing.lg,
-    marginTop: 10,
-    marginBottom: spacing.xs,
-    padding: spacing.sm,
-    paddingRight: spacing.md,
-    borderRadius: radius.card,
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  photo: { width: 64, height: 48, borderRadius: radius.field },
+  photo: { width: 56, height: 44, borderRadius: radius.field },
   badge: { alignSelf: "center" },
 });

@@ -1,12 +1,13 @@
 import { Avatar } from "@core/components/ui/Avatar";
 import { Icon } from "@core/components/ui/Icon";
 import { IconTile } from "@core/components/ui/IconTile";
+import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { formatElapsedTime } from "@core/i18n/format";
 import { openLinkPath } from "@core/lib/links";
 import { useSession } from "@core/lib/session";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { buildNotificationText } from "@pleins-phares/functions/domain/notificationText";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -34,7 +35,7 @@ export function NotificationRow({ notification, now }) {
   const { t, i18n } = useTranslation();
   const session = useSession();
   const { type, path, isNew } = notification;
-  const { data: actor } = useProfile(notification.actor_ids.at(-1));
+  const actor = useListedProfile(notification.actor_ids.at(-1));
   const params = { ...notification.params, actor_name: actor?.display_name ?? t("notifications.removedActor") };
   const { title, body } = buildNotificationText({ ...notification, params }, i18n.language);
   const elapsedTime = formatElapsedTime(notification.created_at, now);
@@ -53,12 +54,18 @@ export function NotificationRow({ notification, now }) {
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
-        {Boolean(body) && <Text color={colors.textSecondary}>{body}</Text>}
-        <Text variant="caption" color={isNew ? colors.accent : colors.textSecondary}>
-          {elapsedTime}
-        </Text>
+        {Boolean(body) && (
+          <Text color={colors.textSecondary} style={styles.body}>
+            {body}
+          </Text>
+        )}
+        <Row gap={6}>
+          {isNew && <View style={styles.newIndicator} />}
+          <Text variant="caption" color={isNew ? colors.accent : colors.textSecondary}>
+            {elapsedTime}
+          </Text>
+        </Row>
       </View>
-      {isNew && <View style={styles.newIndicator} />}
     </Container>
   );
 }
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, gap: 2 },
+  body: { fontSize: 14, lineHeight: 19 },
   typeBadge: {
     position: "absolute",
     right: -5,
@@ -85,5 +93,5 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     borderRadius: radius.full,
   },
-  newIndicator: { width: 10, height: 10, marginTop: 6, borderRadius: radius.full, backgroundColor: colors.accent },
+  newIndicator: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.accent },
 });

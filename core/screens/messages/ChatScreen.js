@@ -41,8 +41,8 @@ export default function ChatScreen({ route }) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
         <ChatHeader participant={participant} isBlocked={isBlocked} />
         <View style={styles.fill}>
-          <ConnectionStatus query={query} />
           {listing && !isBlocked && <PinnedListing listing={listing} />}
+          <ConnectionStatus query={query} />
           {rows.length > 0 ? (
             <MessageList
               ref={listRef}

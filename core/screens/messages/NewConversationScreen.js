@@ -6,7 +6,7 @@ import { EmptyState } from "@core/components/ui/EmptyState";
 import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { useRelatedUsers } from "@core/friends/hooks";
 import { ParticipantRow } from "@core/messages/components/ParticipantRow";
-import { useParticipant } from "@core/messages/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { useTranslation } from "react-i18next";
 
 const AVATAR_SIZE = 44;
@@ -14,7 +14,7 @@ const AVATAR_SIZE = 44;
 function FriendRow({ userId, onPress }) {
   return (
     <Card>
-      <ParticipantRow participant={useParticipant(userId)} avatarSize={AVATAR_SIZE} onPress={onPress} />
+      <ParticipantRow participant={useListedProfile(userId)} avatarSize={AVATAR_SIZE} onPress={onPress} />
     </Card>
   );
 }

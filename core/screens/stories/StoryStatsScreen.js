@@ -4,7 +4,7 @@ import { ScreenHeader } from "@core/components/layout/ScreenHeader";
 import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { NoStories } from "@core/stories/components/NoStories";
 import { StoryStats } from "@core/stories/components/stats/StoryStats";
-import { StoryGridSkeleton } from "@core/stories/components/StoryTile";
+import { StoryCarouselSkeleton } from "@core/stories/components/stats/StoryCarousel";
 import { useStoryArchive } from "@core/stories/hooks";
 import { spacing } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -18,7 +18,7 @@ export default function StoryStatsScreen({ route }) {
   }
   const skeleton = (
     <View style={styles.skeleton}>
-      <StoryGridSkeleton />
+      <StoryCarouselSkeleton />
       <ListSkeleton pictureSize={44} isPictureRound />
     </View>
   );

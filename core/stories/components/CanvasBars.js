@@ -30,6 +30,7 @@ export function CanvasBottomBar({ children }) {
       style={[styles.bar, styles.bottom, { paddingBottom: insets.bottom + spacing.md }]}
     >
       <LinearGradient colors={[colors.backgroundTransparent, colors.backdrop]} style={styles.bottomFade} />
+      <LinearGradient colors={[colors.backdrop, colors.background]} locations={[0, 0.4]} style={styles.bottomFill} />
       {children}
     </KeyboardStickyView>
   );
@@ -38,7 +39,8 @@ export function CanvasBottomBar({ children }) {
 const styles = StyleSheet.create({
   bar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
   top: { top: 0, gap: spacing.sm, paddingHorizontal: spacing.md },
-  bottom: { bottom: 0, gap: spacing.md, paddingHorizontal: spacing.lg, backgroundColor: colors.backdrop },
+  bottom: { bottom: 0, gap: spacing.md, paddingHorizontal: spacing.lg },
+  bottomFill: { position: "absolute", inset: 0, pointerEvents: "none" },
   topFade: { position: "absolute", top: 0, left: 0, right: 0, bottom: -spacing.xxl, pointerEvents: "none" },
   bottomFade: {
     position: "absolute",

@@ -5,7 +5,8 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 import { scheduleOnRN } from "react-native-worklets";
 import { OverlayLabel } from "./OverlayLabel";
 
-const FONT_SIZE_TO_WIDTH_RATIO = 0.088;
+const MAX_SHORT_TEXT_LENGTH = 40;
+const FONT_SIZE_TO_WIDTH_RATIOS = { short: 0.088, long: 0.064 };
 // The viewer's controls cover the canvas outside this range.
 const MIN_Y = 0.16;
 const MAX_Y = 0.8;
@@ -18,6 +19,7 @@ function clampPosition({ x, y }, widthFraction) {
 /** The text of a story, centred on `overlay.x` and `overlay.y`. With `onMove` and `onPress` it can be dragged and tapped. */
 export function TextOverlay({ overlay: { text, style, x, y }, canvasWidth, canvasHeight, onMove, onPress }) {
   const isEditable = Boolean(onMove);
+  const fontSize = canvasWidth * FONT_SIZE_TO_WIDTH_RATIOS[text.length > MAX_SHORT_TEXT_LENGTH ? "long" : "short"];
   const position = useSharedValue({ x, y });
   const widthFraction = useSharedValue(0);
   const positionStyle = useAnimatedStyle(() => {
@@ -48,7 +50,7 @@ export function TextOverlay({ overlay: { text, style, x, y }, canvasWidth, canva
           onLayout={({ nativeEvent }) => widthFraction.set(nativeEvent.layout.width / canvasWidth)}
           style={[styles.label, positionStyle]}
         >
-          <OverlayLabel text={text} overlayStyle={style} fontSize={canvasWidth * FONT_SIZE_TO_WIDTH_RATIO} />
+          <OverlayLabel text={text} overlayStyle={style} fontSize={fontSize} />
         </Animated.View>
       </GestureDetector>
     </View>

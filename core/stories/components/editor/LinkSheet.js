@@ -42,7 +42,9 @@ function GatheringOptions({ onSelect }) {
     period: { preset: "all" },
     category: null,
   });
-  const savedGatherings = useFavourites("gathering_save").items.filter(({ status }) => status !== "cancelled");
+  const savedGatherings = useFavourites("gathering_save")
+    .items.filter(({ status }) => status !== "cancelled")
+    .sort((first, second) => first.starts_at - second.starts_at);
   const otherGatherings = upcomingGatherings.filter(({ id }) => !savedGatherings.some((saved) => saved.id === id));
   return (
     <OptionList

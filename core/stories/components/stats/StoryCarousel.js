@@ -1,3 +1,4 @@
+import { Skeleton, SkeletonBlock } from "@core/components/ui/Skeleton";
 import { colors, radius } from "@themes";
 import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
@@ -62,6 +63,14 @@ export function StoryCarousel({ stories, selectedIndex, onSelect }) {
   );
 }
 
+export function StoryCarouselSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width={ITEM_WIDTH} height={ITEM_HEIGHT} borderRadius={radius.card} />
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   item: {
     width: ITEM_WIDTH,
@@ -73,4 +82,5 @@ const styles = StyleSheet.create({
   },
   selectedItem: { borderColor: colors.accent },
   thumbnail: { flex: 1 },
+  skeleton: { alignItems: "center" },
 });

@@ -1,6 +1,6 @@
 import { Card } from "@core/components/ui/Card";
 import { Figures } from "@core/components/ui/Figures";
-import { formatCount, formatDate } from "@core/i18n/format";
+import { formatDate, formatNumber } from "@core/i18n/format";
 import { useNow } from "@core/lib/useNow";
 import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 import { useTranslation } from "react-i18next";
@@ -11,8 +11,8 @@ export function StoryFigures({ story }) {
   const now = useNow();
   const remainingTime = roundDuration(story.expires_at - now);
   const figures = [
-    { value: formatCount(story.view_count), label: t("stories.stats.views", { count: story.view_count }) },
-    { value: formatCount(story.like_count), label: t("stories.stats.likes", { count: story.like_count }) },
+    { value: formatNumber(story.view_count), label: t("stories.stats.views", { count: story.view_count }) },
+    { value: formatNumber(story.like_count), label: t("stories.stats.likes", { count: story.like_count }) },
     isStoryActive(story, now)
       ? { ...remainingTime, label: t("stories.stats.remaining", { count: remainingTime.value }) }
       : { value: formatDate(story.expires_at, { style: "dayMonth" }), label: t("stories.stats.expired") },

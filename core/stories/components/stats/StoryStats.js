@@ -1,8 +1,9 @@
 import { QueryList } from "@core/components/layout/QueryList";
 import { Screen } from "@core/components/layout/Screen";
 import { ScreenHeader } from "@core/components/layout/ScreenHeader";
-import { EmptyState } from "@core/components/ui/EmptyState";
 import { IconButton } from "@core/components/ui/IconButton";
+import { IconTile } from "@core/components/ui/IconTile";
+import { ListRow } from "@core/components/ui/ListRow";
 import { Notice } from "@core/components/ui/Notice";
 import { ListSkeleton } from "@core/components/ui/Skeleton";
 import { Text } from "@core/components/ui/Text";
@@ -56,6 +57,7 @@ export function StoryStats({ archiveQuery, initialStoryId }) {
         query={query}
         items={items}
         renderItem={renderView}
+        isFallbackCentered={false}
         onRefresh={archiveQuery.refetch}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -73,11 +75,10 @@ export function StoryStats({ archiveQuery, initialStoryId }) {
         }
         skeleton={<ListSkeleton rowCount={4} pictureSize={44} isPictureRound />}
         empty={
-          <EmptyState
-            isCompact
-            icon="eye-outline"
+          <ListRow
+            leading={<IconTile icon="eye-outline" />}
             title={t("stories.stats.noViews")}
-            message={t("stories.stats.noViewsHint")}
+            subtitle={t("stories.stats.noViewsHint")}
           />
         }
       />

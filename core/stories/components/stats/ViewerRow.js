@@ -2,7 +2,7 @@ import { Icon } from "@core/components/ui/Icon";
 import { formatElapsedTime } from "@core/i18n/format";
 import { useNow } from "@core/lib/useNow";
 import { UserRow } from "@core/profiles/components/UserRow";
-import { useProfile } from "@core/profiles/hooks";
+import { useListedProfile } from "@core/profiles/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ export function ViewerRow({ view }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { data: user } = useProfile(view.user_id);
+  const user = useListedProfile(view.user_id);
   if (!user) {
     return null;
   }

@@ -60,7 +60,9 @@ export function AuthorStories({ authorId, initialStoryId, nextAuthorId, isDraggi
   }
 
   if (!story) {
-    return <ViewerFallback query={query} onSkip={nextAuthorId && onNextAuthor} />;
+    return (
+      <ViewerFallback query={query} authorId={authorId} hasNextAuthor={Boolean(nextAuthorId)} onSkip={onNextAuthor} />
+    );
   }
   return (
     <>

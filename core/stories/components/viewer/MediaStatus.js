@@ -1,8 +1,7 @@
-import { Card } from "@core/components/ui/Card";
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { useIsOnline } from "@core/lib/network";
 import { translateError } from "@core/lib/toast";
-import { colors, spacing } from "@themes";
+import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -11,9 +10,9 @@ export function MediaStatus({ hasFailed, error, onRetry }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <View style={[styles.layer, !hasFailed && styles.passive]}>
+    <View style={[styles.layer, hasFailed ? styles.failed : styles.loading]}>
       {hasFailed ? (
-        <Card>
+        <View>
           <EmptyState
             isCompact
             icon={isOnline ? "warning-outline" : "cloud-offline-outline"}
@@ -21,7 +20,7 @@ export function MediaStatus({ hasFailed, error, onRetry }) {
             message={error ? translateError(error) : t("stories.viewer.mediaFailed")}
             action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
           />
-        </Card>
+        </View>
       ) : (
         <ActivityIndicator size="large" color={colors.textPrimary} aria-label={t("common.loading")} />
       )}
@@ -30,6 +29,7 @@ export function MediaStatus({ hasFailed, error, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, justifyContent: "center", padding: spacing.xl, pointerEvents: "box-none" },
-  passive: { pointerEvents: "none" },
+  layer: { position: "absolute", inset: 0, justifyContent: "center" },
+  failed: { backgroundColor: colors.background, pointerEvents: "box-none" },
+  loading: { pointerEvents: "none" },
 });

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+export const SEGMENT_HEIGHT = 3;
+
 /** One bar per story. The bar at `index` fills with the shared value `progress`. */
 export function ProgressSegments({ index, storyCount, progress }) {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export function ProgressSegments({ index, storyCount, progress }) {
 }
 
 const styles = StyleSheet.create({
-  segment: { flex: 1, height: 3, borderRadius: radius.full, overflow: "hidden" },
+  segment: { flex: 1, height: SEGMENT_HEIGHT, borderRadius: radius.full, overflow: "hidden" },
   fill: { position: "absolute", inset: 0, backgroundColor: colors.textPrimary, transformOrigin: "left" },
   track: { opacity: 0.35 },
 });

@@ -1,3 +1,4 @@
+import { IconButton } from "@core/components/ui/IconButton";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
@@ -31,7 +32,7 @@ export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, o
   const isVideo = story.media_type === "video";
   const isReady = mediaStatus === "readyToPlay";
   const isPaused = isSuspended || isHeld || isPausedByButton || isReplying || isMenuOpen;
-  const hasSigningFailed = !urls.imageUrl && !signingQuery.isFetching;
+  const hasFailed = mediaStatus === "error" || (!urls.imageUrl && !signingQuery.isFetching);
   const progress = useStoryProgress({
     durationMs: isVideo ? story.duration_ms : PHOTO_DURATION_MS,
     isRunning: isReady && !isPaused,
@@ -69,22 +70,19 @@ export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, o
       </StoryCanvas>
       <Pressable aria-label={t("stories.viewer.previous")} style={styles.previousArea} {...buildTapProps(onPrevious)} />
       <Pressable aria-label={t("stories.viewer.next")} style={styles.nextArea} {...buildTapProps(onNext)} />
-      {!isReady && (
-        <MediaStatus
-          hasFailed={mediaStatus === "error" || hasSigningFailed}
-          error={signingQuery.error}
-          onRetry={onRetry}
-        />
-      )}
+      {!isReady && <MediaStatus hasFailed={hasFailed} error={signingQuery.error} onRetry={onRetry} />}
       <View style={[styles.controls, isHeld && styles.hidden]}>
         <CanvasTopBar>
           <ProgressSegments index={index} storyCount={stories.length} progress={progress} />
-          <ViewerHeader
-            story={story}
-            isPaused={isPausedByButton}
-            onPausedChange={setIsPausedByButton}
-            onMenuPress={openMenu}
-          />
+          <ViewerHeader authorId={story.author_id} createdAt={story.created_at}>
+            <IconButton
+              icon={isPausedByButton ? "play" : "pause"}
+              iconSize={20}
+              label={t(isPausedByButton ? "stories.viewer.resume" : "stories.viewer.pause")}
+              onPress={() => setIsPausedByButton(!isPausedByButton)}
+            />
+            <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={openMenu} />
+          </ViewerHeader>
         </CanvasTopBar>
         <ViewerFooter story={story} onReplyingChange={setIsReplying} />
       </View>

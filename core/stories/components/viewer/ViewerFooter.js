@@ -43,7 +43,7 @@ function MainAction({ story, onReplyingChange }) {
 export function ViewerFooter({ story, onReplyingChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useSession();
+  const isOwn = useSession().userId === story.author_id;
   const { linked_gathering_id: gatheringId, linked_vehicle_id: vehicleId } = story;
 
   function openLink() {
@@ -64,8 +64,8 @@ export function ViewerFooter({ story, onReplyingChange }) {
       <Row>
         <MainAction story={story} onReplyingChange={onReplyingChange} />
         {story.media_type === "video" && <SoundButton />}
-        <View style={styles.like}>
-          <ReactionButton type="story_like" target={story} hasCount={story.author_id === userId} />
+        <View style={!isOwn && styles.like}>
+          <ReactionButton type="story_like" target={story} hasCount={isOwn} />
         </View>
       </Row>
     </CanvasBottomBar>

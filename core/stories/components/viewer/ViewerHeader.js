@@ -1,6 +1,5 @@
 import { BackButton } from "@core/components/layout/BackButton";
 import { Avatar } from "@core/components/ui/Avatar";
-import { IconButton } from "@core/components/ui/IconButton";
 import { Row } from "@core/components/ui/Row";
 import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
@@ -13,28 +12,27 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { roundDuration } from "../../format";
 
-export function ViewerHeader({ story, isPaused, onPausedChange, onMenuPress }) {
+/** The author, the age of the story once `createdAt` is known, the buttons in `children` and the close button. */
+export function ViewerHeader({ authorId, createdAt, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: author } = useProfile(story.author_id);
-  const age = roundDuration(useNow() - story.created_at);
+  const { data: author } = useProfile(authorId);
+  const age = roundDuration(useNow() - createdAt);
   return (
     <Row gap={0} style={styles.header}>
-      <Touchable onPress={() => navigation.push("Profile", { userId: story.author_id })} style={styles.author}>
+      <Touchable
+        label={author ? undefined : t("stories.viewer.openProfile")}
+        onPress={() => navigation.push("Profile", { userId: authorId })}
+        style={styles.author}
+      >
         <Avatar user={author} size={36} />
         <Text variant="strong" numberOfLines={1} style={styles.handle}>
           {author?.handle}
         </Text>
         {author?.certified && <CertifiedBadge />}
-        <Text>{`${age.value}\u00a0${age.unit}`}</Text>
+        {createdAt !== undefined && <Text>{`${age.value}\u00a0${age.unit}`}</Text>}
       </Touchable>
-      <IconButton
-        icon={isPaused ? "play" : "pause"}
-        iconSize={20}
-        label={t(isPaused ? "stories.viewer.resume" : "stories.viewer.pause")}
-        onPress={() => onPausedChange(!isPaused)}
-      />
-      <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={onMenuPress} />
+      {children}
       <BackButton isModal />
     </Row>
   );
