@@ -77,6 +77,14 @@ test("publishes a video of 30.0 s with its poster", async () => {
   expect(await publishDraft()).toMatchObject({ poster_url: PHOTO_URL });
 });
 
+test("offers no sound button, since a video is published with its sound", async () => {
+  await pickVideo({});
+
+  await screen.findByLabelText("Story preview");
+
+  expect(screen.queryByLabelText("Turn sound off")).not.toBeOnTheScreen();
+});
+
 test.each([
   [{ durationSeconds: 31 }, "This video is longer than 30 seconds."],
   [{ byteCount: 51 * 1024 * 1024 }, "This file is over 50 MB."],
@@ -108,17 +116,20 @@ test("publishes the text with its style and position", async () => {
   expect(await publishDraft()).toMatchObject({ overlay: { text: "En route", style: "plate", x: 0.5, y: 0.66 } });
 });
 
-test("stores a drag as a fraction of the canvas", async () => {
+test.each([
+  ["as a fraction of the canvas", { translationX: 97.5 }, { x: 0.75, y: 0.3 }],
+  ["above the bottom controls", { translationY: 600 }, { x: 0.5, y: 0.7 }],
+])("stores a drag %s", async (description, translation, expectedPosition) => {
   await pickFromLibrary();
   await pressButton("Text on the picture");
   await typeText("Text", "En route");
   await pressButton("Confirm");
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId("overlay-pan"), [{ translationX: 0 }, { translationX: 97.5 }]),
+    fireGestureHandler(getByGestureTestId("overlay-pan"), [{ translationX: 0 }, translation]),
   );
 
-  expect(await publishDraft()).toMatchObject({ overlay: { x: 0.75, y: 0.3 } });
+  expect(await publishDraft()).toMatchObject({ overlay: expectedPosition });
 });
 
 test("a linked vehicle replaces the linked gathering", async () => {

@@ -218,6 +218,18 @@ describe("a reply", () => {
     expect(screen.getByDisplayValue("Superbe")).toBeOnTheScreen();
   });
 
+  test("is a new message once edited after a lost response", async () => {
+    const sendMessage = jest.fn().mockRejectedValueOnce({ code: "functions/deadline-exceeded" });
+    await renderViewer({ commands: { sendMessage } });
+    await typeText("Reply to the story", "Superbe");
+    await pressButton("Send reply");
+
+    await typeText("Reply to the story", "Magnifique");
+    await pressButton("Send reply");
+
+    expect(sendMessage.mock.calls[1][0].messageId).not.toBe(sendMessage.mock.calls[0][0].messageId);
+  });
+
   test("is not offered to a stranger", async () => {
     await renderViewer({ params: { authorId: "zoe" }, expectedText: "Other author" });
 
@@ -237,6 +249,12 @@ describe("a video", () => {
 
   test("plays with sound", async () => {
     await waitFor(() => expect(player).toMatchObject({ playing: true, muted: false }));
+  });
+
+  test("is muted by the sound button", async () => {
+    await pressButton("Turn sound off");
+
+    expect(player.muted).toBe(true);
   });
 
   test("pauses while the screen is held", () => {

@@ -1,10 +1,7 @@
-import { IconButton } from "@core/components/ui/IconButton";
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useViewerStore } from "../hooks";
 
 // With the default mode of iOS, even a muted video stops the user's music.
 function configurePlayer(player) {
@@ -22,8 +19,7 @@ function applyPlaybackState(player, { isPaused, isMuted, isLooping }) {
 }
 
 /** Fits a video in the canvas. `onStatusChange` receives "loading", "readyToPlay" or "error". */
-export function StoryVideo({ url, isPaused, isLooping = false, onStatusChange, onEnd }) {
-  const { isMuted } = useViewerStore();
+export function StoryVideo({ url, isPaused, isMuted = false, isLooping = false, onStatusChange, onEnd }) {
   // A renewed signature in `url` would create another player and restart the video.
   const [initialUrl] = useState(url);
   const player = useVideoPlayer(initialUrl, configurePlayer);
@@ -42,20 +38,6 @@ export function StoryVideo({ url, isPaused, isLooping = false, onStatusChange, o
       // Android's default surface ignores rounded corners and the transform of the closing swipe.
       surfaceType="textureView"
       style={styles.video}
-    />
-  );
-}
-
-export function SoundButton() {
-  const { t } = useTranslation();
-  const { isMuted, toggleSound } = useViewerStore();
-  return (
-    <IconButton
-      isFilled
-      icon={isMuted ? "volume-mute" : "volume-high"}
-      iconSize={20}
-      label={t(isMuted ? "stories.viewer.unmute" : "stories.viewer.mute")}
-      onPress={toggleSound}
     />
   );
 }

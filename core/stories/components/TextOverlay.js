@@ -7,9 +7,9 @@ import { OverlayLabel } from "./OverlayLabel";
 
 const MAX_SHORT_TEXT_LENGTH = 40;
 const FONT_SIZE_TO_WIDTH_RATIOS = { short: 0.088, long: 0.064 };
-// The viewer's controls cover the canvas outside this range.
+// The controls of the editor and of the viewer cover the canvas outside this range.
 const MIN_Y = 0.16;
-const MAX_Y = 0.8;
+const MAX_Y = 0.7;
 
 function clampPosition({ x, y }, widthFraction) {
   "worklet";

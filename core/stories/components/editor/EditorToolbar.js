@@ -5,10 +5,9 @@ import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CanvasTopBar } from "../CanvasBars";
-import { SoundButton } from "../StoryVideo";
 
 /** `onOpenSheet` receives "overlay" or "link". */
-export function EditorToolbar({ isVideo, disabled, pickActions, onOpenSheet }) {
+export function EditorToolbar({ disabled, pickActions, onOpenSheet }) {
   const { t } = useTranslation();
   const { showMenu } = useActionMenu();
   const tools = [
@@ -25,7 +24,6 @@ export function EditorToolbar({ isVideo, disabled, pickActions, onOpenSheet }) {
       <Row style={styles.toolbar}>
         <BackButton isModal isFilled />
         <Row>
-          {isVideo && <SoundButton />}
           {tools.map((tool) => (
             <IconButton key={tool.icon} isFilled iconSize={22} disabled={disabled} {...tool} />
           ))}

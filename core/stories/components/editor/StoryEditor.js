@@ -54,7 +54,7 @@ export function StoryEditor({ media, pickActions, onPublished }) {
         {isVideo && <StoryVideo key={media.file.uri} isLooping url={media.file.uri} isPaused={!isScreenActive} />}
         <Pressable aria-hidden tabIndex={-1} onPress={() => Keyboard.dismiss()} style={StyleSheet.absoluteFill} />
       </StoryCanvas>
-      <EditorToolbar isVideo={isVideo} disabled={isSubmitting} pickActions={pickActions} onOpenSheet={setOpenSheet} />
+      <EditorToolbar disabled={isSubmitting} pickActions={pickActions} onOpenSheet={setOpenSheet} />
       <CanvasBottomBar>
         <StoryLink
           gatheringId={draft.linked_gathering_id}

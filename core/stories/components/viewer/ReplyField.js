@@ -21,10 +21,15 @@ export function ReplyField({ authorId, onFocusChange }) {
   const reply = repliesByAuthorId[authorId] ?? "";
   const text = reply.trim();
 
+  // After a lost response, the server would ignore an edited text under the same id.
+  function changeReply(value) {
+    setReply(authorId, value);
+    setMessageId(session.database.generateId());
+  }
+
   const { runAction: sendReply, isPending } = useAction(async () => {
     await sendStoryReply(session, { messageId, authorId, text: t("stories.reply.message", { text }) });
-    setReply(authorId, "");
-    setMessageId(session.database.generateId());
+    changeReply("");
     Keyboard.dismiss();
     showToast(t("stories.reply.sent"));
   });
@@ -37,7 +42,7 @@ export function ReplyField({ authorId, onFocusChange }) {
       maxLength={MAX_REPLY_LENGTH}
       enterKeyHint="send"
       submitBehavior="submit"
-      onChangeText={(value) => setReply(authorId, value)}
+      onChangeText={changeReply}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       onSubmitEditing={() => text !== "" && !isPending && sendReply()}

@@ -2,7 +2,7 @@ import { IconButton } from "@core/components/ui/IconButton";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
-import { useRecordStoryView } from "../../hooks";
+import { useRecordStoryView, useViewerStore } from "../../hooks";
 import { getStoryUrls, useSignedStoryUrls } from "../../signedMedia";
 import { useStoryMenu } from "../../useStoryMenu";
 import { useStoryProgress } from "../../useStoryProgress";
@@ -24,6 +24,7 @@ export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, o
   const signingQuery = useSignedStoryUrls(stories);
   const urls = getStoryUrls(story, signingQuery.data[story.id]);
   const { isMenuOpen, openMenu } = useStoryMenu(story);
+  const { isMuted } = useViewerStore();
   const [mediaStatus, setMediaStatus] = useState("loading");
   const [isHeld, setIsHeld] = useState(false);
   const [isPausedByButton, setIsPausedByButton] = useState(false);
@@ -65,7 +66,7 @@ export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, o
         overlay={story.overlay}
       >
         {urls.videoUrl && (
-          <StoryVideo url={urls.videoUrl} isPaused={isPaused} onStatusChange={setMediaStatus} onEnd={onNext} />
+          <StoryVideo url={urls.videoUrl} isPaused={isPaused} isMuted={isMuted} onStatusChange={setMediaStatus} onEnd={onNext} />
         )}
       </StoryCanvas>
       <Pressable aria-label={t("stories.viewer.previous")} style={styles.previousArea} {...buildTapProps(onPrevious)} />

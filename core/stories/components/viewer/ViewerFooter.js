@@ -13,8 +13,8 @@ import { StyleSheet, View } from "react-native";
 import { AUDIENCE_ICONS } from "../../appearance";
 import { CanvasBottomBar } from "../CanvasBars";
 import { StoryLink } from "../StoryLink";
-import { SoundButton } from "../StoryVideo";
 import { ReplyField } from "./ReplyField";
+import { SoundButton } from "./SoundButton";
 
 // The author gets the stats, a friend the reply field, and anyone else the way to the profile.
 function MainAction({ story, onReplyingChange }) {
