@@ -11,7 +11,7 @@ import { buildInboxItems, selectVisibleNotifications } from "./inbox";
 import {
   buildInboxQuery,
   buildPushPreferencesQuery,
-  invalidateChangedGatherings,
+  refetchChangedGatherings,
   markNotificationsRead,
   savePushPreference,
   subscribeToUnreadNotifications,
@@ -44,7 +44,7 @@ export function useUnreadNotificationCount() {
 export function useChangedGatheringRefresh() {
   const session = useSession();
   const { data: notifications } = useQuery({ queryKey: UNREAD_KEY, queryFn: skipToken });
-  useEffect(() => invalidateChangedGatherings(session, notifications ?? []), [session, notifications]);
+  useEffect(() => refetchChangedGatherings(session, notifications ?? []), [session, notifications]);
 }
 
 /** Returns the inbox's paged `query` and its `items`. Unread items are marked read, and stay `isNew` until unmount. */

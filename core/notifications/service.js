@@ -1,3 +1,4 @@
+import { buildGatheringQuery } from "@core/gatherings/service";
 import { buildPagedQuery } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
 import { CATEGORIES_BY_TYPE } from "@pleins-phares/functions/domain/notifications";
@@ -43,10 +44,14 @@ export function invalidateLinkedDocument({ queryClient }, path) {
   }
 }
 
-export function invalidateChangedGatherings(session, notifications) {
-  notifications
-    .filter(({ type }) => CATEGORIES_BY_TYPE[type] === "gathering_changes")
-    .forEach(({ path }) => invalidateLinkedDocument(session, path));
+/** Fetches each gathering that `notifications` report a change to, which also corrects the cached lists. */
+export function refetchChangedGatherings(session, notifications) {
+  for (const { type, path } of notifications) {
+    if (CATEGORIES_BY_TYPE[type] === "gathering_changes" && path) {
+      const [, gatheringId] = path.split("/");
+      session.queryClient.prefetchQuery({ ...buildGatheringQuery(session, gatheringId), staleTime: 0 });
+    }
+  }
 }
 
 export function buildPushPreferencesQuery({ database, userId }) {

@@ -125,9 +125,7 @@ test.each([
   await typeText("Text", "En route");
   await pressButton("Confirm");
 
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("overlay-pan"), [{ translationX: 0 }, translation]),
-  );
+  await act(async () => fireGestureHandler(getByGestureTestId("overlay-pan"), [{ translationX: 0 }, translation]));
 
   expect(await publishDraft()).toMatchObject({ overlay: expectedPosition });
 });

@@ -66,7 +66,13 @@ export function StoryPlayer({ stories, index, isSuspended, onPrevious, onNext, o
         overlay={story.overlay}
       >
         {urls.videoUrl && (
-          <StoryVideo url={urls.videoUrl} isPaused={isPaused} isMuted={isMuted} onStatusChange={setMediaStatus} onEnd={onNext} />
+          <StoryVideo
+            url={urls.videoUrl}
+            isPaused={isPaused}
+            isMuted={isMuted}
+            onStatusChange={setMediaStatus}
+            onEnd={onNext}
+          />
         )}
       </StoryCanvas>
       <Pressable aria-label={t("stories.viewer.previous")} style={styles.previousArea} {...buildTapProps(onPrevious)} />
