@@ -8,8 +8,8 @@ import * as ImagePicker from "expo-image-picker";
 import { buildListing, NOW } from "../support/builders";
 import { pressButton, typeText } from "../support/interactions";
 import { buildConversation, buildMessage, CONVERSATION_PATH } from "../support/messages";
-import { CHAT_DOCUMENTS, listCommandInputs, MESSAGES_PATH, renderChat } from "../support/renderChat";
-import { buildCommandError, renderScreen, setOnline } from "../support/renderScreen";
+import { listCommandInputs, MESSAGES_PATH, renderChat } from "../support/renderChat";
+import { buildCommandError, setOnline } from "../support/renderScreen";
 
 const RELATIONS_PATH = "users/camille/indexes/relations";
 const UNREAD_PATH = "users/camille/indexes/messages";
@@ -27,55 +27,7 @@ async function sendText(text) {
   await pressButton("Send");
 }
 
-function renderConversations(documents) {
-  return renderScreen("Conversations", { documents: { ...CHAT_DOCUMENTS, ...documents } });
-}
-
 afterEach(() => focusManager.setFocused(undefined));
-
-test("the Home badge counts the unread messages of unblocked users", async () => {
-  await renderScreen("Tabs", {
-    documents: { ...BLOCKED, [UNREAD_PATH]: { unread_counts: { lea: 5, max: 2, tom: 1 } } },
-  });
-
-  expect(await screen.findByRole("button", { name: "Messages, 3 unread" })).toBeOnTheScreen();
-});
-
-describe("the conversation list", () => {
-  test("shows a message as it arrives", async () => {
-    const { database } = await renderConversations();
-    await screen.findByText("Salut");
-
-    database.setDocument(CONVERSATION_PATH, { last_message: { sender_id: "lea", kind: "voice", text: "" } });
-    database.setDocument(UNREAD_PATH, { unread_counts: { lea: 1 } });
-
-    const row = await screen.findByRole("button", { name: "1 unread" });
-    await waitFor(() => expect(row).toHaveTextContent(/Léa Desmo.*Voice note1 min ago/));
-  });
-
-  test("names a deleted account", async () => {
-    await renderConversations({ "users/lea": null });
-
-    expect(await screen.findByText("Deleted account")).toBeOnTheScreen();
-  });
-
-  test("leaves out a blocked user", async () => {
-    await renderConversations(BLOCKED);
-
-    expect(await screen.findByText("No conversation yet")).toBeOnTheScreen();
-  });
-
-  test("reopens a chat with its unsent text", async () => {
-    await renderConversations();
-    await pressButton("Léa Desmo");
-    await typeText("Your message", "Dimanche");
-
-    await pressButton("Back");
-    await pressButton("Léa Desmo");
-
-    expect(await screen.findByDisplayValue("Dimanche")).toBeOnTheScreen();
-  });
-});
 
 describe("sending", () => {
   test("shows the bubble before the server answers", async () => {

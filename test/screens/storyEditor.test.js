@@ -118,7 +118,7 @@ test("publishes the text with its style and position", async () => {
 
 test.each([
   ["as a fraction of the canvas", { translationX: 97.5 }, { x: 0.75, y: 0.3 }],
-  ["above the bottom controls", { translationY: 600 }, { x: 0.5, y: 0.7 }],
+  ["above the bottom controls", { translationX: 0, translationY: 600 }, { x: 0.5, y: 0.7 }],
 ])("stores a drag %s", async (description, translation, expectedPosition) => {
   await pickFromLibrary();
   await pressButton("Text on the picture");
