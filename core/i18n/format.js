@@ -3,6 +3,7 @@ import * as dates from "@pleins-phares/functions/domain/dates";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@pleins-phares/functions/domain/durations";
 import { i18n } from "./index";
 
+const MIN_GROUPED_NUMBER = 1000;
 const MIN_ABBREVIATED_COUNT = 10_000;
 const DAYS_PER_WEEK = 7;
 
@@ -52,6 +53,10 @@ export function formatElapsedTime(instant, now) {
 
 /** "15 000" or "7,8". Barlow has no narrow no-break space, so the regular one separates thousands. */
 export function formatNumber(value) {
+  // Lists are full of small counts, for which Intl is slow and changes nothing.
+  if (Number.isInteger(value) && Math.abs(value) < MIN_GROUPED_NUMBER) {
+    return String(value);
+  }
   return i18n.t("common.number", { value }).replaceAll("\u202f", "\u00a0");
 }
 

@@ -156,9 +156,11 @@ describe("saved accounts", () => {
     await saveAccountOnPhone(lea);
     await launchApp();
     await screen.findByText("@lea");
-    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(new Response("<html></html>", { status: 502 }));
+    const fetchSpy = jest.spyOn(globalThis, "fetch");
+    fetchSpy.mockResolvedValueOnce(new Response("<html></html>", { status: 502 }));
 
     await pressButton("@lea");
+    fetchSpy.mockRestore();
 
     expect(await screen.findByText("No connection to the server. Try again in a moment.")).toBeOnTheScreen();
   });
