@@ -177,8 +177,9 @@ service cloud.firestore {
       allow list: if isModerator() && isBounded();
     }
 
+    // A case about a moderator's own message would tell them who reported it.
     match /moderation_cases/{caseId} {
-      allow list: if isModerator() && isBounded();
+      allow list: if isModerator() && resource.data.owner_id != request.auth.uid && isBounded();
     }
 
     match /moderation_decisions/{decisionId} {

@@ -1,6 +1,7 @@
 import { buildDocumentQuery } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
-import { hasModeratorRole, isPrivateMediaUrl } from "@pleins-phares/functions/domain/moderation";
+import { isPrivateMediaUrl } from "@pleins-phares/functions/domain/media";
+import { hasModeratorRole } from "@pleins-phares/functions/domain/moderation";
 
 const PAGE_SIZE = 20;
 
@@ -13,7 +14,18 @@ async function fetchPageWithProfiles(session, query, listUserIds) {
 export function fetchCases(session, { status, cursor }) {
   return fetchPageWithProfiles(
     session,
-    { path: "moderation_cases", filters: [["status", "==", status]], order: [["updated_at", "desc"]], cursor },
+    {
+      path: "moderation_cases",
+      filters: [
+        ["status", "==", status],
+        ["owner_id", "!=", session.userId],
+      ],
+      order: [
+        ["updated_at", "desc"],
+        ["owner_id", "desc"],
+      ],
+      cursor,
+    },
     (moderationCase) => [moderationCase.owner_id],
   );
 }

@@ -45,6 +45,11 @@ function convertToBase64(base64Url) {
   return base64Url.replaceAll("-", "+").replaceAll("_", "/").padEnd(paddedLength, "=");
 }
 
+/** Tells whether `url` is a storage key that the server must sign. */
+export function isPrivateMediaUrl(url) {
+  return url.startsWith("private/");
+}
+
 /** `rendition` is "thumbnail", "medium" or "full". A signed URL names one rendition and is returned unchanged. */
 export function getRenditionUrl(url, rendition) {
   return url.replace(/\/full\.webp$/, `/${rendition}.webp`);

@@ -32,11 +32,6 @@ export function hasModeratorRole(holder) {
   return holder.role === "moderator";
 }
 
-/** Tells whether `url` is a storage key that the server must sign. */
-export function isPrivateMediaUrl(url) {
-  return url.startsWith("private/");
-}
-
 /** Returns the epoch milliseconds from which a refused `request` can be followed by another. */
 export function getCooldownEnd(request) {
   return Number(request.decided_at) + CERTIFICATION_COOLDOWN_MS;

@@ -2,7 +2,7 @@
 // under `private/`. Those copies outlive a restoration, so that opposite decisions at the same time cannot lose a file.
 import path from "node:path";
 import { FieldValue } from "firebase-admin/firestore";
-import { isPrivateMediaUrl } from "../domain/moderation.js";
+import { isPrivateMediaUrl } from "../domain/media.js";
 import { findDocument, findDocuments } from "../lib/documents.js";
 import { getMediaReference } from "./references.js";
 import { signMediaUrl } from "./signMediaUrl.js";
@@ -26,9 +26,10 @@ async function copyFile(mediaStore, sourceKey, destinationKey) {
 
 async function hideMedia({ mediaStore }, reference, media) {
   const publicKeys = listPublicKeys(media);
-  // The document comes first, so that a restoration or a deletion also finds the files of an interrupted call.
-  await reference.update({ is_hidden: true, keys: FieldValue.arrayUnion(...publicKeys.map(buildPrivateKey)) });
+  // Each update precedes its file operation, so that a deletion or a restoration can follow an interrupted call.
+  await reference.update({ keys: FieldValue.arrayUnion(...publicKeys.map(buildPrivateKey)) });
   await Promise.all(publicKeys.map((key) => copyFile(mediaStore, key, buildPrivateKey(key))));
+  await reference.update({ is_hidden: true });
   await Promise.all(publicKeys.map((key) => mediaStore.remove(key)));
 }
 

@@ -2,6 +2,7 @@ import { buildPage } from "@core/lib/database";
 
 const OPERATORS = {
   "==": (actual, expected) => actual === expected,
+  "!=": (actual, expected) => ![expected, null, undefined].includes(actual),
   "<": (actual, expected) => actual < expected,
   "<=": (actual, expected) => actual <= expected,
   ">": (actual, expected) => actual > expected,

@@ -102,6 +102,14 @@ test.each(["write", "remove"])("maintenance hides the photo after a failed Media
   expect([await fetchStatus(photoUrl), await fetchEvidenceStatus()]).toEqual([404, 200]);
 });
 
+test("a moderator still sees a photo whose private copy could not be written", async () => {
+  const mediaStore = { ...context.mediaStore, write: () => Promise.reject(new Error("unreachable")) };
+
+  await expect(decideCase("vehicle", "hide", { mediaStore })).rejects.toThrow("unreachable");
+
+  expect(await fetchEvidenceStatus()).toBe(200);
+});
+
 test("a photo that is restored while its files are being hidden stays served", async () => {
   let restoration;
   async function removeAfterRestoration(key) {

@@ -14,6 +14,7 @@ beforeEach(() =>
     "users/alex": buildUser({ role: "moderator" }),
     "moderation_cases/older": { status: "open", owner_id: "lea", updated_at: new Date(1000) },
     "moderation_cases/newer": { status: "open", owner_id: "lea", updated_at: new Date(2000) },
+    "moderation_cases/own": { status: "open", owner_id: "alex", updated_at: new Date(1500) },
     "moderation_cases/hidden": { status: "hidden", owner_id: "lea", updated_at: new Date(3000) },
     "certification_requests/max": { status: "pending", user_id: "max", created_at: new Date(1000) },
     "certification_requests/lea": { status: "pending", user_id: "lea", created_at: new Date(2000) },
@@ -23,12 +24,14 @@ beforeEach(() =>
   }),
 );
 
-test("the cases of a status are listed newest first", async () => {
+test("the cases of a status about other users are listed newest first", async () => {
   expect(await fetchIds(fetchCases, { status: "open" })).toEqual(["newer", "older"]);
 });
 
 test("the cases continue after their cursor", async () => {
-  expect(await fetchIds(fetchCases, { status: "open", cursor: { id: "newer", updated_at: 2000 } })).toEqual(["older"]);
+  expect(
+    await fetchIds(fetchCases, { status: "open", cursor: { id: "newer", updated_at: 2000, owner_id: "lea" } }),
+  ).toEqual(["older"]);
 });
 
 test("pending requests are listed oldest first", async () => {

@@ -74,6 +74,7 @@ export const ACCESS_TABLE = [
 
   ["certification_requests/owner", OWNED, { get: OWNER, list: MODERATOR }],
   ["moderation_cases/first", { owner_id: "owner" }, { list: MODERATOR }],
+  ["moderation_cases/own", { owner_id: "moderator" }, {}],
   ["moderation_decisions/first", { subject_id: "owner" }, { list: MODERATOR }],
   ["reports/first", { reporter_id: "owner" }, {}],
 

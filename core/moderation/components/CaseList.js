@@ -1,7 +1,6 @@
 import { QueryList } from "@core/components/layout/QueryList";
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { FilterChips } from "@core/components/ui/FilterChips";
-import { useSession } from "@core/lib/session";
 import { useNow } from "@core/lib/useNow";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,10 +9,8 @@ import { CaseRow } from "./CaseRow";
 
 const EMPTY_ICONS_BY_STATUS = { open: "checkmark-done-outline", hidden: "eye-outline" };
 
-/** Leaves out the cases about the moderator, who cannot decide them. */
 export function CaseList() {
   const { t } = useTranslation();
-  const { userId } = useSession();
   const now = useNow();
   const [status, setStatus] = useState("open");
   const query = useCases(status);
@@ -28,7 +25,6 @@ export function CaseList() {
       <QueryList
         key={status}
         query={query}
-        items={query.data?.filter((moderationCase) => moderationCase.owner_id !== userId)}
         renderItem={({ item }) => <CaseRow moderationCase={item} now={now} />}
         empty={
           <EmptyState
