@@ -84,7 +84,13 @@ test("listing form", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Photo 1 sur 1" })).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await captureScreen(page, "listing-form.filled");
+  await setOffline(page);
   await pressButton(page, "Publier");
+  await captureScreen(page, "listing-form.offline");
+  await setOffline(page, false);
+  await pressButton(page, "Publier");
+  await expect(page.getByText("Ton annonce est en ligne")).toBeVisible();
+  await expect(page.getByText("Ton annonce est en ligne")).toBeHidden();
   await pressButton(page, "Gérer l’annonce");
   await captureScreen(page, "listing.seller-menu");
   await pressMenuItem(page, "Marquer comme vendu");

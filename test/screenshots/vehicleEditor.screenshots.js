@@ -98,6 +98,10 @@ test("small phone", async ({ openPhone }) => {
   await pressButton(page, "Masquer la plaque");
   await captureScreen(page, "plate-mask.small");
   await pressButton(page, "Annuler");
+  await pressButton(page, "Ajouter une photo");
+  await pickFromLibrary(page, { name: "page.jpg", mimeType: "image/jpeg", buffer: Buffer.from("<html></html>") });
+  await page.getByRole("alert").scrollIntoViewIfNeeded();
+  await captureScreen(page, "vehicle-editor.photo-refused");
   await enlargeText(page);
   await fillField(page, "Couple", "54");
   await captureScreen(page, "vehicle-editor.large-text");

@@ -11,6 +11,22 @@ import { StyleSheet, View } from "react-native";
 import { formatVehicleSummary } from "../format";
 import { VehiclePhoto } from "./VehiclePhoto";
 
+const MAX_OVERLINE_LENGTH = 16;
+
+// A make that would wrap as an overline runs into the model instead.
+function TileName({ make, model }) {
+  return (
+    <Text variant="subtitle" numberOfLines={3}>
+      {make.length > MAX_OVERLINE_LENGTH ? (
+        `${make} `
+      ) : (
+        <Text variant="overline" color={colors.textSecondary}>{`${make}\n`}</Text>
+      )}
+      {model}
+    </Text>
+  );
+}
+
 export function VehicleTile({ vehicle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,10 +36,7 @@ export function VehicleTile({ vehicle }) {
       <Touchable onPress={() => navigation.push("VehicleDetail", { vehicleId: vehicle.id })}>
         <VehiclePhoto url={vehicle.photo_urls[0]} category={vehicle.category} style={styles.photo} />
         <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={3}>
-            <Text variant="overline" color={colors.textSecondary}>{`${vehicle.make}\n`}</Text>
-            {vehicle.model}
-          </Text>
+          <TileName make={vehicle.make} model={vehicle.model} />
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
             {formatVehicleSummary(vehicle)}
           </Text>
