@@ -2,9 +2,11 @@ import { useIsOnline } from "@core/lib/network";
 import { useServices } from "@core/lib/services";
 import { useSession } from "@core/lib/session";
 import { usePermission } from "@core/lib/usePermission";
+import { usePosition } from "@core/location/hooks";
 import { focusManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 import { createStore, useStore } from "zustand";
+import { isInsideZone } from "./exclusionZone";
 import { useCrossingsConsent, useExclusionZone } from "./hooks";
 import { startPingLoop } from "./pingLoop";
 
@@ -31,7 +33,10 @@ export function usePingLoop() {
   }, [services, session, canPing, zone]);
 }
 
-/** Returns the last outcome of startPingLoop, or null. */
+/** Returns the last outcome of startPingLoop. Until a ping is due, it is "inside_zone" or null. */
 export function usePingOutcome() {
-  return useStore(useSession().getStore(createPingStore)).outcome;
+  const { outcome } = useStore(useSession().getStore(createPingStore));
+  const { data: zone } = useExclusionZone();
+  const position = usePosition();
+  return outcome ?? (zone && position && isInsideZone(position, zone) ? "inside_zone" : null);
 }

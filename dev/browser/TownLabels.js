@@ -5,6 +5,8 @@ import { colors, fonts } from "@themes";
 import { convertToPixel, getCameraRegion, getZoomLevel } from "./mapProjection";
 
 const MIN_ZOOM_LEVEL = 6;
+// Each zoom level shows a quarter of the area, so it has room for four times as many towns per département.
+const RANK_FACTOR_PER_ZOOM_LEVEL = 4;
 const LABEL_SPACING_PIXELS = { horizontal: 150, vertical: 64 };
 
 let rankedTowns;
@@ -29,8 +31,9 @@ function isTooClose(first, second) {
 function selectLabels(camera, size) {
   rankedTowns ??= rankTowns();
   const bounds = getViewportBounds(getCameraRegion(camera, size));
+  const maxRank = RANK_FACTOR_PER_ZOOM_LEVEL ** (getZoomLevel(camera) - MIN_ZOOM_LEVEL + 1);
   const labels = [];
-  for (const town of rankedTowns.filter((candidate) => containsPoint(bounds, candidate))) {
+  for (const town of rankedTowns.filter((candidate) => candidate.rank <= maxRank && containsPoint(bounds, candidate))) {
     const pixel = convertToPixel(convertToCoordinate(town), camera, size);
     if (!labels.some((label) => isTooClose(label.pixel, pixel))) {
       labels.push({ town, pixel });

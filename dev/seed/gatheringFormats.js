@@ -26,7 +26,7 @@ export const GATHERING_FORMATS = [
     weekday: 5,
     startTime: "20:00",
     durationHours: 3.5,
-    artworks: ["car-impreza-wrx-sti", "car-mx5-na"],
+    artworks: ["car-impreza-wrx-sti"],
     description:
       "Les japonaises sous les lampadaires, d’origine ou préparées. Food truck sur place et coin photo. Ni burn ni rupteur.",
   },
@@ -86,7 +86,7 @@ export const GATHERING_FORMATS = [
     weekday: 0,
     startTime: "14:00",
     durationHours: 4,
-    artworks: ["car-205-gti", "car-m3-e30"],
+    artworks: ["car-205-gti", "car-m3-e30", "car-mx5-na"],
     description:
       "GTI, turbos et cassettes dans l’autoradio : les années 80 et 90 sont de sortie. Petite boucle de 40 km en fin d’après-midi.",
   },

@@ -26,3 +26,18 @@ test("a saver receives a push and sees a cancelled badge when the organiser canc
   await openLink("pleinsphares://favourites");
   expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
 });
+
+test("the badge appears in Favourites that are already open", async () => {
+  const organiser = await createAccount("lea");
+  const saver = await createAccount("max");
+  await publishGathering(organiser, "ride");
+  await saver.runCommand("setReaction", { type: "gathering_save", targetId: "ride", isActive: true });
+  await launchApp(saver);
+  await openLink("pleinsphares://favourites");
+  await screen.findByRole("tab", { name: "Saved" });
+  await screen.findByText("Balade du Beaujolais");
+
+  await organiser.runCommand("cancelGathering", { gatheringId: "ride", cancellationReason: "Storm warning." });
+
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
+});

@@ -143,6 +143,15 @@ describe("the exclusion zone", () => {
     expect(database.mergeDocument).not.toHaveBeenCalled();
   });
 
+  test("is named as the reason of a pause before a ping is due", async () => {
+    setLocationPermission("granted");
+    await setItemAsync("exclusion_zone", '{"lat":45.76,"lng":4.83,"radiusKm":1}');
+
+    await renderTab();
+
+    expect(await screen.findByText("Paused: you are in your private zone.")).toBeOnTheScreen();
+  });
+
   test("is drawn where the map is tapped", async () => {
     await renderScreen("ExclusionZone");
 

@@ -1,5 +1,5 @@
 import { encodePin } from "@pleins-phares/functions/domain/mapPins";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { BORDEAUX, buildGathering, buildUser, MARSEILLE } from "../support/builders";
 import { pressButton, pressControl, selectArea } from "../support/interactions";
@@ -111,6 +111,15 @@ test("one request reads the gatherings at one spot", async () => {
   expect(await screen.findAllByText("Lyon 3e")).toHaveLength(3);
   expect(database.getPage).toHaveBeenCalledTimes(1);
   expect(database.getDocument).not.toHaveBeenCalledWith("gatherings/first");
+});
+
+test("the list at one spot repeats the offline notice that it covers", async () => {
+  await renderMap({ first: buildGathering(), second: buildGathering() });
+  await pressButton("2 meets");
+
+  setOnline(false);
+
+  expect(within(screen.getByLabelText("2 meets at this spot")).getByText("No connection")).toBeOnTheScreen();
 });
 
 test("a cluster of nearby gatherings zooms in to its pins", async () => {
