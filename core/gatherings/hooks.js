@@ -29,6 +29,7 @@ export function useGatheringFilters() {
   const store = useSession().getStore(createFilterStore);
   const { area, period, category, homeDept } = useStore(store);
   const profile = useOwnProfile();
+  // Earlier releases stored an area without `homeDept`.
   const isAreaChosen = area !== null && (homeDept === undefined || homeDept === profile.home_dept);
   const isOver = isPeriodOver(period, useNow());
   const filters = useMemo(

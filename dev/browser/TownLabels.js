@@ -1,24 +1,40 @@
 import { convertToCoordinate, getViewportBounds } from "@core/location/viewport";
+import { DEPARTMENTS } from "@pleins-phares/functions/domain/areas";
 import { containsPoint } from "@pleins-phares/functions/domain/geometry";
-import { listAllCommunes } from "@pleins-phares/functions/domain/postalCodes";
+import { findCommunes } from "@pleins-phares/functions/domain/postalCodes";
 import { colors, fonts } from "@themes";
 import { convertToPixel, getCameraRegion, getZoomLevel } from "./mapProjection";
 
 const MIN_ZOOM_LEVEL = 6;
-// Each zoom level shows a quarter of the area, so it has room for four times as many towns per département.
-const RANK_FACTOR_PER_ZOOM_LEVEL = 4;
-const LABEL_SPACING_PIXELS = { horizontal: 150, vertical: 64 };
+const MIN_VILLAGE_ZOOM_LEVEL = 9;
+const LABEL_SPACING_PIXELS = { horizontal: 130, vertical: 44 };
 
-let rankedTowns;
+const townsByPrefix = new Map();
 
-// The table lists each département's communes by population. Sorting by that rank puts every main town first.
-function rankTowns() {
-  const countsByDept = {};
-  const towns = listAllCommunes().map((town) => {
-    countsByDept[town.dept] = (countsByDept[town.dept] ?? 0) + 1;
-    return { ...town, rank: countsByDept[town.dept] };
-  });
-  return towns.sort((first, second) => first.rank - second.rank);
+// The table has no population. The rounder a postal code, the larger its town: 42000, 42300, 42110.
+function listTowns(dept) {
+  const prefix = dept.slice(0, 2).replace(/2[AB]/, "20");
+  if (!townsByPrefix.has(prefix)) {
+    const suffixes = Array.from({ length: 1000 }, (value, index) => String(index).padStart(3, "0"));
+    const towns = suffixes.flatMap((suffix) => {
+      const [town] = findCommunes(prefix + suffix);
+      return town ? { ...town, zeroCount: suffix.match(/0*$/)[0].length } : [];
+    });
+    townsByPrefix.set(prefix, towns);
+  }
+  return townsByPrefix.get(prefix);
+}
+
+function listVisibleTowns(camera, size) {
+  const viewportBounds = getViewportBounds(getCameraRegion(camera, size));
+  const [west, south, east, north] = viewportBounds;
+  const minZeroCount = getZoomLevel(camera) < MIN_VILLAGE_ZOOM_LEVEL ? 2 : 0;
+  return DEPARTMENTS.filter(
+    ({ bounds }) => bounds[0] < east && bounds[1] < north && bounds[2] > west && bounds[3] > south,
+  )
+    .flatMap(({ code }) => listTowns(code))
+    .filter((town) => town.zeroCount >= minZeroCount && containsPoint(viewportBounds, town))
+    .sort((first, second) => second.zeroCount - first.zeroCount);
 }
 
 function isTooClose(first, second) {
@@ -29,11 +45,8 @@ function isTooClose(first, second) {
 }
 
 function selectLabels(camera, size) {
-  rankedTowns ??= rankTowns();
-  const bounds = getViewportBounds(getCameraRegion(camera, size));
-  const maxRank = RANK_FACTOR_PER_ZOOM_LEVEL ** (getZoomLevel(camera) - MIN_ZOOM_LEVEL + 1);
   const labels = [];
-  for (const town of rankedTowns.filter((candidate) => candidate.rank <= maxRank && containsPoint(bounds, candidate))) {
+  for (const town of listVisibleTowns(camera, size)) {
     const pixel = convertToPixel(convertToCoordinate(town), camera, size);
     if (!labels.some((label) => isTooClose(label.pixel, pixel))) {
       labels.push({ town, pixel });

@@ -195,6 +195,20 @@ describe("after the organiser's write", () => {
     return database;
   }
 
+  test("a publication in another département causes no list request", async () => {
+    const { database } = await renderHome({ "users/camille": buildUser({ home_dept: "33" }) });
+    await pressButton("Create");
+    await typeText("Title", "Café-bécanes");
+    await typeText("Postal code", "69003");
+    await typeText("Address", "Place Guichard");
+    database.getPage.mockClear();
+
+    await pressButton("Publish");
+
+    await screen.findByText("Your meet is published");
+    expect(database.getPage).not.toHaveBeenCalledWith(expect.objectContaining({ path: "gatherings" }));
+  });
+
   test("a new title shows without a list request", async () => {
     const database = await openOwnGathering();
     await pressButton("Edit");

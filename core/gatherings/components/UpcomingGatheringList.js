@@ -40,7 +40,7 @@ export function UpcomingGatheringList({ header, onRefresh }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <Row gap={6} style={styles.titleRow}>
+          <Row gap={0} style={styles.titleRow}>
             <Text variant="title" role="heading" style={styles.title}>
               {t("gatherings.upcoming")}
             </Text>
@@ -50,6 +50,7 @@ export function UpcomingGatheringList({ header, onRefresh }) {
                 icon="mdi:flag-checkered"
                 label={t("gatherings.mine.title")}
                 onPress={() => navigation.navigate("MyGatherings")}
+                style={styles.ownGatheringsButton}
               />
             )}
             <Button {...createAction} isCompact label={t("gatherings.createShort")} />
@@ -74,4 +75,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xs, marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
   titleRow: { paddingHorizontal: spacing.lg },
   title: { flex: 1 },
+  ownGatheringsButton: { marginRight: spacing.xs },
 });
