@@ -52,7 +52,7 @@ async function listMedia(context) {
         id: media.id,
         kind: media.kind,
         created_at: media.created_at,
-        download_url: await createReadableUrl(context, media),
+        download_url: await createReadableUrl(context, media.result.url),
       })),
   );
 }

@@ -57,6 +57,11 @@ export function listVisibleAudiences(viewerAudience) {
   return viewerAudience === "friends" ? STORY_AUDIENCES : ["public"];
 }
 
+/** The public URLs of a story stop serving when it expires. */
+export function hasPrivateMedia({ audience, is_expired }) {
+  return audience === "friends" || is_expired;
+}
+
 /** Returns the URL of a story's photo, or of its video's poster. */
 export function getStoryImageUrl({ poster_url, media_url }) {
   return poster_url ?? media_url;

@@ -38,17 +38,17 @@ async function restoreMedia({ mediaStore }, reference, media) {
   await reference.update({ is_hidden: false });
 }
 
-// Reports and cases have no `is_hidden`: they keep media without showing it.
-async function isMediaShown(db, { reference_paths: paths }) {
+// Reports and cases have no `is_hidden`: they keep media without showing it. Only a story has `expires_at`.
+async function isMediaShown({ db, now }, { reference_paths: paths }) {
   const references = paths.map((documentPath) => db.doc(documentPath));
   const documents = references.length > 0 ? await findDocuments(db, references) : [];
-  return documents.some((document) => document?.is_hidden === false);
+  return documents.some((document) => document?.is_hidden === false && (document.expires_at ?? Infinity) > now);
 }
 
 async function applyVisibility(context, reference, media, isShown) {
   await (isShown ? restoreMedia(context, reference, media) : hideMedia(context, reference, media));
   // This call may have undone an opposite decision that was applied while the files were moving.
-  if ((await isMediaShown(context.db, media)) !== isShown) {
+  if ((await isMediaShown(context, media)) !== isShown) {
     await applyVisibility(context, reference, media, !isShown);
   }
 }
@@ -62,17 +62,18 @@ export async function syncMediaVisibility(context, urls) {
     if (!media?.result) {
       continue;
     }
-    const isShown = await isMediaShown(context.db, media);
+    const isShown = await isMediaShown(context, media);
     if (!isShown || media.is_hidden) {
       await applyVisibility(context, reference, media, isShown);
     }
   }
 }
 
-/** Returns a URL that serves `media` even if it is private or hidden. The caller must have checked the user's access. */
-export async function createReadableUrl(context, media, url = media.result.url) {
-  if (media?.is_hidden) {
-    return signMediaUrl(context, buildPrivateKey(media.keys.find((key) => url.endsWith(key))));
+/** Returns `url`, or a signed URL if its media is private or hidden. The caller must have checked the user's access. */
+export async function createReadableUrl(context, url) {
+  if (isPrivateMediaUrl(url)) {
+    return signMediaUrl(context, url);
   }
-  return isPrivateMediaUrl(url) ? signMediaUrl(context, url) : url;
+  const media = await findDocument(getMediaReference(context.db, url));
+  return media?.is_hidden ? signMediaUrl(context, buildPrivateKey(media.keys.find((key) => url.endsWith(key)))) : url;
 }

@@ -1,7 +1,6 @@
 // Reports and cases keep a copy of their target in one shape, whatever its type. They also reference its media, which
 // therefore outlives an edit, an expiry or a deletion.
-import { findDocument } from "../lib/documents.js";
-import { getMediaReference, updateMediaReferences } from "../media/references.js";
+import { updateMediaReferences } from "../media/references.js";
 import { createReadableUrl } from "../media/visibility.js";
 import { TARGET_TYPES } from "./targetTypes.js";
 
@@ -27,13 +26,10 @@ export function updateContentReferences(db, writer, { reference, previousContent
 /** Returns `content` with a short-lived URL for each private or hidden file. */
 export async function signContent(context, content) {
   const { image_urls: imageUrls, video_url: videoUrl, voice_note: voiceNote } = content;
-  async function signUrl(url) {
-    return createReadableUrl(context, await findDocument(getMediaReference(context.db, url)), url);
-  }
   return {
     ...content,
-    image_urls: await Promise.all(imageUrls.map(signUrl)),
-    video_url: videoUrl && (await signUrl(videoUrl)),
-    voice_note: voiceNote && { ...voiceNote, url: await signUrl(voiceNote.url) },
+    image_urls: await Promise.all(imageUrls.map((url) => createReadableUrl(context, url))),
+    video_url: videoUrl && (await createReadableUrl(context, videoUrl)),
+    voice_note: voiceNote && { ...voiceNote, url: await createReadableUrl(context, voiceNote.url) },
   };
 }

@@ -1,5 +1,6 @@
-import { STORY_RETENTION_MS } from "../domain/stories.js";
+import { listStoryMediaUrls, STORY_RETENTION_MS } from "../domain/stories.js";
 import { iteratePages, parseSnapshot } from "../lib/documents.js";
+import { syncMediaVisibility } from "../media/visibility.js";
 import { purgeStory } from "./purgeStory.js";
 import { syncStoryAuthor } from "./syncStoryAuthor.js";
 
@@ -7,9 +8,10 @@ async function expireStories(context) {
   const { db, now } = context;
   const query = db.collection("stories").where("is_expired", "==", false).where("expires_at", "<=", now);
   for await (const snapshots of iteratePages(query)) {
-    // The summaries come first: if the run is interrupted, the next one finds the same stories.
+    // `is_expired` comes last: if the run is interrupted, the next one finds the same stories.
     const authorIds = new Set(snapshots.map((snapshot) => snapshot.get("author_id")));
     await Promise.all([...authorIds].map((authorId) => syncStoryAuthor(context, authorId)));
+    await syncMediaVisibility(context, snapshots.map(parseSnapshot).flatMap(listStoryMediaUrls));
     const batch = db.batch();
     snapshots.forEach((snapshot) => batch.update(snapshot.ref, { is_expired: true }));
     await batch.commit();

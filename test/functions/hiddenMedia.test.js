@@ -1,5 +1,6 @@
 import { getRenditionUrl, parseMediaUrl } from "../../functions/domain/media";
 import { maintainCases } from "../../functions/moderation/maintainCases";
+import { maintainStories } from "../../functions/stories/maintainStories";
 import { completeDeletion, searchMediaStore } from "../support/account";
 import {
   createCommunity,
@@ -11,6 +12,7 @@ import {
   suspendLea,
 } from "../support/moderationCommands";
 import { context, runCommand, uploadMedia } from "../support/server";
+import { publishStory, signStoryMedia } from "../support/storyCommands";
 
 let photoUrl;
 
@@ -73,6 +75,25 @@ describe("the photo of a reported vehicle that its owner deletes", () => {
 
   test("is still shown to a moderator", async () => {
     expect(await fetchEvidenceStatus()).toBe(200);
+  });
+});
+
+describe("the photo of an expired public story", () => {
+  let storyUrl;
+
+  beforeEach(async () => {
+    storyUrl = await publishStory("lea", "sunrise");
+    await maintainStories({ ...context, now: new Date("2027-04-09T08:00:00Z") });
+  });
+
+  test("is no longer served", async () => {
+    expect(await fetchStatus(storyUrl)).toBe(404);
+  });
+
+  test("is still shown to its author", async () => {
+    const [{ thumbnailUrl }] = await signStoryMedia("lea", ["sunrise"]);
+
+    expect(await fetchStatus(thumbnailUrl)).toBe(200);
   });
 });
 
