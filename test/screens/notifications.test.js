@@ -5,7 +5,7 @@ import { CATEGORIES_BY_TYPE } from "@pleins-phares/functions/domain/notification
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { requestPermissionsAsync } from "expo-notifications";
-import { buildGathering, buildUser, NOW } from "../support/builders";
+import { buildGathering, buildUser, buildVehicle, NOW } from "../support/builders";
 import { pressButton } from "../support/interactions";
 import { setPushPermission } from "../support/notifications";
 import { PREVIOUS_SCREEN_TEXT, renderScreen } from "../support/renderScreen";
@@ -92,13 +92,16 @@ describe("inbox", () => {
     expect(await screen.findByText("Place Guichard")).toBeOnTheScreen();
   });
 
-  test("a tap replaces the cached copy of the linked gathering", async () => {
-    const { session } = await renderInbox({ "gatherings/ride": buildGathering({ address: "Quai Perrache" }) });
-    session.queryClient.setQueryData(["gatherings", "document", "ride"], { id: "ride", ...buildGathering() });
+  test("a tap replaces the cached copy of the linked vehicle", async () => {
+    const { session } = await renderInbox({
+      [NOTIFICATION_PATH]: { ...LIKE_GROUP, type: "vehicle_like", path: "vehicles/ducati" },
+      "vehicles/ducati": buildVehicle({ description: "Pneus neufs" }),
+    });
+    session.queryClient.setQueryData(["vehicles", "document", "ducati"], { id: "ducati", ...buildVehicle() });
 
-    await pressButton(/like your meet/);
+    await pressButton(/like your/);
 
-    expect(await screen.findByText("Quai Perrache")).toBeOnTheScreen();
+    expect(await screen.findByText("Pneus neufs")).toBeOnTheScreen();
   });
 });
 
