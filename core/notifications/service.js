@@ -36,7 +36,7 @@ export function markNotificationsRead(session) {
   return session.runCommand("markNotificationsRead");
 }
 
-/** Invalidates the cached document, if any, that the `path` of a notification names: "gatherings/abc". */
+/** Invalidates the document that the `path` of a push names ("gatherings/abc"), since its screen may be open already. */
 export function invalidateLinkedDocument({ queryClient }, path) {
   const [collection, id] = path?.split("/") ?? [];
   if (id) {

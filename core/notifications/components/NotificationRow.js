@@ -6,14 +6,12 @@ import { Text } from "@core/components/ui/Text";
 import { Touchable } from "@core/components/ui/Touchable";
 import { formatElapsedTime } from "@core/i18n/format";
 import { openLinkPath } from "@core/lib/links";
-import { useSession } from "@core/lib/session";
 import { useListedProfile } from "@core/profiles/hooks";
 import { buildNotificationText } from "@pleins-phares/functions/domain/notificationText";
 import { colors, radius, spacing } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { APPEARANCES_BY_TYPE } from "../appearance";
-import { invalidateLinkedDocument } from "../service";
 
 function NotificationPicture({ type, actor }) {
   const { icon, color } = APPEARANCES_BY_TYPE[type];
@@ -33,7 +31,6 @@ function NotificationPicture({ type, actor }) {
 /** `notification` is an item of useInbox. */
 export function NotificationRow({ notification, now }) {
   const { t, i18n } = useTranslation();
-  const session = useSession();
   const { type, path, isNew } = notification;
   const actor = useListedProfile(notification.actor_ids.at(-1));
   const params = { ...notification.params, actor_name: actor?.display_name ?? t("notifications.removedActor") };
@@ -42,13 +39,8 @@ export function NotificationRow({ notification, now }) {
   const label = [isNew && t("notifications.new"), title, body, elapsedTime].filter(Boolean).join(", ");
   const Container = path ? Touchable : View;
 
-  function openNotification() {
-    invalidateLinkedDocument(session, path);
-    openLinkPath(path);
-  }
-
   return (
-    <Container accessible aria-label={label} style={styles.row} {...(path && { onPress: openNotification })}>
+    <Container accessible aria-label={label} style={styles.row} {...(path && { onPress: () => openLinkPath(path) })}>
       <NotificationPicture type={type} actor={actor} />
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={3}>
