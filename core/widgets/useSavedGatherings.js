@@ -1,11 +1,12 @@
 import { useUnblockedItems } from "@core/friends/relations";
+import { buildGatheringQuery } from "@core/gatherings/service";
 import { useSession } from "@core/lib/session";
 import { buildReactionIndexQuery, getTargetIds } from "@core/reactions/service";
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { buildSavedGatheringQueries } from "./service";
+import { buildSavedGatheringRefreshQuery } from "./service";
 
 const FINAL_STATUSES = ["cancelled", "ended"];
 
@@ -26,7 +27,7 @@ function createFinishedIdStore(session) {
 function combineResults(results) {
   return {
     gatherings: results.map(({ data }) => data).filter(Boolean),
-    isLoading: results.some(({ isLoading }) => isLoading),
+    isCached: results.every(({ data }) => data !== undefined),
     isFetching: results.some(({ isFetching }) => isFetching),
   };
 }
@@ -42,8 +43,10 @@ export function useSavedGatherings() {
   const { data: reactionIndex, isFetching: isIndexFetching } = useQuery(buildReactionIndexQuery(session));
   const hasIds = reactionIndex !== undefined && isRestored;
   const ids = hasIds ? getTargetIds(reactionIndex, "gathering_save").filter((id) => !finishedIds.includes(id)) : [];
-  const { gatherings, isLoading, isFetching } = useQueries({
-    queries: buildSavedGatheringQueries(session, ids),
+  const { isFetching: isRefreshing } = useQuery(buildSavedGatheringRefreshQuery(session, ids));
+  // Disabled queries follow the cache without making one request each.
+  const { gatherings, isCached, isFetching } = useQueries({
+    queries: ids.map((id) => ({ ...buildGatheringQuery(session, id), enabled: false })),
     combine: combineResults,
   });
 
@@ -56,7 +59,7 @@ export function useSavedGatherings() {
 
   return {
     gatherings: useUnblockedItems(gatherings, "organiser_id"),
-    isLoaded: hasIds && !isLoading,
-    isSettled: hasIds && !isIndexFetching && !isFetching,
+    isLoaded: hasIds && (isCached || !isRefreshing),
+    isSettled: hasIds && !isIndexFetching && !isRefreshing && !isFetching,
   };
 }

@@ -1,13 +1,14 @@
 import { useSavedAccountsStore } from "@core/auth/savedAccounts";
 import * as push from "@core/device/push";
 import * as widgets from "@core/device/widgets";
+import { useGathering } from "@core/gatherings/hooks";
 import { ServicesContext } from "@core/lib/services";
 import { createSession, SessionContext } from "@core/lib/session";
 import { applyReactionToCache } from "@core/reactions/service";
 import { useWidgetReset, useWidgetSync } from "@core/widgets/hooks";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, QueryClientProvider } from "@tanstack/react-query";
-import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import { updateApplicationContext, watchEvents } from "react-native-watch-connectivity";
@@ -32,14 +33,20 @@ function WidgetTasks() {
   return null;
 }
 
+function OpenDetail() {
+  useGathering("ride");
+  return null;
+}
+
 /** Starts the hooks with an empty query cache, and waits until the widget shows the saved gathering. */
-async function launchApp() {
+async function launchApp(openScreen = null) {
   useSavedAccountsStore.setState({ activeUserId: "camille" });
   session = createSession({ openDatabase: () => database, callFunction }, "camille");
   render(
     <ServicesContext value={{ push, widgets }}>
       <SessionContext value={session}>
         <QueryClientProvider client={session.queryClient}>
+          {openScreen}
           <WidgetTasks />
         </QueryClientProvider>
       </SessionContext>
@@ -51,6 +58,12 @@ async function launchApp() {
 async function quitApp() {
   await cleanupAsync();
   session?.close();
+}
+
+function returnToForeground(now) {
+  focusManager.setFocused(false);
+  Date.now = () => Date.parse(now);
+  focusManager.setFocused(true);
 }
 
 function setSaved(targetId, isActive) {
@@ -124,6 +137,25 @@ test("the notification of a cancellation removes the gathering from the widget",
   await waitFor(() => expect(getWidgetSummary()).toContain("No meets planned"));
 });
 
+test("the notification of a moderator's removal removes the gathering from the widget", async () => {
+  await launchApp();
+
+  database.deleteDocument("gatherings/ride");
+  addNotification("gathering_hidden", "gatherings/ride");
+
+  await waitFor(() => expect(getWidgetSummary()).toContain("No meets planned"));
+});
+
+test("the edit of a gathering that the widget shows reaches the cached lists", async () => {
+  await launchApp(<OpenDetail />);
+  session.queryClient.setQueryData(["gatherings", "list"], [RIDE]);
+  database.setDocument("gatherings/ride", { title: "Balade des cols" });
+
+  await act(() => session.queryClient.invalidateQueries({ queryKey: ["gatherings", "document", "ride"] }));
+
+  expect(session.queryClient.getQueryData(["gatherings", "list"])).toMatchObject([{ title: "Balade des cols" }]);
+});
+
 test("a later launch does not read a saved gathering that has ended", async () => {
   await launchApp();
   await quitApp();
@@ -152,16 +184,22 @@ describe("with 7 upcoming saved gatherings", () => {
   });
 
   test.each([
-    ["the next 5", "2027-04-11T06:11Z", ["april15", "april14", "april13", "april12", "ride"]],
-    ["also one that has ended", "2027-04-11T15:00Z", ["april16", "april15", "april14", "april13", "april12", "ride"]],
+    ["the next 5", "2027-04-11T06:11Z", ["ride", "april12", "april13", "april14", "april15"]],
+    ["also one that has ended", "2027-04-11T15:00Z", ["ride", "april12", "april13", "april14", "april15", "april16"]],
   ])("a return to the foreground reads %s", async (description, now, expectedIds) => {
     database.getPage.mockClear();
-    focusManager.setFocused(false);
-    Date.now = () => Date.parse(now);
 
-    focusManager.setFocused(true);
+    returnToForeground(now);
 
     await waitFor(() => expect(listRequestedIds()).toEqual([expectedIds]));
+  });
+
+  test("the widget shows the last one within a day of an unnotified change to an earlier date", async () => {
+    database.setDocument("gatherings/april17", { title: "Avancé", starts_at: Date.parse("2027-04-12T06:30Z") });
+
+    returnToForeground("2027-04-12T06:00Z");
+
+    await waitFor(() => expect(getWidgetSummary()).toContain("Avancé"));
   });
 
   test("the notification of a change reads the last one at once", async () => {
