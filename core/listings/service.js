@@ -1,6 +1,6 @@
 import { buildAreaFilters } from "@core/areas/areaFilters";
 import { buildDocumentQuery, buildPagedQuery, reloadFirstPages, updateCachedDocument } from "@core/lib/queryClient";
-import { hasPriceRange } from "./filters";
+import { hasFilters, hasPriceRange } from "./filters";
 
 const PAGE_SIZE = 20;
 const LIST_KEY = ["listings", "active"];
@@ -31,14 +31,14 @@ export function buildListingsQuery(session, filters) {
   });
 }
 
-/** Each read also updates the listing's rows, so that a list drops a listing that turns out to be closed. */
+/** Each read also updates the listing's rows, so that a list drops a listing that turns out to be closed or removed. */
 export function buildListingQuery(session, listingId) {
   const query = buildDocumentQuery(session, "listings", listingId);
   return {
     ...query,
-    async queryFn(context) {
-      const listing = await query.queryFn(context);
-      updateCachedDocument(session.queryClient, "listings", listingId, listing ?? {});
+    async queryFn() {
+      const listing = await query.queryFn();
+      updateCachedDocument(session.queryClient, "listings", listingId, listing ?? { status: "withdrawn" });
       return listing;
     },
   };
@@ -59,6 +59,11 @@ export async function createListing(session, { listingId, vehicleId, listing }) 
 export async function updateListing(session, { listingId, listing }) {
   await session.runCommand("updateListing", { listingId, listing });
   updateCachedDocument(session.queryClient, "listings", listingId, listing);
+  // A new price or département can move the listing into, out of or within a filtered list.
+  reloadFirstPages(session.queryClient, {
+    queryKey: LIST_KEY,
+    predicate: ({ queryKey }) => hasFilters(queryKey.at(-1)),
+  });
 }
 
 /** `status` is "sold" or "withdrawn". */

@@ -23,10 +23,11 @@ async function pickCondition(condition) {
 }
 
 describe("the For sale list", () => {
-  async function renderList(documents) {
+  async function renderList(documents, commands) {
     const result = await renderScreen("Tabs", {
       params: { screen: "Discover" },
       documents: { "listings/sale": buildListing(), ...documents },
+      commands,
     });
     await pressControl("tab", "For sale");
     return result;
@@ -85,6 +86,36 @@ describe("the For sale list", () => {
 
       expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
     });
+  });
+
+  test("drops a listing found to be removed by opening it", async () => {
+    const { database } = await renderList({ "vehicles/ducati": buildVehicle() });
+    await screen.findByText("9,400 €");
+    database.deleteDocument("listings/sale");
+    await pressButton("Ducati SuperSport S");
+    await screen.findByText("This listing is no longer available");
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
+  });
+
+  test("drops the seller's listing once its new price is over the maximum", async () => {
+    await renderList(buildSaleDocuments("camille"), {
+      updateListing: ({ listing }, database) => database.setDocument("listings/sale", listing),
+    });
+    await pressButton("Price");
+    await typeText("Maximum", "10 000");
+    await pressButton("Apply");
+    await pressButton("Ducati SuperSport S");
+    await pressButton("Manage listing");
+    await pressButton("Edit listing");
+    await typeText("Price", "12000");
+
+    await pressButton("Save changes");
+    await pressButton("Back");
+
+    expect(await screen.findByText("No listing matches")).toBeOnTheScreen();
   });
 
   test("drops the seller's withdrawn listing without reading a page", async () => {
