@@ -1,7 +1,14 @@
 import { parseMediaUrl } from "@pleins-phares/functions/domain/media";
 import { File, Paths } from "expo-file-system";
+import { requestCameraPermissionsAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 
 export { convertToJpeg } from "./convertToJpeg";
+
+/** Asks for the permission to pick files from `source`, "camera" or "photos", and resolves to whether it is granted. */
+export async function requestAccess(source) {
+  const requestPermission = source === "camera" ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
+  return (await requestPermission()).granted;
+}
 
 export async function getByteCount({ uri }) {
   return new File(uri).size;

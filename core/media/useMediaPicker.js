@@ -1,16 +1,9 @@
 import { useActionMenu } from "@core/components/ui/useActionMenu";
 import { AppError } from "@core/lib/errors";
+import { useServices } from "@core/lib/services";
 import { showErrorToast } from "@core/lib/toast";
-import * as ImagePicker from "expo-image-picker";
+import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { useTranslation } from "react-i18next";
-
-const SOURCES = {
-  camera: { requestPermission: ImagePicker.requestCameraPermissionsAsync, launchPicker: ImagePicker.launchCameraAsync },
-  photos: {
-    requestPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
-    launchPicker: ImagePicker.launchImageLibraryAsync,
-  },
-};
 
 function convertAsset({ uri, type, mimeType, width, height, duration }) {
   return {
@@ -24,16 +17,16 @@ function convertAsset({ uri, type, mimeType, width, height, duration }) {
 
 export function useMediaPicker() {
   const { t } = useTranslation();
+  const services = useServices();
   const { showMenu, explainPermission } = useActionMenu();
 
   /** Resolves to the files picked from "camera" or "photos": none when cancelled, denied or failed. */
   async function pickFiles(source, { maxCount = 1, ...pickerOptions } = {}) {
-    const { requestPermission, launchPicker } = SOURCES[source];
-    const { granted } = await requestPermission();
-    if (!granted) {
+    if (!(await services.files.requestAccess(source))) {
       explainPermission(source);
       return [];
     }
+    const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
     try {
       // Cropping or a quality under 1 would flatten an animated GIF.
       const { assets } = await launchPicker({

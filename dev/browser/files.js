@@ -5,6 +5,10 @@ async function readBlob(uri) {
   return response.blob();
 }
 
+export async function requestAccess(source) {
+  return localStorage.getItem(`preview.${source}Permission`) !== "denied";
+}
+
 export async function getByteCount({ uri }) {
   const blob = await readBlob(uri);
   return blob.size;

@@ -1,6 +1,12 @@
 import { expect, openAsCamille, pressButton, setOffline, signUp, test } from "../support/browser.js";
-import { grantLocation, LARGE_ENGLISH_PHONE, selectTab } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText } from "../support/screenshots.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+  setPermission,
+} from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 test("crossings", async ({ page }) => {
@@ -69,7 +75,7 @@ test("crossings in English", async ({ openPhone }) => {
     display_name: "Amicale des japonaises de l’Est lyonnais",
     avatar_url: null,
   });
-  await grantLocation(page);
+  await setPermission(page, "location", "granted");
   await openAsCamille(page);
   await selectTab(page, "Crossings");
   await expect(page.getByText(/· Écully/)).toBeVisible();

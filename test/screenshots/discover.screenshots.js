@@ -1,6 +1,13 @@
 import { expect, openAsCamille, pressButton, setOffline, signInAs, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
-import { LARGE_ENGLISH_PHONE, pressTab, writeLongContent } from "../support/vehicleScreenshots.js";
+import { setLongVehicle } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+  setReadFault,
+} from "../support/screenshots.js";
 
 function waitForCard(page) {
   return expect(page.getByRole("button", { name: "Passer", exact: true })).toBeEnabled();
@@ -22,7 +29,7 @@ async function captureSwipe(page, name, translationX) {
 
 test("deck", async ({ page }) => {
   await openAsCamille(page);
-  await pressTab(page, "Découvrir");
+  await selectTab(page, "Découvrir");
   await waitForCard(page);
   await captureBothSizes(page, "discover.default");
   await captureSwipe(page, "discover.passing", -80);
@@ -49,7 +56,7 @@ test("deck", async ({ page }) => {
 
 test("end of the deck", async ({ page }) => {
   await signInAs(page, "amelie.rally");
-  await pressTab(page, "Découvrir");
+  await selectTab(page, "Découvrir");
   await selectCategory(page, "Moto");
   const endMessage = page.getByText("Tu as fait le tour");
   const passButton = page.getByRole("button", { name: "Passer", exact: true, disabled: false });
@@ -62,9 +69,9 @@ test("end of the deck", async ({ page }) => {
 });
 
 test("long content", async ({ page }) => {
-  await writeLongContent();
+  await setLongVehicle();
   await openAsCamille(page);
-  await pressTab(page, "Découvrir");
+  await selectTab(page, "Découvrir");
   await waitForCard(page);
   await captureBothSizes(page, "discover.long-content");
 });
@@ -72,7 +79,7 @@ test("long content", async ({ page }) => {
 test("large phone, in English", async ({ openPhone }) => {
   const page = await openPhone(LARGE_ENGLISH_PHONE);
   await openAsCamille(page);
-  await pressTab(page, "Discover");
+  await selectTab(page, "Discover");
   await expect(page.getByRole("button", { name: "Pass", exact: true })).toBeEnabled();
   await captureScreen(page, "discover.english");
   await enlargeText(page);

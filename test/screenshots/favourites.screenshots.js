@@ -1,6 +1,13 @@
 import { expect, openAsCamille, pressButton, setOffline, test } from "../support/browser.js";
-import { LARGE_ENGLISH_PHONE, LONG_TITLE, selectTab, setLongContent } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { LONG_TITLE, setLongGathering } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+  setReadFault,
+} from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 test("favourites", async ({ page }) => {
@@ -28,7 +35,7 @@ test("empty favourites", async ({ page }) => {
 
 test("favourites in English", async ({ openPhone }) => {
   const page = await openPhone(LARGE_ENGLISH_PHONE);
-  await setLongContent("seed-gathering-ongoing");
+  await setLongGathering("seed-gathering-ongoing");
   await openAsCamille(page, "/favourites");
   await selectTab(page, "Liked");
   await expect(page.getByText(LONG_TITLE)).toBeVisible();

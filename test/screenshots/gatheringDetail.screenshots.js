@@ -8,14 +8,17 @@ import {
   setOffline,
   test,
 } from "../support/browser.js";
+import { setLongGathering } from "../support/longContent.js";
 import {
-  grantLocation,
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
   LARGE_ENGLISH_PHONE,
   scrollToText,
   selectTab,
-  setLongContent,
-} from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+  setPermission,
+  setReadFault,
+} from "../support/screenshots.js";
 
 async function openGathering(page, idSuffix) {
   await openAsCamille(page, `/gatherings/seed-gathering-${idSuffix}`);
@@ -37,7 +40,7 @@ for (const [state, idSuffix] of [
 }
 
 test("gathering detail for a member", async ({ page }) => {
-  await grantLocation(page);
+  await setPermission(page, "location", "granted");
   await openGathering(page, "1");
   await expect(page.getByText(/dont \d+ amis/)).toBeVisible();
   await captureBothSizes(page, "gathering-detail.default");
@@ -81,7 +84,7 @@ test("gathering detail without data", async ({ page }) => {
 });
 
 test("gathering detail with long content", async ({ page }) => {
-  await setLongContent("seed-gathering-1");
+  await setLongGathering("seed-gathering-1");
   await openGathering(page, "1");
   await captureBothSizes(page, "gathering-detail.long");
 });

@@ -8,8 +8,15 @@ import {
   setOffline,
   test,
 } from "../support/browser.js";
-import { LARGE_ENGLISH_PHONE, scrollToText, selectTab, setLongContent } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText } from "../support/screenshots.js";
+import { setLongGathering } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  scrollToText,
+  selectTab,
+} from "../support/screenshots.js";
 
 test("gathering form", async ({ page }) => {
   await openAsCamille(page);
@@ -37,7 +44,7 @@ test("gathering form", async ({ page }) => {
 });
 
 test("gathering form for an edit", async ({ page }) => {
-  await setLongContent("seed-gathering-4");
+  await setLongGathering("seed-gathering-4");
   await openAsCamille(page, "/gatherings/seed-gathering-4");
   await pressButton(page, "Modifier");
   await captureScreen(page, "gathering-form.edit-long");

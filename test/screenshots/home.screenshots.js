@@ -1,6 +1,13 @@
 import { expect, openAsCamille, pressButton, selectArea, setOffline, test } from "../support/browser.js";
-import { grantLocation, LARGE_ENGLISH_PHONE, LONG_TITLE, setLongContent } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { LONG_TITLE, setLongGathering } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  setPermission,
+  setReadFault,
+} from "../support/screenshots.js";
 
 test("home", async ({ page }) => {
   await openAsCamille(page);
@@ -29,9 +36,9 @@ test("home", async ({ page }) => {
 
 test("home with long content", async ({ page }) => {
   await Promise.all(
-    ["seed-gathering-0", "seed-gathering-1", "seed-gathering-2", "seed-gathering-3"].map(setLongContent),
+    ["seed-gathering-0", "seed-gathering-1", "seed-gathering-2", "seed-gathering-3"].map(setLongGathering),
   );
-  await grantLocation(page);
+  await setPermission(page, "location", "granted");
   await openAsCamille(page);
   await page
     .getByText(LONG_TITLE)
@@ -42,7 +49,7 @@ test("home with long content", async ({ page }) => {
 
 test("home in English", async ({ openPhone }) => {
   const page = await openPhone(LARGE_ENGLISH_PHONE);
-  await grantLocation(page);
+  await setPermission(page, "location", "granted");
   await openAsCamille(page);
   await expect(page.getByText("Balade du Beaujolais")).toBeVisible();
   await captureScreen(page, "home.english");

@@ -9,22 +9,30 @@ import {
   setOffline,
   test,
 } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { setLongVehicle } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+  setReadFault,
+  SMALL_PHONE,
+} from "../support/screenshots.js";
 import { deleteDocuments, updateDocument } from "../support/seededData.js";
-import { LARGE_ENGLISH_PHONE, pressTab, SMALL_PHONE, writeLongContent } from "../support/vehicleScreenshots.js";
 
 async function openListings(page) {
   await openAsCamille(page);
-  await pressTab(page, "Découvrir");
-  await pressTab(page, "À vendre");
+  await selectTab(page, "Découvrir");
+  await selectTab(page, "À vendre");
 }
 
 test("listings", async ({ page }) => {
   await openAsCamille(page);
-  await pressTab(page, "Découvrir");
+  await selectTab(page, "Découvrir");
   await expect(page.getByRole("button", { name: "Passer", exact: true })).toBeEnabled();
   await setReadFault(page, "failing");
-  await pressTab(page, "À vendre");
+  await selectTab(page, "À vendre");
   await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
   await captureScreen(page, "listings.error");
   await setReadFault(page, "pending");
@@ -106,8 +114,8 @@ test("large phone, in English", async ({ openPhone }) => {
   await captureScreen(page, "listing-form.english");
   await pressButton(page, "Close");
   await pressButton(page, "Back");
-  await pressTab(page, "Discover");
-  await pressTab(page, "For sale");
+  await selectTab(page, "Discover");
+  await selectTab(page, "For sale");
   await expect(page.getByText("9,400 €")).toBeVisible();
   await captureScreen(page, "listings.english");
   await pressButton(page, /^Ducati/);
@@ -116,7 +124,7 @@ test("large phone, in English", async ({ openPhone }) => {
 
 test("long content on a small phone", async ({ openPhone }) => {
   const page = await openPhone(SMALL_PHONE);
-  await writeLongContent();
+  await setLongVehicle();
   await openListings(page);
   await expect(page.getByText("10 000 000 €")).toBeVisible();
   await captureScreen(page, "listings.long-content");

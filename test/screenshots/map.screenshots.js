@@ -1,12 +1,14 @@
 import { expect, openAsCamille, pressButton, selectArea, setOffline, test } from "../support/browser.js";
+import { LONG_TITLE, setLongGathering } from "../support/longContent.js";
 import {
-  grantLocation,
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
   LARGE_ENGLISH_PHONE,
-  LONG_TITLE,
   selectTab,
-  setLongContent,
-} from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+  setPermission,
+  setReadFault,
+} from "../support/screenshots.js";
 
 test("map", async ({ page }) => {
   await openAsCamille(page);
@@ -48,8 +50,8 @@ test("map without pins or location", async ({ page }) => {
 
 test("map in English", async ({ openPhone }) => {
   const page = await openPhone(LARGE_ENGLISH_PHONE);
-  await setLongContent("seed-gathering-5");
-  await grantLocation(page);
+  await setLongGathering("seed-gathering-5");
+  await setPermission(page, "location", "granted");
   await openAsCamille(page);
   await selectTab(page, "Map");
   await pressButton(page, "Les anciennes du col des Sauvages");

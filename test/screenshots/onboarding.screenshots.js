@@ -7,8 +7,19 @@ import {
   test,
   waitForOnboardingStep,
 } from "../support/browser.js";
-import { selectTab } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen } from "../support/screenshots.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+} from "../support/screenshots.js";
+
+async function captureEnglishStep(page, stepName) {
+  await captureScreen(page, `onboarding.${stepName}-english`);
+  await enlargeText(page);
+  await captureBothSizes(page, `onboarding.${stepName}-large-text`);
+}
 
 test("onboarding", async ({ page }) => {
   await submitSignUp(page, "Alex");
@@ -43,4 +54,20 @@ test("onboarding", async ({ page }) => {
   await selectTab(page, "Croisements");
   await expect(page.getByText("Ouvre l’appli quand tu es de sortie")).toBeVisible();
   await captureBothSizes(page, "crossings.denied");
+});
+
+test("onboarding in English", async ({ page: signUpPage, openPhone }) => {
+  await submitSignUp(signUpPage, "Alex");
+  await waitForOnboardingStep(signUpPage, 1);
+  const page = await openPhone({ ...LARGE_ENGLISH_PHONE, storageState: await signUpPage.context().storageState() });
+  await page.goto("/");
+  await expect(page.getByText("Find the meets near you")).toBeVisible();
+  await captureEnglishStep(page, "department");
+  await pressButton(page, "Skip");
+  await expect(page.getByRole("button", { name: /^Add / }).first()).toBeVisible();
+  await captureEnglishStep(page, "friends");
+  await pressButton(page, "Skip");
+  await captureEnglishStep(page, "vehicle");
+  await pressButton(page, "Skip");
+  await captureEnglishStep(page, "crossings");
 });

@@ -1,6 +1,14 @@
 import { expect, openAsCamille, pressButton, pressMenuItem, setOffline, test } from "../support/browser.js";
-import { LARGE_ENGLISH_PHONE, scrollToText, selectTab, setLongContent } from "../support/gatheringScreenshots.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { setLongGathering } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  scrollToText,
+  selectTab,
+  setReadFault,
+} from "../support/screenshots.js";
 import { deleteDocuments } from "../support/seededData.js";
 
 async function selectAction(page, name) {
@@ -28,7 +36,7 @@ test("organiser tools", async ({ page }) => {
 });
 
 test("organiser tools without data", async ({ page }) => {
-  await setLongContent("seed-gathering-4");
+  await setLongGathering("seed-gathering-4");
   await deleteDocuments("gatherings/seed-gathering-4/attendees");
   await openAsCamille(page, "/my-gatherings");
   await selectAction(page, "Voir les participants");
@@ -47,6 +55,23 @@ test("organiser tools without data", async ({ page }) => {
   await selectTab(page, "À venir");
   await setOffline(page);
   await captureScreen(page, "my-gatherings.offline");
+});
+
+test("attendees without a connection", async ({ page }) => {
+  await openAsCamille(page, "/my-gatherings");
+  await expect(page.getByText("Participants").first()).toBeVisible();
+  await setOffline(page);
+  await selectAction(page, "Voir les participants");
+  await captureScreen(page, "attendees.offline-uncached");
+  await setReadFault(page, "failing");
+  await setOffline(page, false);
+  await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
+  await captureScreen(page, "attendees.error");
+  await setReadFault(page, null);
+  await pressButton(page, "Réessayer");
+  await expect(page.getByText("@lea.desmo")).toBeVisible();
+  await setOffline(page);
+  await captureScreen(page, "attendees.offline");
 });
 
 test("organiser tools in English", async ({ openPhone }) => {

@@ -1,7 +1,7 @@
 import { getShareSettings } from "../../dev/shareSettings.js";
 import { test } from "../support/browser.js";
+import { setLongVehicle } from "../support/longContent.js";
 import { captureBothSizes } from "../support/screenshots.js";
-import { writeLongContent } from "../support/vehicleScreenshots.js";
 
 const PATHS_BY_STATE = {
   home: "",
@@ -21,7 +21,7 @@ const PATHS_BY_STATE = {
 test("share pages", async ({ openPhone }) => {
   // The pages' Content Security Policy refuses the style that axe-core injects.
   const page = await openPhone({ bypassCSP: true });
-  await writeLongContent();
+  await setLongVehicle();
   for (const [state, path] of Object.entries(PATHS_BY_STATE)) {
     await page.goto(getShareSettings().baseUrl + path);
     await captureBothSizes(page, `share-page.${state}`);

@@ -8,8 +8,7 @@ import {
   setOffline,
   test,
 } from "../support/browser.js";
-import { captureScreen, enlargeText } from "../support/screenshots.js";
-import { pressTab, SMALL_PHONE } from "../support/vehicleScreenshots.js";
+import { captureScreen, enlargeText, selectTab, setPermission, SMALL_PHONE } from "../support/screenshots.js";
 
 async function dragPointer(page, start, offset) {
   await page.mouse.move(start.x, start.y);
@@ -24,7 +23,7 @@ function waitForUploads(page) {
 
 async function openEditor(page) {
   await openAsCamille(page);
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await pressButton(page, "Ajouter");
 }
 
@@ -68,6 +67,21 @@ test("new vehicle", async ({ page }) => {
   await pressButton(page, "Ajouter au garage");
   await page.getByLabel("Description").scrollIntoViewIfNeeded();
   await captureScreen(page, "vehicle-editor.submitting");
+});
+
+test("denied permissions", async ({ page }) => {
+  await setPermission(page, "camera", "denied");
+  await setPermission(page, "photos", "denied");
+  await openEditor(page);
+  await pressButton(page, "Ajouter une photo");
+  await pressMenuItem(page, "Prendre une photo");
+  await expect(page.getByText("Appareil photo désactivé")).toBeVisible();
+  await captureScreen(page, "vehicle-editor.camera-denied");
+  await pressMenuItem(page, "Plus tard");
+  await pressButton(page, "Ajouter une photo");
+  await pressMenuItem(page, "Choisir dans la galerie");
+  await expect(page.getByText("Accès aux photos désactivé")).toBeVisible();
+  await captureScreen(page, "vehicle-editor.photos-denied");
 });
 
 test("plate mask", async ({ page }) => {

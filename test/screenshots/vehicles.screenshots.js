@@ -1,10 +1,18 @@
 import { expect, openAsCamille, pressButton, pressMenuItem, setOffline, signInAs, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
-import { LARGE_ENGLISH_PHONE, pressTab, SMALL_PHONE, writeLongContent } from "../support/vehicleScreenshots.js";
+import { setLongVehicle } from "../support/longContent.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  selectTab,
+  setReadFault,
+  SMALL_PHONE,
+} from "../support/screenshots.js";
 
 test("garage", async ({ page }) => {
   await openAsCamille(page);
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await expect(page.getByText("Peugeot 205 GTI 1.9")).toBeVisible();
   await captureScreen(page, "garage.default");
   await pressButton(page, /^Porsche 911/);
@@ -23,12 +31,12 @@ test("empty garage", async ({ page }) => {
   await signInAs(page, "samuel.2cv");
   await expect(page.getByRole("tab", { name: "Garage" })).toBeVisible();
   await setReadFault(page, "pending");
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await captureScreen(page, "garage.loading");
   await page.reload();
   await expect(page.getByRole("tab", { name: "Garage" })).toBeVisible();
   await setReadFault(page, "failing");
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await expect(page.getByRole("heading", { name: "Chargement impossible" })).toBeVisible();
   await captureScreen(page, "garage.error");
   await setReadFault(page, null);
@@ -70,21 +78,21 @@ test("vehicle detail before it loads", async ({ page }) => {
 
 test("liked vehicles", async ({ page }) => {
   await openAsCamille(page, "/favourites");
-  await pressTab(page, "Véhicules");
+  await selectTab(page, "Véhicules");
   await expect(page.getByText("Honda CB 750 Four")).toBeVisible();
   await captureScreen(page, "favourites.vehicles");
 });
 
 test("no liked vehicle", async ({ page }) => {
   await signInAs(page, "samuel.2cv", "/favourites");
-  await pressTab(page, "Véhicules");
+  await selectTab(page, "Véhicules");
   await captureScreen(page, "favourites.vehicles-empty");
 });
 
 test("large phone, in English", async ({ openPhone }) => {
   const page = await openPhone(LARGE_ENGLISH_PHONE);
   await openAsCamille(page);
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await expect(page.getByText("Peugeot 205 GTI 1.9")).toBeVisible();
   await captureScreen(page, "garage.english");
   await pressButton(page, /^Porsche 911/);
@@ -96,9 +104,9 @@ test("large phone, in English", async ({ openPhone }) => {
 
 test("long content on a small phone", async ({ openPhone }) => {
   const page = await openPhone(SMALL_PHONE);
-  await writeLongContent();
+  await setLongVehicle();
   await signInAs(page, "lea.desmo");
-  await pressTab(page, "Garage");
+  await selectTab(page, "Garage");
   await expect(page.getByText("Kawasaki Z650")).toBeVisible();
   await captureScreen(page, "garage.small");
   await enlargeText(page);

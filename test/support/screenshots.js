@@ -1,9 +1,11 @@
 import { expect } from "@playwright/test";
 import axe from "axe-core";
 
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+export const LARGE_ENGLISH_PHONE = { viewport: { width: 430, height: 932 }, locale: "en-GB" };
+
 const ANIMATION_DURATION_MS = 500;
 const IMAGE_FADE_DURATION_MS = 300;
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
 // Expo shows this indicator whenever a file of the project changes, a screenshot included.
 const HIDDEN_INDICATOR_CSS = ".__expo_fast_refresh { display: none !important; }";
@@ -47,7 +49,7 @@ export async function captureScreen(page, name) {
 export async function captureBothSizes(page, name) {
   const viewport = page.viewportSize();
   await captureScreen(page, name);
-  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.setViewportSize(SMALL_PHONE.viewport);
   await captureScreen(page, `${name}-small`);
   await page.setViewportSize(viewport);
 }
@@ -70,4 +72,20 @@ export function enlargeText(page) {
 /** Makes the next reads hang ("pending"), fail ("failing") or work again (null): see dev/browser/readFaults.js. */
 export function setReadFault(page, fault) {
   return page.evaluate((value) => (window.readFault = value), fault);
+}
+
+export function selectTab(page, name) {
+  return page.getByRole("tab", { name, exact: true }).click();
+}
+
+export function scrollToText(page, text) {
+  return page
+    .getByText(text, { exact: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
+
+/** Sets the "location", "camera" or "photos" permission of dev/browser to `status`, from the next page load. */
+export function setPermission(page, name, status) {
+  return page.addInitScript(([key, value]) => localStorage.setItem(key, value), [`preview.${name}Permission`, status]);
 }
