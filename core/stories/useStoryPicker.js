@@ -2,24 +2,18 @@ import { AppError } from "@core/lib/errors";
 import { useServices } from "@core/lib/services";
 import { useAction } from "@core/lib/useWrite";
 import { useMediaPicker } from "@core/media/useMediaPicker";
-import { SECOND_MS } from "@pleins-phares/functions/domain/durations";
 import { exceedsDuration, findSizeViolation, MAX_VIDEO_DURATION_MS } from "@pleins-phares/functions/domain/media";
-import { UIImagePickerControllerQualityType, VideoExportPreset } from "expo-image-picker";
+import { VideoExportPreset } from "expo-image-picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 // Only iOS transcodes a video of the library.
 const LIBRARY_OPTIONS = { mediaTypes: ["images", "videos"], videoExportPreset: VideoExportPreset.H264_1280x720 };
 
-// A recording exists nowhere else, so it must stay under the size limit. On iOS, every quality above VGA exceeds that
-// limit in MAX_VIDEO_DURATION_MS. Android's camera takes no quality and records at about 20 Mbit/s.
-const ANDROID_RECORDING_DURATION_SECONDS = 20;
-const RECORDING_OPTIONS = {
-  mediaTypes: ["videos"],
-  videoQuality: UIImagePickerControllerQualityType.VGA640x480,
-  videoMaxDuration: Platform.OS === "android" ? ANDROID_RECORDING_DURATION_SECONDS : MAX_VIDEO_DURATION_MS / SECOND_MS,
-};
+// A recording exists nowhere else, so it must stay under the size limit. The picker does not transcode it, and a camera
+// records at up to about 20 Mbit/s.
+const MAX_RECORDING_DURATION_SECONDS = 20;
+const RECORDING_OPTIONS = { mediaTypes: ["videos"], videoMaxDuration: MAX_RECORDING_DURATION_SECONDS };
 
 // Android's camera opens for either photos or videos, so they are separate choices.
 const PICKERS = [
@@ -58,7 +52,7 @@ export function useStoryPicker() {
     }
   });
   const pickActions = PICKERS.map(({ labelKey, icon, ...picker }) => ({
-    label: t(labelKey),
+    label: t(labelKey, { maxSeconds: MAX_RECORDING_DURATION_SECONDS }),
     icon,
     onPress: () => pickMedia(picker),
   }));

@@ -1,12 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
-import { Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildGathering, buildVehicle, PHOTO_URL } from "../support/builders";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { PREVIOUS_SCREEN_TEXT, renderScreen } from "../support/renderScreen";
 
+const RECORD_LABEL = "Record a video (20 s max)";
 const { VideoPlayer } = jest.requireMock("expo-video");
 const createStory = jest.fn();
 
@@ -46,17 +46,20 @@ test("requests a video of the library at 720p", async () => {
   ]);
 });
 
-test("limits the size of a recording", async () => {
+test("stops a recording at the duration that its button states", async () => {
   await renderScreen("CreateStory");
 
-  await pressButton("Record a video");
+  await pressButton(RECORD_LABEL);
 
-  expect(ImagePicker.launchCameraAsync.mock.lastCall[0]).toMatchObject(
-    Platform.select({
-      ios: { videoMaxDuration: 30, videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480 },
-      android: { videoMaxDuration: 20 },
-    }),
-  );
+  expect(ImagePicker.launchCameraAsync.mock.lastCall).toMatchObject([{ videoMaxDuration: 20 }]);
+});
+
+test("records at the camera's default quality", async () => {
+  await renderScreen("CreateStory");
+
+  await pressButton(RECORD_LABEL);
+
+  expect(ImagePicker.launchCameraAsync.mock.lastCall[0]).not.toHaveProperty("videoQuality");
 });
 
 test("publishing from Home reads only the user's own summary again", async () => {
