@@ -52,7 +52,7 @@ describe("the conversation list", () => {
   test("leaves out a blocked user", async () => {
     await renderConversations(BLOCKED);
 
-    expect(await screen.findByText("No conversation yet")).toBeOnTheScreen();
+    expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
   });
 
   test("reopens a chat with its unsent text", async () => {

@@ -7,7 +7,6 @@ import { usePermission } from "@core/lib/usePermission";
 import { useMediaPicker } from "@core/media/useMediaPicker";
 import { MAX_MESSAGE_LENGTH } from "@pleins-phares/functions/domain/messages";
 import { colors, fonts, radius, sizes, spacing } from "@themes";
-import { openSettings } from "expo-linking";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -23,7 +22,7 @@ const MAX_INPUT_HEIGHT = 108;
 /** `onSend` receives the fields of a text, photo or voice message. */
 export function Composer({ recipientId, onSend, onRecordingChange }) {
   const { t } = useTranslation();
-  const { showMenu } = useActionMenu();
+  const { explainPermission } = useActionMenu();
   const { showPhotoMenu } = useMediaPicker();
   const microphone = usePermission("audio");
   const [draft, setDraft] = useDraft(recipientId);
@@ -56,12 +55,7 @@ export function Composer({ recipientId, onSend, onRecordingChange }) {
       setIsHandsFree(false);
       startRecording();
     } else if (!(await microphone.requestPermission())) {
-      showMenu({
-        title: t("messages.microphone.title"),
-        message: t("messages.microphone.message"),
-        actions: [{ label: t("permissions.openSettings"), icon: "settings-outline", onPress: openSettings }],
-        cancelLabel: t("common.later"),
-      });
+      explainPermission("microphone");
     }
   }
 
