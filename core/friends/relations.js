@@ -15,7 +15,13 @@ export function getRelatedUsersKey(indexField) {
   return ["friendships", indexField];
 }
 
-/** Caches the relations `document`, invalidates the queries that depend on its changed fields, and returns it. */
+// An invalidation alone does not restart a query's first fetch, whose result would then count as fresh.
+async function restartQueries(queryClient, queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Caches the relations `document`, restarts the queries that depend on its changed fields, and returns it. */
 function storeRelations(queryClient, document) {
   const previousRelations = queryClient.getQueryData(RELATIONS_KEY);
   // setQueryData keeps the identity of each array whose content is unchanged.
@@ -23,9 +29,9 @@ function storeRelations(queryClient, document) {
   const changedFields = Object.keys(EMPTY_RELATIONS).filter(
     (field) => previousRelations && relations[field] !== previousRelations[field],
   );
-  changedFields.forEach((field) => queryClient.invalidateQueries({ queryKey: getRelatedUsersKey(field) }));
+  changedFields.forEach((field) => restartQueries(queryClient, getRelatedUsersKey(field)));
   if (changedFields.includes("friend_ids")) {
-    queryClient.invalidateQueries({ queryKey: ["stories"] });
+    restartQueries(queryClient, ["stories"]);
   }
   return relations;
 }

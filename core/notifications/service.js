@@ -1,7 +1,9 @@
+import { RELATIONS_KEY } from "@core/friends/relations";
 import { buildGatheringQuery } from "@core/gatherings/service";
 import { buildPagedQuery } from "@core/lib/queryClient";
 import { fetchProfiles } from "@core/profiles/service";
 import { CATEGORIES_BY_TYPE } from "@pleins-phares/functions/domain/notifications";
+import { selectVisibleNotifications } from "./inbox";
 
 const PAGE_SIZE = 20;
 // The badge shows "99+" from this count.
@@ -17,7 +19,9 @@ export function buildInboxQuery(session) {
         limit: PAGE_SIZE,
         cursor,
       });
-      const latestActorIds = page.items.flatMap((notification) => notification.actor_ids.slice(-1));
+      const excludedUserIds = session.queryClient.getQueryData(RELATIONS_KEY)?.excluded_user_ids ?? [];
+      const visibleNotifications = selectVisibleNotifications(page.items, excludedUserIds);
+      const latestActorIds = visibleNotifications.flatMap((notification) => notification.actor_ids.slice(-1));
       await fetchProfiles(session, latestActorIds);
       return page;
     },

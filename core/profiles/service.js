@@ -25,7 +25,7 @@ export function subscribeToOwnProfile(session) {
 }
 
 /**
- * Fetches the profiles of a page that the cache lacks, so that the useProfile of its rows reads nothing.
+ * Fetches the missing and stale profiles of a page, so that useListedProfile reads nothing.
  * Resolves to the profiles in order, with null for a removed user.
  */
 export function fetchProfiles(session, userIds) {

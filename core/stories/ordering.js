@@ -3,11 +3,14 @@ import { isStoryActive } from "@pleins-phares/functions/domain/stories";
 /**
  * Returns the active `summaries` with `isOwn`, `isFriend` and `hasUnseen`, in the order of the strip:
  * the user, friends, then others; within a group and a `pageIndex`, unseen first, then newest first.
- * A page that loads during a scroll therefore moves no entry.
+ * A page that loads during a scroll therefore moves no entry. An author who is on two pages, having deleted their
+ * newest story between the two reads, is listed once.
  */
 export function buildStripEntries(summaries, { userId, friendIds, seenStoryIds, now }) {
-  return summaries
-    .filter((summary) => isStoryActive(summary, now))
+  const activeSummaries = summaries.filter((summary) => isStoryActive(summary, now));
+  const authorIds = activeSummaries.map((summary) => summary.author_id);
+  return activeSummaries
+    .filter((summary, index) => authorIds.indexOf(summary.author_id) === index)
     .map((summary) => ({
       ...summary,
       isOwn: summary.author_id === userId,

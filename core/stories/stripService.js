@@ -31,9 +31,11 @@ function distributeFriendIds(friendIds) {
 }
 
 async function fetchFriendPage(session, { idsByBatch, now, cursor: { friendBatches } }) {
-  const limit = Math.ceil(PAGE_SIZE / friendBatches.length);
+  // The last batch of the cursor may no longer exist after a friend has been removed.
+  const existingBatches = friendBatches.filter(({ index }) => index < idsByBatch.length);
+  const limit = Math.ceil(PAGE_SIZE / existingBatches.length);
   const pages = await Promise.all(
-    friendBatches.map(async ({ index, cursor }) => ({
+    existingBatches.map(async ({ index, cursor }) => ({
       index,
       ...(await fetchAuthorSummaries(session, { authorIds: idsByBatch[index], now, limit, cursor })),
     })),

@@ -34,6 +34,16 @@ test("keeps an unseen author of the next page after a seen one", () => {
   expect(listAuthorIds(summaries, { seenStoryIds: ["zoe-1"] })).toEqual(["zoe", "max"]);
 });
 
+test("lists once an author whose summary is on two pages", () => {
+  const summaries = [
+    { ...buildStorySummary("zoe"), pageIndex: 0 },
+    { ...buildStorySummary("max"), pageIndex: 1 },
+    { ...buildStorySummary("zoe", { ageHours: 5 }), pageIndex: 1 },
+  ];
+
+  expect(listAuthorIds(summaries)).toEqual(["zoe", "max"]);
+});
+
 test("leaves out a cached summary that is 24 hours old", () => {
   expect(listAuthorIds([buildStorySummary("zoe", { ageHours: 24 })])).toEqual([]);
 });

@@ -67,6 +67,21 @@ describe("inbox", () => {
     expect(await screen.findByText("Max likes your meet")).toBeOnTheScreen();
   });
 
+  test("refreshes the cached name of the actor who replaces a blocked one", async () => {
+    const { session } = await renderScreen("Tabs", {
+      documents: {
+        ...PROFILES,
+        [NOTIFICATION_PATH]: { ...LIKE_GROUP, is_read: true },
+        "users/camille/indexes/relations": { excluded_user_ids: ["lea"] },
+      },
+    });
+    session.queryClient.setQueryData(["users", "document", "max"], { display_name: "Former name" }, { updatedAt: 1 });
+
+    act(() => openLinkPath("notifications"));
+
+    expect(await screen.findByText("Max likes your meet")).toBeOnTheScreen();
+  });
+
   test("keeps a notification highlighted after marking it read", async () => {
     const { runCommand } = await renderInbox();
 

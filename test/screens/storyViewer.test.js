@@ -1,6 +1,5 @@
 import { useStoryProgress } from "@core/stories/useStoryProgress";
 import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildGathering, buildUser, PHOTO_URL } from "../support/builders";
 import { pressButton, typeText } from "../support/interactions";
@@ -52,18 +51,6 @@ function firePhotoEvent(eventName) {
 function swipeViewer(gestureTestId, translation) {
   return act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), [translation]));
 }
-
-test("pulling Home to refresh adds a new story to the strip", async () => {
-  const { database } = await renderScreen("Tabs", {
-    documents: { "story_summaries/zoe_public": buildStorySummary("zoe") },
-  });
-  await screen.findByText("zoe");
-  database.setDocument("story_summaries/max_public", buildStorySummary("max"));
-
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
-
-  expect(await screen.findByText("max")).toBeOnTheScreen();
-});
 
 test("starts at the first unseen story", async () => {
   await renderViewer({

@@ -115,6 +115,15 @@ describe("with 40 friends who have stories", () => {
     expect(new Set(summaryIds).size).toBe(41);
     expect(summaryIds.slice(40)).toEqual(["ines_public"]);
   });
+
+  test("the next page still loads after the friends have shrunk to one batch", async () => {
+    const { nextCursor } = await fetchStorySummaries(createServiceSession("max"), { now });
+    await writeDocuments({ "users/max/indexes/relations": { friend_ids: MEMBER_IDS.slice(0, 30) } });
+
+    const { items } = await fetchStorySummaries(createServiceSession("max"), { now, cursor: nextCursor });
+
+    expect(items).toHaveLength(12);
+  });
 });
 
 test("a friend's reply starts a conversation with the author", async () => {
