@@ -2,8 +2,10 @@ import { removeOrphanedGatherings } from "./account/removeContent.js";
 import { resumeAccountDeletions } from "./account/resumeAccountDeletions.js";
 import { removeOldCrossingData } from "./crossings/removeCrossingData.js";
 import { endGatherings } from "./gatherings/endGatherings.js";
+import { runForEach } from "./lib/runForEach.js";
 import { syncLiveActivities } from "./liveActivities/syncLiveActivities.js";
 import { removeUnreferencedMedia } from "./media/removeUnreferencedMedia.js";
+import { completePendingMediaMoves } from "./media/visibility.js";
 import { maintainCases } from "./moderation/maintainCases.js";
 import { createGatheringReminders } from "./notifications/createGatheringReminders.js";
 import { removeOldNotifications } from "./notifications/removeOldNotifications.js";
@@ -21,15 +23,11 @@ const TASKS = [
   removeOrphanedGatherings,
   removeUnreferencedMedia,
   resumeAccountDeletions,
+  // Last, since its backlog can exceed the timeout of one run.
+  completePendingMediaMoves,
 ];
 
 /** Runs every scheduled task for `context.now`. A failed task does not stop the others. */
-export async function runMaintenance(context) {
-  const errors = [];
-  for (const runTask of TASKS) {
-    await runTask(context).catch((error) => errors.push(error));
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${TASKS.length} maintenance tasks failed`);
-  }
+export function runMaintenance(context) {
+  return runForEach(TASKS, (runTask) => runTask(context), "maintenance tasks");
 }

@@ -2,7 +2,7 @@ import { buildUserCrossingsQuery, buildUserPingsQuery } from "../crossings/queri
 import { getRelationsReference } from "../friends/relations.js";
 import { findDocument } from "../lib/documents.js";
 import { listMatches, mapMatches } from "../lib/queries.js";
-import { createReadableUrl } from "../media/visibility.js";
+import { createReadableUrl } from "../media/hiddenMedia.js";
 import { listModerationData } from "../moderation/userData.js";
 import {
   buildConversationQuery,

@@ -20,7 +20,7 @@ async function releaseMedia(context, url) {
     }
   } catch (error) {
     // The caller's change is already committed, and maintenance retries the deletion.
-    logger.error(`deletion of media at url ${url} failed`, error);
+    logger.error(`release of media at url ${url} failed`, error);
   }
 }
 

@@ -1,79 +1,67 @@
-// Public media is served only while a visible document shows it. Otherwise it has `is_hidden`, and its files exist only
-// under `private/`. Those copies outlive a restoration, so that opposite decisions at the same time cannot lose a file.
-import path from "node:path";
-import { FieldValue } from "firebase-admin/firestore";
+// Public media is served only while a visible document shows it. `is_move_pending` marks the media whose files must be
+// hidden or restored, so that maintenance completes the moves that a request has left or failed.
+import * as logger from "firebase-functions/logger";
 import { isPrivateMediaUrl } from "../domain/media.js";
-import { findDocument, findDocuments } from "../lib/documents.js";
+import { findDocuments } from "../lib/documents.js";
+import { mapMatches } from "../lib/queries.js";
+import { runForEach } from "../lib/runForEach.js";
+import { hideMedia, restoreMedia } from "./hiddenMedia.js";
 import { getMediaReference } from "./references.js";
-import { signMediaUrl } from "./signMediaUrl.js";
 
-function listPublicKeys(media) {
-  return media.keys.filter((key) => !isPrivateMediaUrl(key));
-}
-
-function buildPrivateKey(publicKey) {
-  return publicKey.replace("public/", "private/");
-}
-
-// A missing source was moved by an earlier call.
-async function copyFile(mediaStore, sourceKey, destinationKey) {
-  const buffer = await mediaStore.read(sourceKey);
-  const format = path.extname(sourceKey).slice(1);
-  if (buffer) {
-    await mediaStore.write(destinationKey, buffer, `${format === "webp" ? "image" : "video"}/${format}`);
-  }
-}
-
-async function hideMedia({ mediaStore }, reference, media) {
-  const publicKeys = listPublicKeys(media);
-  // Each update precedes its file operation, so that a deletion or a restoration can follow an interrupted call.
-  await reference.update({ keys: FieldValue.arrayUnion(...publicKeys.map(buildPrivateKey)) });
-  await Promise.all(publicKeys.map((key) => copyFile(mediaStore, key, buildPrivateKey(key))));
-  await reference.update({ is_hidden: true });
-  await Promise.all(publicKeys.map((key) => mediaStore.remove(key)));
-}
-
-async function restoreMedia({ mediaStore }, reference, media) {
-  await Promise.all(listPublicKeys(media).map((key) => copyFile(mediaStore, buildPrivateKey(key), key)));
-  await reference.update({ is_hidden: false });
-}
+// Enough for any one document. A whole account's media would exceed the timeout of the moderator's request.
+const MAX_IMMEDIATE_MOVE_COUNT = 12;
 
 // Reports and cases have no `is_hidden`: they keep media without showing it. Only a story has `expires_at`.
-async function isMediaShown({ db, now }, { reference_paths: paths }) {
-  const references = paths.map((documentPath) => db.doc(documentPath));
+async function isMediaShown({ db, now }, snapshot) {
+  const references = snapshot.get("reference_paths").map((path) => db.doc(path));
   const documents = references.length > 0 ? await findDocuments(db, references) : [];
   return documents.some((document) => document?.is_hidden === false && (document.expires_at ?? Infinity) > now);
 }
 
-async function applyVisibility(context, reference, media, isShown) {
-  await (isShown ? restoreMedia(context, reference, media) : hideMedia(context, reference, media));
-  // This call may have undone an opposite decision that was applied while the files were moving.
-  if ((await isMediaShown(context, media)) !== isShown) {
-    await applyVisibility(context, reference, media, !isShown);
+/** Resolves to whether the media at `reference` needs a move. */
+async function markMoveIfNeeded(context, reference) {
+  const snapshot = await reference.get();
+  const isServed = !snapshot.get("is_hidden");
+  if (!snapshot.get("result") || (await isMediaShown(context, snapshot)) === isServed) {
+    return false;
+  }
+  await reference.update({ is_move_pending: true });
+  return true;
+}
+
+// Reads everything again after each move, since a document may have been shown or hidden in the meantime.
+async function completeMove(context, reference, lastMove = null) {
+  const snapshot = await reference.get();
+  if (!snapshot.get("result")) {
+    return;
+  }
+  const moveMedia = (await isMediaShown(context, snapshot)) ? restoreMedia : hideMedia;
+  if (moveMedia === lastMove) {
+    await reference.update({ is_move_pending: false });
+  } else {
+    await moveMedia(context, snapshot);
+    await completeMove(context, reference, moveMedia);
   }
 }
 
 /** Hides or restores the public media among `urls`, according to the documents that show it. It is idempotent. */
 export async function syncMediaVisibility(context, urls) {
-  // One at a time, because a video is held in memory while it is copied.
-  for (const url of new Set(urls.filter((candidate) => candidate && !isPrivateMediaUrl(candidate)))) {
-    const reference = getMediaReference(context.db, url);
-    const media = await findDocument(reference);
-    if (!media?.result) {
-      continue;
+  const publicUrls = [...new Set(urls)].filter((url) => url && !isPrivateMediaUrl(url));
+  const references = publicUrls.map((url) => getMediaReference(context.db, url));
+  const markResults = await Promise.all(references.map((reference) => markMoveIfNeeded(context, reference)));
+  const markedReferences = references.filter((reference, index) => markResults[index]);
+  try {
+    // One at a time, because a video is held in memory while it is copied.
+    for (const reference of markedReferences.slice(0, MAX_IMMEDIATE_MOVE_COUNT)) {
+      await completeMove(context, reference);
     }
-    const isShown = await isMediaShown(context, media);
-    if (!isShown || media.is_hidden) {
-      await applyVisibility(context, reference, media, isShown);
-    }
+  } catch (error) {
+    logger.error("a media move failed and keeps is_move_pending", error);
   }
 }
 
-/** Returns `url`, or a signed URL if its media is private or hidden. The caller must have checked the user's access. */
-export async function createReadableUrl(context, url) {
-  if (isPrivateMediaUrl(url)) {
-    return signMediaUrl(context, url);
-  }
-  const media = await findDocument(getMediaReference(context.db, url));
-  return media?.is_hidden ? signMediaUrl(context, buildPrivateKey(media.keys.find((key) => url.endsWith(key)))) : url;
+export async function completePendingMediaMoves(context) {
+  const query = context.db.collection("media").where("is_move_pending", "==", true);
+  const references = await mapMatches(query, (snapshot) => snapshot.ref);
+  await runForEach(references, (reference) => completeMove(context, reference), "media moves");
 }

@@ -1,7 +1,7 @@
 // Reports and cases keep a copy of their target in one shape, whatever its type. They also reference its media, which
 // therefore outlives an edit, an expiry or a deletion.
+import { createReadableUrl } from "../media/hiddenMedia.js";
 import { updateMediaReferences } from "../media/references.js";
-import { createReadableUrl } from "../media/visibility.js";
 import { TARGET_TYPES } from "./targetTypes.js";
 
 const EMPTY_CONTENT = { title: "", text: "", price_eur: null, image_urls: [], video_url: null, voice_note: null };

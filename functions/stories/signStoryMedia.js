@@ -1,8 +1,8 @@
 import { getRenditionUrl } from "../domain/media.js";
 import { findStoryRefusal, getStoryImageUrl, hasPrivateMedia } from "../domain/stories.js";
 import { getRelationsReference } from "../friends/relations.js";
-import { parseSnapshot } from "../lib/documents.js";
-import { createReadableUrl } from "../media/visibility.js";
+import { findDocuments } from "../lib/documents.js";
+import { createReadableUrl } from "../media/hiddenMedia.js";
 
 async function signStory(context, story) {
   return {
@@ -16,11 +16,8 @@ async function signStory(context, story) {
 /** Returns `{ storyId, thumbnailUrl, imageUrl, videoUrl }` for each story with private media that the caller may watch. */
 export async function signStoryMedia(context, { storyIds }) {
   const { db, userId, now } = context;
-  const snapshots = await db.getAll(
-    getRelationsReference(db, userId),
-    ...storyIds.map((id) => db.doc(`stories/${id}`)),
-  );
-  const [relations, ...stories] = snapshots.map(parseSnapshot);
+  const storyReferences = storyIds.map((id) => db.doc(`stories/${id}`));
+  const [relations, ...stories] = await findDocuments(db, [getRelationsReference(db, userId), ...storyReferences]);
   const visibleStories = stories
     .filter((story) => story && hasPrivateMedia(story) && !story.is_hidden)
     .filter((story) => !findStoryRefusal(story, { userId, relations, now }));

@@ -1,5 +1,5 @@
 import { getRenditionUrl, parseMediaUrl } from "../../functions/domain/media";
-import { maintainCases } from "../../functions/moderation/maintainCases";
+import { runMaintenance } from "../../functions/runMaintenance";
 import { maintainStories } from "../../functions/stories/maintainStories";
 import { completeDeletion, searchMediaStore } from "../support/account";
 import {
@@ -11,8 +11,13 @@ import {
   runAsModerator,
   suspendLea,
 } from "../support/moderationCommands";
-import { context, runCommand, uploadMedia } from "../support/server";
+import { context, readCollection, readDocument, runCommand, uploadMedia } from "../support/server";
 import { publishStory, signStoryMedia } from "../support/storyCommands";
+
+// A failed move is logged.
+jest.mock("firebase-functions/logger");
+
+const ONE_DAY_LATER = new Date("2027-04-09T08:00:00Z");
 
 let photoUrl;
 
@@ -24,6 +29,33 @@ async function fetchEvidenceStatus() {
   const { id: caseId } = await readCase("vehicle");
   const { content } = await runAsModerator("getCaseDetail", { caseId });
   return fetchStatus(content.image_urls[0]);
+}
+
+async function countHiddenMedia() {
+  return (await readCollection("media")).filter((media) => media.is_hidden).length;
+}
+
+/** Returns a MediaStore whose `method` fails for the files of `url`. */
+function createFailingStore(method, url) {
+  const { mediaId } = parseMediaUrl(url);
+  return {
+    ...context.mediaStore,
+    [method]: (key, ...args) =>
+      key.includes(mediaId) ? Promise.reject(new Error("unreachable")) : context.mediaStore[method](key, ...args),
+  };
+}
+
+/** Returns a MediaStore that completes `action` once, before any call of its `method`. */
+function createInterruptedStore(method, action) {
+  let completion;
+  return {
+    ...context.mediaStore,
+    async [method](...args) {
+      completion ??= action();
+      await completion;
+      return context.mediaStore[method](...args);
+    },
+  };
 }
 
 beforeEach(async () => {
@@ -83,7 +115,7 @@ describe("the photo of an expired public story", () => {
 
   beforeEach(async () => {
     storyUrl = await publishStory("lea", "sunrise");
-    await maintainStories({ ...context, now: new Date("2027-04-09T08:00:00Z") });
+    await maintainStories({ ...context, now: ONE_DAY_LATER });
   });
 
   test("is no longer served", async () => {
@@ -115,31 +147,77 @@ test("a suspension hides the avatar and the photos of the account", async () => 
 });
 
 test.each(["write", "remove"])("maintenance hides the photo after a failed MediaStore %s", async (method) => {
-  const mediaStore = { ...context.mediaStore, [method]: () => Promise.reject(new Error("unreachable")) };
-  await expect(decideCase("vehicle", "hide", { mediaStore })).rejects.toThrow("unreachable");
+  await decideCase("vehicle", "hide", { mediaStore: createFailingStore(method, photoUrl) });
 
-  await maintainCases(context);
+  await runMaintenance(context);
 
   expect([await fetchStatus(photoUrl), await fetchEvidenceStatus()]).toEqual([404, 200]);
 });
 
-test("a moderator still sees a photo whose private copy could not be written", async () => {
-  const mediaStore = { ...context.mediaStore, write: () => Promise.reject(new Error("unreachable")) };
+test("maintenance hides the photo of a reported vehicle that was deleted while the MediaStore failed", async () => {
+  const mediaStore = createFailingStore("write", photoUrl);
+  await runCommand("lea", "deleteVehicle", { vehicleId: "ducati" }, { mediaStore });
 
-  await expect(decideCase("vehicle", "hide", { mediaStore })).rejects.toThrow("unreachable");
+  await runMaintenance(context);
+
+  expect(await fetchStatus(photoUrl)).toBe(404);
+});
+
+test("a moderator still sees a photo whose private copy could not be written", async () => {
+  await decideCase("vehicle", "hide", { mediaStore: createFailingStore("write", photoUrl) });
 
   expect(await fetchEvidenceStatus()).toBe(200);
 });
 
-test("a photo that is restored while its files are being hidden stays served", async () => {
-  let restoration;
-  async function removeAfterRestoration(key) {
-    restoration ??= decideCase("vehicle", "restore");
-    await restoration;
-    await context.mediaStore.remove(key);
-  }
+test("maintenance does not move a hidden photo again", async () => {
+  await decideCase("vehicle", "hide");
+  const remove = jest.fn();
 
-  await decideCase("vehicle", "hide", { mediaStore: { ...context.mediaStore, remove: removeAfterRestoration } });
+  await runMaintenance({ ...context, mediaStore: { ...context.mediaStore, remove } });
+
+  expect(remove).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["restored", "remove", () => decideCase("vehicle", "restore")],
+  ["published again", "write", () => publishVehicle("monster", { photo_urls: [photoUrl] })],
+])("a photo that is %s while its files are being hidden stays served", async (description, method, action) => {
+  await decideCase("vehicle", "hide", { mediaStore: createInterruptedStore(method, action) });
 
   expect(await fetchStatus(photoUrl)).toBe(200);
+});
+
+describe("a story whose file cannot be moved", () => {
+  let maintenanceError;
+
+  beforeEach(async () => {
+    const mediaStore = createFailingStore("read", await publishStory("lea", "sunrise"));
+    await publishStory("max", "sunset");
+    maintenanceError = await runMaintenance({ ...context, mediaStore, now: ONE_DAY_LATER }).catch((error) => error);
+  });
+
+  test("expires", async () => {
+    expect(await readDocument("stories/sunrise")).toMatchObject({ is_expired: true });
+  });
+
+  test("does not keep the media of another expired story served", async () => {
+    expect(await countHiddenMedia()).toBe(1);
+  });
+
+  test("fails the maintenance run, which alerts the operator", () => {
+    expect(maintenanceError.errors).toMatchObject([{ message: "1 of 2 media moves failed" }]);
+  });
+});
+
+test("a suspension moves 12 photos, and leaves the others to maintenance", async () => {
+  const uploads = await Promise.all(Array.from({ length: 12 }, () => uploadMedia("lea", "vehicle_photo")));
+  const urls = uploads.map(({ url }) => url);
+  await publishVehicle("monster", { photo_urls: urls.slice(0, 6) });
+  await publishVehicle("panigale", { photo_urls: urls.slice(6) });
+
+  await suspendLea();
+  const initialCount = await countHiddenMedia();
+  await runMaintenance(context);
+
+  expect([initialCount, await countHiddenMedia()]).toEqual([12, 13]);
 });
