@@ -1,4 +1,4 @@
-// A user's ping state is `{ last_ping_at, last_geohash6, unchecked_ping_at, scan_key, is_scan_complete }`.
+// A user's ping state is `{ last_ping_at, last_geohash6, unverified_ping_times, scan_key, is_scan_complete }`.
 // The last two fields are the scan marker: the cell and day of the last scan, and whether that scan has ended.
 import { CROSSING_WINDOW_MS } from "../domain/crossings.js";
 import { MINUTE_MS } from "../domain/durations.js";

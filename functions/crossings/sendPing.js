@@ -3,7 +3,7 @@ import { PING_INTERVAL_MS } from "../domain/crossings.js";
 import { toLocalDate } from "../domain/dates.js";
 import { CommandError } from "../lib/CommandError.js";
 import { findDocuments } from "../lib/documents.js";
-import { assertCellReachable, isLastCellErased } from "./assertCellReachable.js";
+import { checkPingSpeed } from "./checkPingSpeed.js";
 import { findCellCommune } from "./findCellCommune.js";
 import { canSkipScan, getPingStateReference, markScanComplete } from "./pingState.js";
 import { scanCell } from "./scanCell.js";
@@ -23,12 +23,12 @@ function commitPing(context, { geohash6, day }) {
     if (state?.last_ping_at && now - state.last_ping_at < PING_INTERVAL_MS) {
       throw new CommandError("ping_too_soon", `userId ${userId} sent a ping less than ${PING_INTERVAL_MS} ms ago`);
     }
-    assertCellReachable(context, state, geohash6);
+    const unverifiedPingTimes = checkPingSpeed(context, state, geohash6);
     const startsScan = !canSkipScan(state, scanKey, now);
     transaction.set(stateReference, {
       last_ping_at: now,
       last_geohash6: geohash6,
-      unchecked_ping_at: isLastCellErased(state) ? now : (state?.unchecked_ping_at ?? null),
+      unverified_ping_times: unverifiedPingTimes,
       scan_key: scanKey,
       is_scan_complete: !startsScan,
     });

@@ -14,6 +14,8 @@ import { context, createUsers, readCollection, readDocument, runCommand } from "
 const GENEVA_CELL = "u0hqgg";
 // 392 km from LYON_CELL.
 const PARIS_CELL = "u09tvw";
+// 18 km from PARIS_CELL.
+const VERSAILLES_CELL = "u09t8k";
 const REUNION_CELL = "mhr3jy";
 
 /** Runs `action` between the reads and the writes of the next scan that finds someone. */
@@ -100,25 +102,43 @@ describe("a ping", () => {
 describe("after a ping in Lyon", () => {
   beforeEach(() => sendPing("lea"));
 
-  test("Paris is refused an hour later", () =>
-    expect(sendPing("lea", 60, PARIS_CELL)).rejects.toMatchObject({ reason: "ping_too_far" }));
+  test("Paris is accepted after a flight of an hour", () =>
+    expect(sendPing("lea", 60, PARIS_CELL)).resolves.toBeNull());
 
-  test("Paris is accepted 70 minutes later", () => expect(sendPing("lea", 70, PARIS_CELL)).resolves.toBeNull());
+  test("Lyon is accepted 5 minutes after a wrong position overseas", async () => {
+    await sendPing("lea", 600, REUNION_CELL);
 
-  test("Réunion is accepted 8 hours later", () => expect(sendPing("lea", 480, REUNION_CELL)).resolves.toBeNull());
+    await expect(sendPing("lea", 605)).resolves.toBeNull();
+  });
 
-  describe("and one in Paris, made possible by switching off and on", () => {
+  test("a ping is accepted after switching off and on a second time", async () => {
+    await restartCrossings("lea");
+    await sendPing("lea", 5);
+    await restartCrossings("lea");
+
+    await expect(sendPing("lea", 10)).resolves.toBeNull();
+  });
+
+  describe("and three at an impossible speed, the last in Paris", () => {
     beforeEach(async () => {
-      await restartCrossings("lea");
       await sendPing("lea", 5, PARIS_CELL);
-      await sendPing("lea", 10, PARIS_CELL);
-      await restartCrossings("lea");
+      await sendPing("lea", 10);
+      await sendPing("lea", 15, PARIS_CELL);
     });
 
-    test("switching again allows no ping within the hour", () =>
+    test("a fourth is refused within an hour of the first", () =>
       expect(sendPing("lea", 64)).rejects.toMatchObject({ reason: "ping_too_far" }));
 
-    test("switching again allows a ping after an hour", () => expect(sendPing("lea", 65)).resolves.toBeNull());
+    test("a fourth is accepted an hour after the first", () => expect(sendPing("lea", 65)).resolves.toBeNull());
+
+    test("a fourth is still refused after switching off and on", async () => {
+      await restartCrossings("lea");
+
+      await expect(sendPing("lea", 20)).rejects.toMatchObject({ reason: "ping_too_far" });
+    });
+
+    test("a ping at the speed of a train is accepted", () =>
+      expect(sendPing("lea", 20, VERSAILLES_CELL)).resolves.toBeNull());
   });
 });
 

@@ -19,7 +19,7 @@ function createReferenceModel() {
   const enabledUserIds = new Set(USER_IDS);
   const blocks = new Set();
   const lastPingMinutes = new Map();
-  const uncheckedPingMinutes = new Map();
+  const unverifiedPings = [];
   let pings = [];
   let crossingIds = [];
 
@@ -29,12 +29,12 @@ function createReferenceModel() {
       if (!enabledUserIds.has(userId) || minute - (lastPingMinutes.get(userId) ?? 0) < 5) {
         return;
       }
-      const isUnchecked = lastPingMinutes.has(userId) && !pings.some((ping) => ping.userId === userId);
-      if (isUnchecked) {
-        if (minute - (uncheckedPingMinutes.get(userId) ?? 0) < 60) {
+      const isUnverified = lastPingMinutes.has(userId) && !pings.some((ping) => ping.userId === userId);
+      if (isUnverified) {
+        if (unverifiedPings.filter((ping) => ping.userId === userId && minute - ping.minute < 60).length === 3) {
           return;
         }
-        uncheckedPingMinutes.set(userId, minute);
+        unverifiedPings.push({ userId, minute });
       }
       const day = minute < MIDNIGHT_MINUTE ? "2027-04-08" : "2027-04-09";
       const crossedPings = pings

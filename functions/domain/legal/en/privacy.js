@@ -28,7 +28,7 @@ export function buildEnglishPrivacyPolicy(contactEmail) {
         heading: "Location and crossings",
         paragraphs: [
           "With your permission, the map uses your position to centre itself, without sending it to our servers.",
-          "Crossings are off until you consent to them. Once they are on, and only while the app is open, the phone sends an area of about 1.2 km by 0.6 km at most every 5 minutes, never your exact position. If you set a zone in which nothing is sent, it is stored only on the phone, until you remove it.",
+          "Crossings are off until you consent to them. Once they are on, and only while the app is open, the phone sends an area of about 1.2 km by 0.6 km at most every 5 minutes, never your exact position. To limit false positions, the server compares each area with the previous one. If you set a zone in which nothing is sent, it is stored only on the phone, until you remove it.",
           "Two members in the same area within 15 minutes cross. Each sees only the other's profile, the commune and a rounded time. You never cross a blocked member. Turning crossings off withdraws your consent and deletes the areas you sent.",
         ],
       },

@@ -28,7 +28,7 @@ export function buildFrenchPrivacyPolicy(contactEmail) {
         heading: "Position et croisements",
         paragraphs: [
           "Avec votre autorisation, la carte utilise votre position pour se centrer, sans l’envoyer à nos serveurs.",
-          "Les croisements sont désactivés tant que vous n’y avez pas consenti. Une fois activés, et seulement quand l’application est ouverte, le téléphone envoie au plus toutes les 5 minutes une zone d’environ 1,2 km sur 0,6 km, jamais votre position exacte. Si vous définissez un périmètre dans lequel rien n’est envoyé, il n’est enregistré que sur le téléphone, jusqu’à ce que vous le retiriez.",
+          "Les croisements sont désactivés tant que vous n’y avez pas consenti. Une fois activés, et seulement quand l’application est ouverte, le téléphone envoie au plus toutes les 5 minutes une zone d’environ 1,2 km sur 0,6 km, jamais votre position exacte. Pour limiter les fausses positions, le serveur compare chaque zone à la précédente. Si vous définissez un périmètre dans lequel rien n’est envoyé, il n’est enregistré que sur le téléphone, jusqu’à ce que vous le retiriez.",
           "Deux membres présents dans la même zone à 15 minutes près se croisent. Chacun ne voit que le profil de l’autre, la commune et une heure arrondie. Vous ne croisez jamais un membre bloqué. Désactiver les croisements retire votre consentement et efface les zones envoyées.",
         ],
       },
