@@ -29,7 +29,7 @@ function createReminderEvent({ db, now }, { id, organiser_id, title, starts_at, 
   });
 }
 
-async function createDueReminders(context) {
+async function createDueReminders(context, timeZones) {
   const { db, now } = context;
   // Ordering by ends_at lets the index of the gatherings list serve this query.
   const query = db
@@ -41,7 +41,9 @@ async function createDueReminders(context) {
     .orderBy("starts_at")
     .orderBy("ends_at");
   for await (const snapshots of iteratePages(query)) {
-    const dueGatherings = snapshots.map(parseSnapshot).filter((gathering) => isReminderDue(gathering, now));
+    const dueGatherings = snapshots
+      .map(parseSnapshot)
+      .filter((gathering) => timeZones.includes(gathering.time_zone) && isReminderDue(gathering, now));
     await Promise.all(dueGatherings.map((gathering) => createReminderEvent(context, gathering)));
   }
 }
@@ -53,9 +55,12 @@ async function createDueReminders(context) {
 export async function createGatheringReminders(context) {
   const stateReference = context.db.doc("maintenance/reminders");
   const state = await findDocument(stateReference);
-  const dueDates = TIME_ZONES.map((timeZone) => findDueDate(timeZone, context.now));
-  if (dueDates.some((dueDate, index) => dueDate && dueDate !== state?.due_dates[index])) {
-    await createDueReminders(context);
+  const dueDates = Object.fromEntries(TIME_ZONES.map((timeZone) => [timeZone, findDueDate(timeZone, context.now)]));
+  const pendingTimeZones = TIME_ZONES.filter(
+    (timeZone) => dueDates[timeZone] && dueDates[timeZone] !== state?.due_dates[timeZone],
+  );
+  if (pendingTimeZones.length > 0) {
+    await createDueReminders(context, pendingTimeZones);
     await stateReference.set({ due_dates: dueDates });
   }
 }

@@ -32,6 +32,7 @@ beforeEach(async () => {
 test.each([
   ["2027-04-10T15:59:00Z", 0],
   [DUE_AT, 1],
+  ["2027-04-10T21:50:00Z", 1],
   ["2027-04-10T22:00:00Z", 0],
 ])("a run at %s sends %i reminder", async (now, expectedCount) => {
   await sendReminders(now);
@@ -47,11 +48,23 @@ test("the reminder is due at 18:00 in the gathering's time zone", async () => {
   expect(await readReminders("max")).toHaveLength(1);
 });
 
-test("the run of another time zone's evening does not repeat the reminder", async () => {
+test("the run that follows an interrupted one does not repeat the reminder", async () => {
   await sendReminders(DUE_AT);
-  await sendReminders("2027-04-10T21:00:00Z");
+  await context.db.doc("maintenance/reminders").delete();
+
+  await sendReminders("2027-04-10T16:10:00Z");
 
   expect(await readCollection("recorded_pushes")).toHaveLength(1);
+});
+
+test("a start changed after 18:00 gets no second reminder at 23:00, when French Guiana's evening begins", async () => {
+  const gathering = buildGatheringInput({ starts_at: "2027-04-11T08:00:00Z" });
+  await sendReminders(DUE_AT);
+  await runCommand("lea", "updateGathering", { gatheringId: "ride", gathering });
+
+  await sendReminders("2027-04-10T21:00:00Z");
+
+  expect(await readReminders("max")).toHaveLength(1);
 });
 
 test("a run during Réunion's evening does not suppress the reminder of Paris", async () => {
