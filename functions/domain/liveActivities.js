@@ -39,10 +39,14 @@ export const registerLiveActivitySchema = z.strictObject({
   activity: z.strictObject({ id: idSchema, gatheringId: idSchema, updateToken: pushTokenSchema.nullable() }).nullable(),
 });
 
+export function isLiveActivityDue(gathering, now) {
+  return isGatheringActive(gathering, now) && gathering.starts_at - now <= LIVE_ACTIVITY_LEAD_TIME_MS;
+}
+
 /** A phone shows one activity: of the due `gatherings`, the next to start, or else the last that started, or null. */
 export function selectLiveGathering(gatherings, now) {
   const dueGatherings = gatherings
-    .filter((gathering) => isGatheringActive(gathering, now) && gathering.starts_at - now <= LIVE_ACTIVITY_LEAD_TIME_MS)
+    .filter((gathering) => isLiveActivityDue(gathering, now))
     .sort((first, second) => first.starts_at - second.starts_at || (first.id < second.id ? -1 : 1));
   return dueGatherings.find((gathering) => gathering.starts_at > now) ?? dueGatherings.at(-1) ?? null;
 }

@@ -1,14 +1,17 @@
 import * as logger from "firebase-functions/logger";
 import { parseSnapshot } from "../lib/documents.js";
 import { mapMatches } from "../lib/queries.js";
+import { requestLiveActivitySync } from "./requestLiveActivitySync.js";
 import { sendLiveActivityEvent } from "./sendLiveActivityEvent.js";
 
 const ENDING_EVENT_TYPES = ["gathering_cancelled", "gathering_hidden"];
 
-function endActivity(context, device) {
-  return sendLiveActivityEvent(context, device, "end", device.live_activity.props).catch((error) =>
+async function endActivity(context, device) {
+  await sendLiveActivityEvent(context, device, "end", device.live_activity.props).catch((error) =>
     logger.error(`ending the Live Activity of userId ${device.user_id} failed`, error),
   );
+  // A gathering that is restored before the next maintenance run would look unchanged to it.
+  await requestLiveActivitySync(context, device.user_id);
 }
 
 /** Ends the activities of a gathering that `event` cancels or hides, without waiting for the next maintenance run. */

@@ -23,7 +23,7 @@ export async function registerLiveActivity(context, { deviceToken, startToken, a
   const tokenStore = createPushTokenStore(context.db);
   const device = await tokenStore.findOwnToken({ user_id: context.userId, token: deviceToken });
   if (device) {
-    // A change can follow a save or an unsave, which maintenance then applies to the user's other phones.
+    // The phone may have acted on an outdated copy of the gathering, which maintenance then corrects.
     const hasGatheringChanged = activity?.gatheringId !== device.live_activity?.props.gatheringId;
     await tokenStore.updateToken(device, {
       ...(hasGatheringChanged && { is_activity_sync_pending: true }),

@@ -31,11 +31,12 @@ function hashActivityContent(gathering, now) {
   return createHash("sha256").update(JSON.stringify(props)).digest("base64");
 }
 
-/** The users who saved or show one of `changedGatheringIds`, and those whose phone awaits a sync or a renewal. */
+/** The users who saved or show one of `changedGatheringIds`, or whose phone awaits a sync, an end or a renewal. */
 async function listAffectedUserIds({ db, now }, changedGatheringIds) {
   const devices = db.collection("push_tokens");
   const queries = [
     devices.where("is_activity_sync_pending", "==", true),
+    devices.where("live_activity.props.endsAt", "<=", now.getTime()),
     devices
       .where("live_activity.started_at", "<=", new Date(now - LIVE_ACTIVITY_RENEWAL_AGE_MS))
       .where("live_activity.started_at", ">", new Date(now - LIVE_ACTIVITY_MAX_AGE_MS)),

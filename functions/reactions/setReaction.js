@@ -1,9 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { isLiveActivityDue } from "../domain/liveActivities.js";
 import { findLinkedType, REACTIONS } from "../domain/reactions.js";
 import { listExcludedUserIds } from "../friends/relations.js";
 import { assertGatheringActive } from "../gatherings/assertGatheringActive.js";
 import { CommandError } from "../lib/CommandError.js";
 import { getVisibleDocument } from "../lib/documents.js";
+import { requestLiveActivitySync } from "../liveActivities/requestLiveActivitySync.js";
 import { notifyLike } from "../notifications/notifyLike.js";
 import { assertStoryVisible } from "../stories/assertStoryVisible.js";
 
@@ -51,7 +53,7 @@ function writeReaction({ db, userId, now }, transaction, snapshot, { type, isAct
  * and the `linkedCount` of the linked type when there is one.
  */
 export async function setReaction(context, { type: requestedType, targetId, isActive }) {
-  const { db, userId } = context;
+  const { db, userId, now } = context;
   const { collection, isLike } = REACTIONS[requestedType];
   const targetReference = db.doc(`${collection}/${targetId}`);
   const types = [requestedType, findLinkedType({ type: requestedType, isActive })].filter(Boolean);
@@ -73,6 +75,9 @@ export async function setReaction(context, { type: requestedType, targetId, isAc
 
   if (isLike && countDeltas[0] > 0) {
     await notifyLike(context, requestedType, target);
+  }
+  if (types.includes("gathering_save") && isLiveActivityDue(target, now)) {
+    await requestLiveActivitySync(context, userId);
   }
   const [count, linkedCount] = types.map((type, index) =>
     Math.max(target[REACTIONS[type].countField] + countDeltas[index], 0),

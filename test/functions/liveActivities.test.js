@@ -23,8 +23,8 @@ function runSync(now) {
   return syncLiveActivities({ ...context, push, now: new Date(now) });
 }
 
-function setSaved(isActive) {
-  return runCommand("max", "setReaction", { type: "gathering_save", targetId: "ride", isActive });
+function setSaved(isActive, now = context.now) {
+  return runCommand("max", "setReaction", { type: "gathering_save", targetId: "ride", isActive }, { now });
 }
 
 function registerDevice(userId, platform) {
@@ -110,6 +110,16 @@ describe("an iPhone without an activity", () => {
     expect(listApnsEvents()).toEqual([]);
   });
 
+  test("receives a start for a gathering that is saved once it is due", async () => {
+    await setSaved(false);
+    await runSync(DUE_AT);
+    await setSaved(true, new Date("2027-04-11T05:05Z"));
+
+    await runSync("2027-04-11T05:10Z");
+
+    expect(listApnsEvents()).toEqual(["start"]);
+  });
+
   test("receives a failed start again on the next run", async () => {
     apns.setResponse(400, { reason: "BadTopic" });
     await runSync(DUE_AT);
@@ -132,6 +142,14 @@ describe("an iPhone without an activity", () => {
     await registerDevice("max", "ios");
 
     expect(await readCollection("push_tokens")).toMatchObject([{ activity_start_token: START_TOKEN }]);
+  });
+
+  test("receives an end for an activity that it starts from outdated dates", async () => {
+    await registerActivity(ACTIVITY, { now: "2027-04-10T05:00Z" });
+
+    await runSync("2027-04-10T05:10Z");
+
+    expect(listApnsEvents()).toEqual(["end"]);
   });
 
   test("is not changed by another account's registration of an activity", async () => {
@@ -177,12 +195,7 @@ describe("an iPhone with an activity", () => {
   });
 
   test("receives an immediate dismissal on its update token after an unsave on another phone", async () => {
-    const deviceToken = "device-token-0002";
-    await runCommand("max", "registerPushToken", { token: deviceToken, platform: "android" });
-    await registerActivity(ACTIVITY, { deviceToken });
-    await runSync(DUE_AT);
-    await setSaved(false);
-    await registerActivity(null, { deviceToken });
+    await setSaved(false, new Date(DUE_AT));
 
     await runSync(DUE_AT);
 
@@ -201,6 +214,22 @@ describe("an iPhone with an activity", () => {
     await runSync(DUE_AT);
 
     expect(listApnsEvents()).toEqual(["end"]);
+  });
+
+  test("receives its end although no complete run has recorded the gathering", async () => {
+    await context.db.doc("maintenance/live_activities").delete();
+
+    await runSync("2027-04-11T14:30Z");
+
+    expect(listApnsEvents()).toEqual(["end"]);
+  });
+
+  test("receives a new start when the gathering is hidden and restored between two runs", async () => {
+    await endLiveActivities({ ...context, push }, { type: "gathering_hidden", gathering_id: "ride" });
+
+    await runSync("2027-04-11T05:10Z");
+
+    expect(listApnsEvents()).toEqual(["end", "start"]);
   });
 
   test("receives one end for a cancellation event that is delivered twice", async () => {
