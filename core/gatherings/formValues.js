@@ -6,9 +6,10 @@ import {
   toLocalDate,
   toLocalDateTime,
 } from "@pleins-phares/functions/domain/dates";
-import { gatheringSchema, isStartAllowed } from "@pleins-phares/functions/domain/gatherings";
+import { isStartAllowed } from "@pleins-phares/functions/domain/gatherings";
 import { getBoundsCenter } from "@pleins-phares/functions/domain/geometry";
 import { shiftEnd } from "@pleins-phares/functions/domain/recurrence";
+import { gatheringSchema } from "@pleins-phares/functions/domain/schemas/gatherings";
 import * as z from "zod";
 
 /** A new gathering is proposed for next Sunday morning, when most are held. */

@@ -1,6 +1,6 @@
 // A link's path, such as "gatherings/abc", is the same in share URLs, in the app's scheme and in notifications.
 import { config } from "@config";
-import { idSchema } from "@pleins-phares/functions/domain/schemas";
+import { idSchema } from "@pleins-phares/functions/domain/schemas/common";
 import { create } from "zustand";
 
 // "https://host" or "scheme:". In the app's scheme, the host is the first segment of the path.

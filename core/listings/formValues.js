@@ -1,6 +1,6 @@
 // The forms hold prices and mileages as the user typed them.
-import { listingSchema } from "@pleins-phares/functions/domain/listings";
 import { parseNumber } from "@pleins-phares/functions/domain/numbers";
+import { listingSchema } from "@pleins-phares/functions/domain/schemas/listings";
 import * as z from "zod";
 
 const priceTextSchema = z.preprocess(parseNumber, listingSchema.shape.price_eur);

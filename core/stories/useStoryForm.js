@@ -2,7 +2,7 @@ import { useDiscardGuard } from "@core/components/form/useDiscardGuard";
 import { useSubmit } from "@core/components/form/useSubmit";
 import { useGeneratedId } from "@core/lib/session";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { storyDraftSchema } from "@pleins-phares/functions/domain/stories";
+import { storyDraftSchema } from "@pleins-phares/functions/domain/schemas/stories";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { OVERLAY_POSITIONS } from "./appearance";

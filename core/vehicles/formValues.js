@@ -1,7 +1,7 @@
 import { formatNumber } from "@core/i18n/format";
 import { parseNumber } from "@pleins-phares/functions/domain/numbers";
 import { normalizePlate } from "@pleins-phares/functions/domain/plates";
-import { writeVehicleSchema } from "@pleins-phares/functions/domain/vehicles";
+import { writeVehicleSchema } from "@pleins-phares/functions/domain/schemas/vehicles";
 import * as z from "zod";
 
 export const EMPTY_FORM_VALUES = {

@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../../functions/domain/durations.js";
-import { gatheringSchema } from "../../functions/domain/gatherings.js";
 import { expandRecurrence } from "../../functions/domain/recurrence.js";
+import { gatheringSchema } from "../../functions/domain/schemas/gatherings.js";
 import { findDocument } from "../../functions/lib/documents.js";
 import { VENUES } from "./venues.js";
 

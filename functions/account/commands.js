@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { emptySchema } from "../domain/schemas.js";
+import { emptySchema } from "../domain/schemas/common.js";
 import { deleteAccount } from "./deleteAccount.js";
 import { exportAccountData } from "./exportAccountData.js";
 

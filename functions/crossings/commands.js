@@ -1,10 +1,10 @@
+import { HOUR_MS } from "../domain/durations.js";
 import {
   listCrossingsSchema,
   listGroupMembersSchema,
   sendPingSchema,
   setCrossingsEnabledSchema,
-} from "../domain/crossings.js";
-import { HOUR_MS } from "../domain/durations.js";
+} from "../domain/schemas/crossings.js";
 import { listCrossings } from "./listCrossings.js";
 import { listGroupMembers } from "./listGroupMembers.js";
 import { sendPing } from "./sendPing.js";

@@ -1,6 +1,4 @@
-import * as z from "zod";
 import { DAY_MS } from "./durations.js";
-import { idSchema } from "./schemas.js";
 
 export const MAX_FRIEND_COUNT = 5000;
 export const DECLINED_REQUEST_COOLDOWN_MS = 7 * DAY_MS;
@@ -16,5 +14,3 @@ export const EMPTY_RELATIONS = {
   blocked_user_ids: [],
   excluded_user_ids: [],
 };
-
-export const otherUserSchema = z.strictObject({ otherUserId: idSchema });

@@ -1,11 +1,9 @@
 // The app and the server can each start, update and end a phone's Live Activity, so they share these rules.
-import * as z from "zod";
 import { METROPOLITAN_TIME_ZONE } from "./areas.js";
 import { formatDateTime, formatTime, toLocalDate } from "./dates.js";
 import { HOUR_MS } from "./durations.js";
 import { isGatheringActive } from "./gatherings.js";
-import { PUSH_TIME_TO_LIVE_MS, pushTokenSchema } from "./notifications.js";
-import { idSchema } from "./schemas.js";
+import { PUSH_TIME_TO_LIVE_MS } from "./notifications.js";
 import { getTimeZoneName } from "./timeZoneNames.js";
 import { buildAppUrl } from "./widgets.js";
 
@@ -32,12 +30,6 @@ const TEXTS = {
     stopped: "Live updates have ended",
   },
 };
-
-export const registerLiveActivitySchema = z.strictObject({
-  deviceToken: pushTokenSchema,
-  startToken: pushTokenSchema.nullable(),
-  activity: z.strictObject({ id: idSchema, gatheringId: idSchema, updateToken: pushTokenSchema.nullable() }).nullable(),
-});
 
 export function isLiveActivityDue(gathering, now) {
   return isGatheringActive(gathering, now) && gathering.starts_at - now <= LIVE_ACTIVITY_LEAD_TIME_MS;

@@ -1,11 +1,8 @@
-import * as z from "zod";
 import { MINUTE_MS, SECOND_MS } from "./durations.js";
-import { idSchema } from "./schemas.js";
 
 const MEGABYTE = 1024 * 1024;
 const MAX_MEDIA_BYTES = 50 * MEGABYTE;
 const MAX_GIF_BYTES = 5 * MEGABYTE;
-const MAX_MEDIA_URL_LENGTH = 500;
 export const MAX_MASK_COUNT = 4;
 // Encoders pad the last frame, so a "30 s" recording measures slightly more.
 const DURATION_TOLERANCE_MS = 500;
@@ -31,7 +28,7 @@ export const MEDIA_KINDS = {
 
 // {public|private}/{mediaId}/[{thumbhash}/]{rendition}.{extension}: one string locates every rendition of an
 // image and carries its placeholder, so a document stores nothing else about its media.
-const MEDIA_KEY_PATTERN =
+export const MEDIA_KEY_PATTERN =
   /(?:public|private)\/([A-Za-z0-9][\w-]*)\/(?:([\w-]+)\/)?(?:thumbnail|medium|full)\.\w+(?:\?|$)/;
 
 /** Returns `{ mediaId, thumbhash }`, both undefined when `url` is not a MediaStore URL (a local file, for example). */
@@ -66,24 +63,3 @@ export function findSizeViolation({ contentType, byteCount }) {
   }
   return byteCount > MAX_MEDIA_BYTES ? "media_too_large" : null;
 }
-
-export const mediaUrlSchema = z.string().max(MAX_MEDIA_URL_LENGTH).regex(MEDIA_KEY_PATTERN, "media_not_found");
-
-export const createUploadSchema = z.strictObject({
-  kind: z.enum(Object.keys(MEDIA_KINDS)),
-  contentType: z.string().regex(/^(image|video|audio)\/[\w.+-]{1,40}$/),
-  byteCount: z.int().positive(),
-});
-
-const fractionSchema = z.number().min(0).max(1);
-
-export const finalizeUploadSchema = z.strictObject({
-  mediaId: idSchema,
-  // Rectangles to paint over, as fractions of the upright image.
-  masks: z
-    .array(z.strictObject({ x: fractionSchema, y: fractionSchema, width: fractionSchema, height: fractionSchema }))
-    .max(MAX_MASK_COUNT)
-    .default([]),
-});
-
-export const removeUploadSchema = z.strictObject({ url: mediaUrlSchema });

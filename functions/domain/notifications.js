@@ -1,4 +1,3 @@
-import * as z from "zod";
 import { DAY_MS } from "./durations.js";
 
 export const NOTIFICATION_RETENTION_MS = 60 * DAY_MS;
@@ -33,10 +32,3 @@ export const NOTIFICATION_CATEGORIES = [...new Set(Object.values(CATEGORIES_BY_T
 export function isPushEnabled(preferences, category) {
   return preferences?.[category] !== false;
 }
-
-// An APNs token becomes a segment of a request path, so the pattern excludes URL delimiters.
-export const pushTokenSchema = z.string().regex(/^[\w:-]{16,1024}$/, "invalid_value");
-
-export const registerPushTokenSchema = z.strictObject({ token: pushTokenSchema, platform: z.enum(["ios", "android"]) });
-
-export const unregisterPushTokenSchema = z.strictObject({ token: pushTokenSchema });

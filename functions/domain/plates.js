@@ -1,14 +1,10 @@
-import * as z from "zod";
-
 // SIV is the format issued since 2009 (AB-123-CD); FNI is the previous one (1234 AB 69).
-const SIV_PATTERN = /^[A-Z]{2}-\d{3}-[A-Z]{2}$/;
+export const SIV_PATTERN = /^[A-Z]{2}-\d{3}-[A-Z]{2}$/;
 const FNI_PATTERN = /^\d{1,4} [A-Z]{1,3} (\d{2,3}|2[AB])$/;
 const SIV_GROUPS_PATTERN = /^(.{0,2})(.{0,3})(.*)$/;
 const FNI_GROUPS_PATTERN = /^(\d+)([A-Z]*)(.*)$/;
 
 export const MAX_PLATE_LENGTH = "1234 ABC 974".length;
-
-export const plateSchema = z.string().regex(SIV_PATTERN, "plate_invalid");
 
 /** Formats a partly typed plate. It never ends in a separator, so that backspace always deletes a character. */
 export function formatPlate(text) {

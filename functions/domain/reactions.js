@@ -1,6 +1,3 @@
-import * as z from "zod";
-import { idSchema } from "./schemas.js";
-
 /**
  * A reaction is the document `{collection}/{targetId}/{subcollection}/{userId}`. It is counted in the target's
  * `countField` and listed in `indexField` of `users/{userId}/indexes/reactions`.
@@ -57,9 +54,3 @@ export function findLinkedType({ type, isActive }) {
     ? REACTIONS[type].impliedType
     : Object.keys(REACTIONS).find((otherType) => REACTIONS[otherType].impliedType === type);
 }
-
-export const setReactionSchema = z.strictObject({
-  type: z.enum(Object.keys(REACTIONS)),
-  targetId: idSchema,
-  isActive: z.boolean(),
-});

@@ -1,25 +1,12 @@
 // A recurrence is `{ frequency, dateCount }`; `dateCount` includes the first date.
-import * as z from "zod";
 import { getTimeZone } from "./areas.js";
 import { addDaysToLocalDate, fromLocalDateTime, toLocalDate, toLocalDateTime } from "./dates.js";
-import { gatheringSchema, MAX_GATHERING_DURATION_MS } from "./gatherings.js";
-import { idSchema } from "./schemas.js";
+import { MAX_GATHERING_DURATION_MS } from "./gatherings.js";
 
 export const FREQUENCIES = ["weekly", "monthly"];
 export const MIN_DATE_COUNT = 2;
 export const MAX_DATE_COUNT = 12;
 const DAYS_PER_WEEK = 7;
-// Leaves room for the prefix of the later dates' ids, which must also match idSchema.
-const MAX_FIRST_ID_LENGTH = 100;
-
-export const createGatheringSeriesSchema = z.strictObject({
-  gatheringId: idSchema.max(MAX_FIRST_ID_LENGTH),
-  gathering: gatheringSchema,
-  recurrence: z.strictObject({
-    frequency: z.enum(FREQUENCIES),
-    dateCount: z.int().min(MIN_DATE_COUNT).max(MAX_DATE_COUNT),
-  }),
-});
 
 /** Returns 1 for the first Sunday (or any other weekday) of a month, and so on up to 5. */
 export function getWeekdayOrdinal(localDate) {

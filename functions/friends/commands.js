@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { otherUserSchema as schema } from "../domain/friends.js";
+import { otherUserSchema as schema } from "../domain/schemas/friends.js";
 import { acceptFriendRequest } from "./acceptFriendRequest.js";
 import { blockUser } from "./blockUser.js";
 import { cancelFriendRequest } from "./cancelFriendRequest.js";

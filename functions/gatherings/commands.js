@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from "../domain/durations.js";
-import { cancelGatheringSchema, postAnnouncementSchema, writeGatheringSchema } from "../domain/gatherings.js";
-import { createGatheringSeriesSchema } from "../domain/recurrence.js";
+import { cancelGatheringSchema, postAnnouncementSchema, writeGatheringSchema } from "../domain/schemas/gatherings.js";
+import { createGatheringSeriesSchema } from "../domain/schemas/recurrence.js";
 import { cancelGathering } from "./cancelGathering.js";
 import { createGathering } from "./createGathering.js";
 import { createGatheringSeries } from "./createGatheringSeries.js";

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { idSchema } from "../domain/schemas.js";
+import { idSchema } from "../domain/schemas/common.js";
 import { assertAccountState } from "./accountState.js";
 import { CommandError } from "./CommandError.js";
 import { findDocument } from "./documents.js";

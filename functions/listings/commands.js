@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { closeListingSchema, createListingSchema, updateListingSchema } from "../domain/listings.js";
+import { closeListingSchema, createListingSchema, updateListingSchema } from "../domain/schemas/listings.js";
 import { closeListing } from "./closeListing.js";
 import { createListing } from "./createListing.js";
 import { updateListing } from "./updateListing.js";

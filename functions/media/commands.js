@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { createUploadSchema, finalizeUploadSchema, removeUploadSchema } from "../domain/media.js";
+import { createUploadSchema, finalizeUploadSchema, removeUploadSchema } from "../domain/schemas/media.js";
 import { createUpload } from "./createUpload.js";
 import { finalizeUpload } from "./finalizeUpload.js";
 import { removeUpload } from "./removeUpload.js";

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "../domain/durations.js";
-import { markConversationReadSchema, sendMessageSchema, signMessageMediaSchema } from "../domain/messages.js";
+import { markConversationReadSchema, sendMessageSchema, signMessageMediaSchema } from "../domain/schemas/messages.js";
 import { markConversationRead } from "./markConversationRead.js";
 import { sendMessage } from "./sendMessage.js";
 import { signMessageMedia } from "./signMessageMedia.js";

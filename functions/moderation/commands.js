@@ -8,7 +8,7 @@ import {
   requestCertificationSchema,
   setRoleSchema,
   userDecisionSchema,
-} from "../domain/moderation.js";
+} from "../domain/schemas/moderation.js";
 import { createReport } from "./createReport.js";
 import { decideCase } from "./decideCase.js";
 import { decideCertification } from "./decideCertification.js";

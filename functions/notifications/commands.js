@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "../domain/durations.js";
-import { registerLiveActivitySchema } from "../domain/liveActivities.js";
-import { registerPushTokenSchema, unregisterPushTokenSchema } from "../domain/notifications.js";
-import { emptySchema } from "../domain/schemas.js";
+import { emptySchema } from "../domain/schemas/common.js";
+import { registerLiveActivitySchema } from "../domain/schemas/liveActivities.js";
+import { registerPushTokenSchema, unregisterPushTokenSchema } from "../domain/schemas/notifications.js";
 import { registerLiveActivity } from "../liveActivities/registerLiveActivity.js";
 import { markNotificationsRead } from "./markNotificationsRead.js";
 import { registerPushToken } from "./registerPushToken.js";

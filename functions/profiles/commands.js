@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../domain/durations.js";
-import { createProfileSchema, updateProfileSchema } from "../domain/profiles.js";
+import { createProfileSchema, updateProfileSchema } from "../domain/schemas/profiles.js";
 import { createProfile } from "./createProfile.js";
 import { updateProfile } from "./updateProfile.js";
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "../domain/durations.js";
-import { setReactionSchema } from "../domain/reactions.js";
+import { setReactionSchema } from "../domain/schemas/reactions.js";
 import { setReaction } from "./setReaction.js";
 
 export const reactionCommands = {

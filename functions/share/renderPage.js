@@ -1,4 +1,4 @@
-import { idSchema } from "../domain/schemas.js";
+import { idSchema } from "../domain/schemas/common.js";
 import { findDocument } from "../lib/documents.js";
 import { renderLayout } from "./layout.js";
 import { buildGatheringPage } from "./pages/gathering.js";

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "../domain/durations.js";
-import { createStorySchema, signStoryMediaSchema, storyIdSchema } from "../domain/stories.js";
+import { createStorySchema, signStoryMediaSchema, storyIdSchema } from "../domain/schemas/stories.js";
 import { createStory } from "./createStory.js";
 import { deleteStory } from "./deleteStory.js";
 import { recordStoryView } from "./recordStoryView.js";

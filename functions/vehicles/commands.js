@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from "../domain/durations.js";
-import { deleteVehicleSchema, lookUpPlateSchema, writeVehicleSchema } from "../domain/vehicles.js";
+import { deleteVehicleSchema, lookUpPlateSchema, writeVehicleSchema } from "../domain/schemas/vehicles.js";
 import { createVehicle } from "./createVehicle.js";
 import { deleteVehicle } from "./deleteVehicle.js";
 import { lookUpPlate } from "./lookUpPlate.js";

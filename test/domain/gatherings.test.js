@@ -1,5 +1,6 @@
 import { filterGatherings, resolveTimeRange } from "@core/gatherings/filters";
-import { gatheringSchema, getGatheringPhase } from "../../functions/domain/gatherings";
+import { getGatheringPhase } from "../../functions/domain/gatherings";
+import { gatheringSchema } from "../../functions/domain/schemas/gatherings";
 import { buildGathering, buildGatheringInput, NOW } from "../support/builders";
 
 describe("gatheringSchema", () => {

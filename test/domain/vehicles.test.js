@@ -1,6 +1,6 @@
 import { moveMask, resizeMask } from "@core/media/masks";
 import { suggestMakes } from "@core/vehicles/makes";
-import { vehicleSchema } from "../../functions/domain/vehicles";
+import { vehicleSchema } from "../../functions/domain/schemas/vehicles";
 import { buildVehicleInput, PHOTO_URL } from "../support/builders";
 
 describe("vehicleSchema", () => {

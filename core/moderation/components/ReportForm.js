@@ -9,11 +9,8 @@ import { Icon } from "@core/components/ui/Icon";
 import { OptionRow } from "@core/components/ui/OptionRow";
 import { Text } from "@core/components/ui/Text";
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  createReportSchema,
-  MAX_REPORT_DETAILS_LENGTH,
-  REPORT_REASONS,
-} from "@pleins-phares/functions/domain/moderation";
+import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from "@pleins-phares/functions/domain/moderation";
+import { createReportSchema } from "@pleins-phares/functions/domain/schemas/moderation";
 import { colors, spacing } from "@themes";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -6,14 +6,12 @@ import { Text } from "@core/components/ui/Text";
 import { Pin } from "@core/gatherings/components/Pin";
 import { useOwnProfile, useUpdateProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { departmentSchema } from "@pleins-phares/functions/domain/schemas";
+import { homeDepartmentSchema } from "@pleins-phares/functions/domain/schemas/profiles";
 import { colors } from "@themes";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import * as z from "zod";
 
-const formSchema = z.object({ home_dept: departmentSchema });
 const PIN_OFFSETS_BY_TYPE = {
   car: { top: "12%", left: "12%" },
   moto: { top: "26%", right: "4%" },
@@ -32,7 +30,10 @@ export function DepartmentStep({ onDone }) {
   const { t } = useTranslation();
   const profile = useOwnProfile();
   const updateProfile = useUpdateProfile();
-  const form = useForm({ defaultValues: { home_dept: profile.home_dept }, resolver: zodResolver(formSchema) });
+  const form = useForm({
+    defaultValues: { home_dept: profile.home_dept },
+    resolver: zodResolver(homeDepartmentSchema),
+  });
   const { onSubmit, isSubmitting } = useSubmit(form, async (changes) => {
     if (changes.home_dept !== profile.home_dept) {
       await updateProfile(changes);

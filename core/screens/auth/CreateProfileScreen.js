@@ -10,11 +10,8 @@ import { IconButton } from "@core/components/ui/IconButton";
 import { Text } from "@core/components/ui/Text";
 import { useCreateProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  createProfileSchema,
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_HANDLE_LENGTH,
-} from "@pleins-phares/functions/domain/profiles";
+import { MAX_DISPLAY_NAME_LENGTH, MAX_HANDLE_LENGTH } from "@pleins-phares/functions/domain/profiles";
+import { createProfileSchema } from "@pleins-phares/functions/domain/schemas/profiles";
 import { colors } from "@themes";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -8,11 +8,8 @@ import { usePostAnnouncement } from "@core/gatherings/hooks";
 import { useGeneratedId } from "@core/lib/session";
 import { showToast } from "@core/lib/toast";
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  MAX_ANNOUNCEMENT_LENGTH,
-  MAX_DAILY_ANNOUNCEMENT_COUNT,
-  postAnnouncementSchema,
-} from "@pleins-phares/functions/domain/gatherings";
+import { MAX_ANNOUNCEMENT_LENGTH, MAX_DAILY_ANNOUNCEMENT_COUNT } from "@pleins-phares/functions/domain/gatherings";
+import { postAnnouncementSchema } from "@pleins-phares/functions/domain/schemas/gatherings";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 

@@ -10,7 +10,8 @@ import { useSendDecision } from "@core/moderation/hooks";
 import { UserRow } from "@core/profiles/components/UserRow";
 import { useProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { decisionReasonSchema, MAX_DECISION_REASON_LENGTH } from "@pleins-phares/functions/domain/moderation";
+import { MAX_DECISION_REASON_LENGTH } from "@pleins-phares/functions/domain/moderation";
+import { decisionReasonSchema } from "@pleins-phares/functions/domain/schemas/moderation";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 

@@ -10,7 +10,8 @@ import { useUploads } from "@core/media/hooks";
 import { AvatarField, BannerField } from "@core/profiles/components/ProfilePhotoFields";
 import { useOwnProfile, useUpdateProfile } from "@core/profiles/hooks";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH, profileSchema } from "@pleins-phares/functions/domain/profiles";
+import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH } from "@pleins-phares/functions/domain/profiles";
+import { profileSchema } from "@pleins-phares/functions/domain/schemas/profiles";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 

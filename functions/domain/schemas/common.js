@@ -1,6 +1,6 @@
 // Schemas shared by several features. An issue's `message` is a key of the app's `errors` translations.
 import * as z from "zod";
-import { findDepartment } from "./areas.js";
+import { findDepartment } from "../areas.js";
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, "invalid_id");
 
