@@ -92,8 +92,10 @@ function buildCommuneTable() {
   );
 }
 
+// Columns deflate better than rows.
 function compressRows(rows) {
-  return deflateRawSync(JSON.stringify(rows), { level: 9 }).toString("base64");
+  const columns = rows[0].map((value, columnIndex) => rows.map((row) => row[columnIndex]));
+  return deflateRawSync(JSON.stringify(columns), { level: 9 }).toString("base64");
 }
 
 function formatList(name, items) {
@@ -117,5 +119,5 @@ await writeFile(
 );
 await writeFile(
   `${OUTPUT_DIRECTORY}/communes.js`,
-  `${HEADER}export const COMPRESSED_ROWS_BY_PREFIX = ${JSON.stringify(buildCommuneTable(), null, 2)};\n`,
+  `${HEADER}export const COMPRESSED_COLUMNS_BY_PREFIX = ${JSON.stringify(buildCommuneTable(), null, 2)};\n`,
 );
