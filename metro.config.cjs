@@ -8,7 +8,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Without "module", @hookform/resolvers/zod resolves to CommonJS and bundles a second copy of react-hook-form.
-config.resolver.resolverMainFields = ["react-native", "browser", "module", "main"];
-
 module.exports = config;

@@ -4,7 +4,6 @@ const appConfig = require("../metro.config.cjs");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.resolverMainFields = appConfig.resolver.resolverMainFields;
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;
