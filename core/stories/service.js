@@ -87,7 +87,7 @@ export async function recordStoryView(session, storyId) {
   session.queryClient.setQueryData(buildSeenStoryIdsQuery(session).queryKey, (storyIds = []) => [...storyIds, storyId]);
 }
 
-/** Resolves to the `{ [storyId]: { thumbnailUrl, imageUrl, videoUrl } }` of friends-only `stories`. */
+/** Resolves to the `{ [storyId]: { thumbnailUrl, imageUrl, videoUrl } }` of `stories` with private media. */
 export async function signStoryMedia(session, stories) {
   const batches = await Promise.all(
     splitIntoChunks(stories, MAX_SIGNED_STORY_COUNT).map((batch) =>

@@ -1,6 +1,12 @@
 import { getTestEmail, TEST_PASSWORD } from "../../dev/testLogins.js";
 import { expect, fillField, openAsCamille, pressButton, pressMenuItem, setOffline, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  setReadFault,
+} from "../support/screenshots.js";
 
 function storeSavedAccounts(page, displayNames) {
   const accounts = displayNames.map((name) => ({ user_id: name, handle: name.toLowerCase(), display_name: name }));
@@ -41,7 +47,7 @@ test("five saved accounts", async ({ page }) => {
 });
 
 test("no saved account, in English", async ({ openPhone }) => {
-  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
+  const page = await openPhone(LARGE_ENGLISH_PHONE);
   await storeSavedAccounts(page, ["Max"]);
   await page.goto("/");
   await pressButton(page, "Remove @max from this phone");

@@ -9,7 +9,7 @@ import {
   signInAs,
   test,
 } from "../support/browser.js";
-import { captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import { captureScreen, enlargeText, LARGE_ENGLISH_PHONE, setReadFault, SMALL_PHONE } from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 const FOUR_LINES = "Je viens avec un ami\nqui connaît bien les Ducati.\nOn apporte le café\net les croissants.";
@@ -48,7 +48,7 @@ test("chat", async ({ openPhone }) => {
 });
 
 test("chat on a small phone", async ({ openPhone }) => {
-  const page = await openPhone({ viewport: { width: 320, height: 568 }, permissions: ["microphone"] });
+  const page = await openPhone({ ...SMALL_PHONE, permissions: ["microphone"] });
   await openAsCamille(page, `/chats/${getTestUserId("karim_sti")}`);
   await expect(page.getByRole("button", { name: "Écouter le vocal" })).toBeEnabled();
   await pressButton(page, "Enregistrer un vocal");
@@ -59,14 +59,14 @@ test("chat on a small phone", async ({ openPhone }) => {
   await page.goto(`/chats/${getTestUserId("lea.desmo")}`);
   await fillField(page, "Ton message", FOUR_LINES);
   await captureScreen(page, "chat.small");
-  await page.setViewportSize({ width: 320, height: 568 - KEYBOARD_HEIGHT });
+  await page.setViewportSize({ ...SMALL_PHONE.viewport, height: SMALL_PHONE.viewport.height - KEYBOARD_HEIGHT });
   await captureScreen(page, "chat.keyboard");
   await expect(page.getByLabel("Ton message")).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole("button", { name: "Envoyer", exact: true })).toBeInViewport({ ratio: 1 });
 });
 
 test("chat in English, with large text", async ({ openPhone }) => {
-  const page = await openPhone({ viewport: { width: 320, height: 568 }, locale: "en-GB" });
+  const page = await openPhone({ ...SMALL_PHONE, locale: "en-GB" });
   await openAsCamille(page, "/chats");
   await pressButton(page, /Merci, je te redis/);
   await expect(page.getByText(/^Toutes les factures/)).toBeVisible();
@@ -74,6 +74,17 @@ test("chat in English, with large text", async ({ openPhone }) => {
   await captureScreen(page, "chat.large-text");
   await pressButton(page, "Back");
   await captureScreen(page, "conversations.large-text");
+});
+
+test("chat with the microphone denied", async ({ page }) => {
+  await openAsCamille(page, `/chats/${getTestUserId("karim_sti")}`);
+  await expect(page.getByRole("button", { name: "Écouter le vocal" })).toBeEnabled();
+  await pressButton(page, "Enregistrer un vocal");
+  await expect(page.getByText("Micro désactivé")).toBeVisible();
+  await captureScreen(page, "chat.microphone-denied");
+  await pressMenuItem(page, "Plus tard");
+  await expect(page.getByRole("button", { name: "Enregistrer un vocal" })).toBeHidden();
+  await captureScreen(page, "chat.without-microphone");
 });
 
 test("chat without messages", async ({ page }) => {
@@ -94,7 +105,7 @@ test("chat without messages", async ({ page }) => {
 
 test("closed chats, on a large phone", async ({ openPhone }) => {
   await updateDocument("listings/seed-listing-e30-julien", { status: "sold" });
-  const page = await openPhone({ viewport: { width: 430, height: 932 } });
+  const page = await openPhone({ viewport: LARGE_ENGLISH_PHONE.viewport });
   await openAsCamille(page, `/chats/${getTestUserId("e30.julien")}`);
   await expect(page.getByText(/^Cette annonce est terminée/)).toBeVisible();
   await captureScreen(page, "chat.sold");

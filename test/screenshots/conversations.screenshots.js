@@ -1,6 +1,6 @@
 import { getTestUserId } from "../../dev/testLogins.js";
 import { expect, openAsCamille, pressButton, setOffline, signInAs, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, LARGE_ENGLISH_PHONE, setReadFault } from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 test("conversations", async ({ page }) => {
@@ -18,7 +18,7 @@ test("conversations with a long name and a high count", async ({ openPhone }) =>
   const leaId = getTestUserId("lea.desmo");
   await updateDocument(`users/${leaId}`, { display_name: "Les Desmodromiques du Beaujolais", avatar_url: null });
   await updateDocument(`users/${getTestUserId("camille.flat")}/indexes/messages`, { unread_counts: { [leaId]: 128 } });
-  const page = await openPhone({ viewport: { width: 430, height: 932 } });
+  const page = await openPhone({ viewport: LARGE_ENGLISH_PHONE.viewport });
   await openAsCamille(page, "/chats");
   await pressButton(page, "Plus tard");
   await captureBothSizes(page, "conversations.long");

@@ -20,7 +20,7 @@ async function openQueue(page) {
 
 async function captureCase(page, rowName, screenshotName) {
   await pressButton(page, rowName);
-  await expect(page.getByRole("button", { name: /^(Classer|Lever la suspension)$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^(Classer|Rétablir|Lever la suspension)$/ })).toBeVisible();
   await captureScreen(page, screenshotName);
 }
 
@@ -84,6 +84,8 @@ test("the other states of the queue", async ({ page }) => {
   await page.getByRole("radio", { name: "Masqués et suspendus" }).click();
   await expect(page.getByText("Promo Jantes")).toBeVisible();
   await captureScreen(page, "moderation.hidden");
+  await captureCase(page, /^Véhicule, /, "case.hidden");
+  await pressButton(page, "Retour");
   await captureCase(page, /^Profil.*Promo/, "case.suspended");
   await pressButton(page, /@promo\.jantes/);
   await captureScreen(page, "profile.suspended");

@@ -1,5 +1,11 @@
 import { expect, openAsCamille, pressButton, setOffline, signUp, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  setReadFault,
+} from "../support/screenshots.js";
 
 test("inbox and settings", async ({ page }) => {
   await openAsCamille(page);
@@ -23,7 +29,7 @@ test("inbox and settings", async ({ page }) => {
 });
 
 test("inbox and settings in English, with large text", async ({ openPhone }) => {
-  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
+  const page = await openPhone(LARGE_ENGLISH_PHONE);
   await openAsCamille(page, "/notifications");
   await pressButton(page, "Not now");
   await pressButton(page, "Notification settings");

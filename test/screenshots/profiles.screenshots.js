@@ -8,7 +8,7 @@ import {
   setOffline,
   test,
 } from "../support/browser.js";
-import { captureBothSizes, captureScreen, setReadFault } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, LARGE_ENGLISH_PHONE, setReadFault } from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 const LONG_BIO = "Rallyes historiques, concours d’élégance et sorties entre amis, du Verdon à l’Ubaye. ".repeat(3);
@@ -87,6 +87,6 @@ test("the own profile and its form", async ({ page }) => {
   await pressButton(page, "Fermer");
   await captureScreen(page, "edit-profile.discard");
   await pressMenuItem(page, "Abandonner");
-  await page.setViewportSize({ width: 430, height: 932 });
+  await page.setViewportSize(LARGE_ENGLISH_PHONE.viewport);
   await captureScreen(page, "profile.own-wide");
 });

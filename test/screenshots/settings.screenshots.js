@@ -1,5 +1,5 @@
 import { expect, fillField, openAsCamille, pressButton, pressMenuItem, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, enlargeText, SMALL_PHONE } from "../support/screenshots.js";
 
 async function captureSubscreen(page, rowLabel, screenshotName) {
   await pressButton(page, rowLabel);
@@ -29,7 +29,7 @@ test("export and deletion", async ({ page }) => {
   await fillField(page, "Mot de passe", "feux-de-route");
   await pressButton(page, "Supprimer mon compte");
   await captureScreen(page, "delete-account.confirmation");
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_PHONE.viewport);
   await pressMenuItem(page, "Supprimer définitivement");
   await expect(page.getByText("Mot de passe incorrect.")).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "delete-account.invalid-small");

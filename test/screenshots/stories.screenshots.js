@@ -1,6 +1,12 @@
 import { getTestUserId } from "../../dev/testLogins.js";
 import { expect, fillField, openAsCamille, pressButton, pressMenuItem, setOffline, test } from "../support/browser.js";
-import { captureBothSizes, captureScreen, enlargeText, setReadFault } from "../support/screenshots.js";
+import {
+  captureBothSizes,
+  captureScreen,
+  enlargeText,
+  LARGE_ENGLISH_PHONE,
+  setReadFault,
+} from "../support/screenshots.js";
 import { updateDocument } from "../support/seededData.js";
 
 const CAMILLE_STORY_PATH = "stories/seed-story-1";
@@ -58,7 +64,7 @@ test("story stats and grid", async ({ page }) => {
 });
 
 test("stories in English, with large text", async ({ openPhone }) => {
-  const page = await openPhone({ locale: "en-GB", viewport: { width: 430, height: 932 } });
+  const page = await openPhone(LARGE_ENGLISH_PHONE);
   await openAsCamille(page);
   await pressButton(page, /^Your story/);
   await pressButton(page, "Pause");

@@ -1,7 +1,6 @@
 import { expect, fillField, openAsCamille, pressButton, pressMenuItem, signInAs, test } from "../support/browser.js";
-import { captureScreen, enlargeText } from "../support/screenshots.js";
+import { captureBothSizes, captureScreen, enlargeText, setPermission, SMALL_PHONE } from "../support/screenshots.js";
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const LONG_CAPTION = "Départ à 9 h 30 de la place des Arts, retour par les cols. ".repeat(3);
 
 async function pickMedia(page, file) {
@@ -14,7 +13,7 @@ async function pickMedia(page, file) {
 test("story editor", async ({ page }) => {
   await openAsCamille(page);
   await pressButton(page, "Ajouter une story");
-  await captureScreen(page, "story-editor.empty");
+  await captureBothSizes(page, "story-editor.empty");
   await pressButton(page, "Fermer");
   await pickMedia(page, "dev/seed/media/story-3.jpg");
   await pressButton(page, "Texte sur l’image");
@@ -39,6 +38,20 @@ test("story editor", async ({ page }) => {
   await (await uploadRoute).abort();
   await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
   await captureScreen(page, "story-editor.failed");
+});
+
+test("story editor with the camera and the photos denied", async ({ page }) => {
+  await setPermission(page, "camera", "denied");
+  await setPermission(page, "photos", "denied");
+  await openAsCamille(page);
+  await pressButton(page, "Ajouter une story");
+  await pressButton(page, /^Filmer/);
+  await expect(page.getByText("Appareil photo désactivé")).toBeVisible();
+  await captureScreen(page, "story-editor.camera-denied");
+  await pressMenuItem(page, "Plus tard");
+  await pressButton(page, "Choisir dans la galerie");
+  await expect(page.getByText("Accès aux photos désactivé")).toBeVisible();
+  await captureScreen(page, "story-editor.photos-denied");
 });
 
 test("a tall screenshot with long texts, on a small phone", async ({ page, openPhone }) => {

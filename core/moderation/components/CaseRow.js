@@ -17,7 +17,7 @@ import { useHandle } from "../useHandle";
 
 function CaseThumbnail({ moderationCase }) {
   const [url] = moderationCase.content.image_urls;
-  // The public URL of a photo stops working once its author deletes it.
+  // The public URL of a photo stops working once its author deletes it or its story expires.
   const [failedUrl, setFailedUrl] = useState(null);
   return url && url !== failedUrl && !needsSignedMedia(moderationCase) ? (
     <Photo url={url} onError={() => setFailedUrl(url)} style={styles.thumbnail} />
