@@ -36,13 +36,23 @@ export function formatStartDay({ starts_at, dept }) {
   return formatDate(starts_at, { timeZone: getTimeZone(dept), style: "dayMonth" });
 }
 
+function getRescheduleKey({ starts_at, original_starts_at }) {
+  return starts_at < original_starts_at ? "gatherings.changes.earlier" : "gatherings.changes.later";
+}
+
+/** "Reporté" or "Avancé". */
+export function formatRescheduleTitle(gathering) {
+  return i18n.t(`${getRescheduleKey(gathering)}.title`);
+}
+
 /** "Reporté au 24 avr.", or "Reporté : 24 avr., 14 h" when only the time of day changed. */
-export function formatPostponement(gathering) {
+export function formatRescheduledStart(gathering) {
   const { starts_at, original_starts_at, time_zone: timeZone } = gathering;
-  const day = formatStartDay(gathering);
-  return countCalendarDays(starts_at, original_starts_at, timeZone) === 0
-    ? i18n.t("gatherings.changes.postponedToTime", { day, time: formatTime(starts_at, { timeZone }) })
-    : i18n.t("gatherings.changes.postponedToDay", { day });
+  const isSameDay = countCalendarDays(starts_at, original_starts_at, timeZone) === 0;
+  return i18n.t(`${getRescheduleKey(gathering)}.${isSameDay ? "time" : "day"}`, {
+    day: formatStartDay(gathering),
+    time: formatTime(starts_at, { timeZone }),
+  });
 }
 
 /** "Le premier dimanche du mois, à 9 h", for a series that starts at the local date-time `startsAt`. */

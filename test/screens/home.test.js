@@ -147,6 +147,15 @@ test("drops a gathering found to be cancelled by opening it", async () => {
   expect(screen.queryByText("Balade du Beaujolais")).not.toBeOnTheScreen();
 });
 
+test("features the second gathering once the first is cancelled", async () => {
+  const { session } = await renderHome({ "gatherings/lyon": buildGathering({ attendee_count: 38 }) });
+  await screen.findByText("Balade du Beaujolais");
+
+  act(() => updateCachedDocument(session.queryClient, "gatherings", "bordeaux", { status: "cancelled" }));
+
+  expect(await screen.findByText("38 going")).toBeOnTheScreen();
+});
+
 test("drops a gathering found to be removed by opening it", async () => {
   const { database } = await renderHome({ "users/camille": buildUser({ home_dept: "69" }) });
   await screen.findByText("Balade du Beaujolais");

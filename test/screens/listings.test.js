@@ -177,7 +177,7 @@ describe("the listing form", () => {
 
     await pressButton("Publish");
 
-    expect(await screen.findByText("Enter a whole price from 1 to 10,000,000 €.")).toBeOnTheScreen();
+    expect(await screen.findByText("Enter a whole number from 1 to 10,000,000 €.")).toBeOnTheScreen();
   });
 
   test("retries a lost response with the same listing id", async () => {

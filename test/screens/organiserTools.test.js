@@ -36,6 +36,7 @@ describe("My meets", () => {
 
   test.each([
     ["2027-04-04T07:00Z", "Postponed to 11 Apr"],
+    ["2027-04-18T07:00Z", "Moved to 11 Apr"],
     ["2027-04-11T06:00Z", "Now 11 Apr, 09:00"],
   ])("marks a gathering first planned for %s as %j", async (originalStart, expectedText) => {
     const gathering = buildGathering({ organiser_id: "camille", original_starts_at: Date.parse(originalStart) });

@@ -141,7 +141,7 @@ describe("Vehicle detail", () => {
   ])("shows a notice for a %s vehicle", async (name, documents) => {
     await renderDetail(documents);
 
-    expect(await screen.findByText("This vehicle is no longer here")).toBeOnTheScreen();
+    expect(await screen.findByText("This vehicle is no longer available")).toBeOnTheScreen();
   });
 });
 

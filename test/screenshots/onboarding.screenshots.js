@@ -13,12 +13,16 @@ import {
   enlargeText,
   LARGE_ENGLISH_PHONE,
   selectTab,
+  SMALL_PHONE,
 } from "../support/screenshots.js";
 
 async function captureEnglishStep(page, stepName) {
   await captureScreen(page, `onboarding.${stepName}-english`);
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await captureScreen(page, `onboarding.${stepName}-english-small`);
   await enlargeText(page);
-  await captureBothSizes(page, `onboarding.${stepName}-large-text`);
+  await captureScreen(page, `onboarding.${stepName}-large-text`);
+  await page.setViewportSize(LARGE_ENGLISH_PHONE.viewport);
 }
 
 test("onboarding", async ({ page }) => {
@@ -61,7 +65,7 @@ test("onboarding in English", async ({ page: signUpPage, openPhone }) => {
   await waitForOnboardingStep(signUpPage, 1);
   const page = await openPhone({ ...LARGE_ENGLISH_PHONE, storageState: await signUpPage.context().storageState() });
   await page.goto("/");
-  await expect(page.getByText("Find the meets near you")).toBeVisible();
+  await expect(page.getByText("Find meets near you")).toBeVisible();
   await captureEnglishStep(page, "department");
   await pressButton(page, "Skip");
   await expect(page.getByRole("button", { name: /^Add / }).first()).toBeVisible();

@@ -7,12 +7,12 @@ import { colors } from "@themes";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_APPEARANCES } from "../appearance";
-import { formatPostponement, formatStart, formatStartDay } from "../format";
+import { formatRescheduledStart, formatStart, formatStartDay } from "../format";
 
 function UpcomingStatus({ gathering }) {
   const { t } = useTranslation();
   if (gathering.original_starts_at) {
-    return <Badge label={formatPostponement(gathering)} />;
+    return <Badge label={formatRescheduledStart(gathering)} />;
   }
   return (
     <>

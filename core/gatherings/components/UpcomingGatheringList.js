@@ -34,6 +34,8 @@ export function UpcomingGatheringList({ header, onRefresh }) {
       query={query}
       items={items}
       renderItem={renderGathering}
+      // FlashList does not render a row again when only its index changes.
+      extraData={items[0]?.id}
       getItemType={(item, index) => (index === 0 ? "featured" : "row")}
       onRefresh={onRefresh}
       skeleton={<UpcomingSkeleton />}

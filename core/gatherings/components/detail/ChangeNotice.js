@@ -1,6 +1,7 @@
 import { Notice } from "@core/components/ui/Notice";
 import { formatDateTime } from "@core/i18n/format";
 import { useTranslation } from "react-i18next";
+import { formatRescheduleTitle } from "../../format";
 
 /** Says that the start or the venue is not the one first published. */
 export function ChangeNotice({ gathering }) {
@@ -13,7 +14,7 @@ export function ChangeNotice({ gathering }) {
     return (
       <Notice
         icon="time-outline"
-        title={t("gatherings.changes.postponed")}
+        title={formatRescheduleTitle(gathering)}
         message={isMoved ? `${message} ${movedMessage}` : message}
       />
     );
