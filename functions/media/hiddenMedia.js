@@ -15,12 +15,18 @@ function buildPrivateKey(publicKey) {
   return publicKey.replace("public/", "private/");
 }
 
-// A missing source was moved by an earlier call.
-async function copyFile(mediaStore, sourceKey, destinationKey) {
+async function copyFile(mediaStore, reference, sourceKey, destinationKey) {
   const buffer = await mediaStore.read(sourceKey);
+  // A missing source was moved by an earlier call.
+  if (!buffer) {
+    return;
+  }
   const format = path.extname(sourceKey).slice(1);
-  if (buffer) {
-    await mediaStore.write(destinationKey, buffer, `${format === "webp" ? "image" : "video"}/${format}`);
+  await mediaStore.write(destinationKey, buffer, `${format === "webp" ? "image" : "video"}/${format}`);
+  // A deletion of the media that began during the copy may have missed the new file.
+  const media = await findDocument(reference);
+  if (!media?.result) {
+    await mediaStore.remove(destinationKey);
   }
 }
 
@@ -28,13 +34,14 @@ export async function hideMedia({ mediaStore }, snapshot) {
   const publicKeys = listPublicKeys(snapshot.data());
   // Each update precedes its file operation, so that a deletion or a restoration can follow an interrupted call.
   await snapshot.ref.update({ keys: FieldValue.arrayUnion(...publicKeys.map(buildPrivateKey)) });
-  await Promise.all(publicKeys.map((key) => copyFile(mediaStore, key, buildPrivateKey(key))));
+  await Promise.all(publicKeys.map((key) => copyFile(mediaStore, snapshot.ref, key, buildPrivateKey(key))));
   await snapshot.ref.update({ is_hidden: true });
   await Promise.all(publicKeys.map((key) => mediaStore.remove(key)));
 }
 
 export async function restoreMedia({ mediaStore }, snapshot) {
-  await Promise.all(listPublicKeys(snapshot.data()).map((key) => copyFile(mediaStore, buildPrivateKey(key), key)));
+  const publicKeys = listPublicKeys(snapshot.data());
+  await Promise.all(publicKeys.map((key) => copyFile(mediaStore, snapshot.ref, buildPrivateKey(key), key)));
   await snapshot.ref.update({ is_hidden: false });
 }
 

@@ -14,6 +14,14 @@ import {
 } from "../support/account";
 import { context, createUsers, readCollection, readDocument, runCommand } from "../support/server";
 
+/** Runs `action` just before the commit of the next batch. */
+function interruptNextBatch(action) {
+  const batch = context.db.batch();
+  const commitBatch = batch.commit.bind(batch);
+  batch.commit = () => action().then(commitBatch);
+  jest.spyOn(context.db, "batch").mockReturnValueOnce(batch);
+}
+
 beforeEach(() => createUsers("zoltan", "lea"));
 
 describe("the command", () => {
@@ -54,6 +62,15 @@ describe("the purge", () => {
     expect(await readDocument("handles/zoltan")).toBeNull();
   });
 
+  test("is resumed although the purge of another account fails", async () => {
+    await Promise.all([requestDeletion("lea"), requestDeletion("zoltan")]);
+    jest.spyOn(context.auth, "deleteUser").mockRejectedValueOnce(new Error("unreachable"));
+
+    await expect(resumeDeletions(10)).rejects.toThrow("1 of 2 account purges failed");
+
+    expect(await readDocument("handles/zoltan")).toBeNull();
+  });
+
   test("deletes the Auth user", async () => {
     await context.auth.createUser({ uid: "zoltan" });
 
@@ -82,8 +99,9 @@ describe("the purge", () => {
 
   test("decrements a friend's count once when its trigger is delivered twice at the same time", async () => {
     await createFriendship("lea", "zoltan");
+    interruptNextBatch(() => removeRelations(context, "zoltan"));
 
-    await Promise.allSettled([removeRelations(context, "zoltan"), removeRelations(context, "zoltan")]);
+    await Promise.allSettled([removeRelations(context, "zoltan")]);
 
     expect(await readDocument("users/lea")).toMatchObject({ friend_count: 0 });
   });

@@ -187,6 +187,12 @@ test.each([
   expect(await fetchStatus(photoUrl)).toBe(200);
 });
 
+test("an account that is deleted while its photo is being hidden leaves no file", async () => {
+  await decideCase("vehicle", "hide", { mediaStore: createInterruptedStore("write", () => completeDeletion("lea")) });
+
+  expect(searchMediaStore([parseMediaUrl(photoUrl).mediaId])).toEqual([]);
+});
+
 describe("a story whose file cannot be moved", () => {
   let maintenanceError;
 

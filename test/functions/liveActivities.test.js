@@ -186,6 +186,10 @@ describe("an iPhone with an activity", () => {
     expect(listApnsEvents()).toEqual(expectedEvents);
   });
 
+  test("is no longer pending after a run", async () => {
+    expect(await readCollection("push_tokens")).toMatchObject([{ is_activity_sync_pending: false }]);
+  });
+
   test("receives a changed address", async () => {
     await writeDocuments({ "gatherings/ride": { address: "Quai Perrache" } });
 
