@@ -21,9 +21,12 @@ export const ENGLISH_TEMPLATES = {
     title: `Cancelled: ${title}`,
     body: `Planned for ${start}. ${reason}`,
   }),
-  gathering_postponed: ({ title, start }) => ({ title: `Postponed: ${title}`, body: `New date: ${start}.` }),
+  gathering_postponed: ({ title, start, is_earlier }) => ({
+    title: `${is_earlier ? "Brought forward" : "Postponed"}: ${title}`,
+    body: `New date: ${start}.`,
+  }),
   gathering_moved: ({ title, address, commune }) => ({
-    title: `New location: ${title}`,
+    title: `New venue: ${title}`,
     body: `Meet at ${address}, ${commune}.`,
   }),
   gathering_hidden: ({ title, start }) => ({

@@ -21,8 +21,8 @@ export const FRENCH_TEMPLATES = {
     title: `Annulé\u00a0: ${title}`,
     body: `Prévu ${start}. ${reason}`,
   }),
-  gathering_postponed: ({ title, start }) => ({
-    title: `Reporté\u00a0: ${title}`,
+  gathering_postponed: ({ title, start, is_earlier }) => ({
+    title: `${is_earlier ? "Avancé" : "Reporté"}\u00a0: ${title}`,
     body: `Nouvelle date\u00a0: ${start}.`,
   }),
   gathering_moved: ({ title, address, commune }) => ({

@@ -18,7 +18,8 @@ function buildChangeFields(previous, next) {
 // One edit sends one notification, also when it changes both the start and the venue.
 function writeChangeEvent(context, transaction, previous, next) {
   if (hasStartChanged(previous, next)) {
-    writeGatheringEvent(context, transaction, { gathering: next, type: "gathering_postponed" });
+    const params = { is_earlier: next.starts_at < previous.starts_at };
+    writeGatheringEvent(context, transaction, { gathering: next, type: "gathering_postponed", params });
   } else if (hasVenueChanged(previous, next)) {
     const params = { address: next.address, commune: next.commune };
     writeGatheringEvent(context, transaction, { gathering: next, type: "gathering_moved", params });

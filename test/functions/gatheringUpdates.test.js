@@ -3,6 +3,7 @@ import { BORDEAUX, buildGatheringInput } from "../support/builders";
 import { attendGathering, publishGathering } from "../support/gatherings";
 import { context, createUsers, readCollection, readDocument, runCommand, writeDocuments } from "../support/server";
 
+const APRIL_10 = { starts_at: "2027-04-10T07:00:00Z", ends_at: "2027-04-10T14:30:00Z" };
 const APRIL_18 = { starts_at: "2027-04-18T07:00:00Z", ends_at: "2027-04-18T14:30:00Z" };
 const APRIL_25 = { starts_at: "2027-04-25T07:00:00Z", ends_at: "2027-04-25T14:30:00Z" };
 
@@ -34,6 +35,15 @@ describe("an edit", () => {
     expect(await deliverEvents()).toMatchObject([
       { user_id: "max", payload: { body: "Nouvelle date\u00a0: dim. 18 avr., 9\u00a0h." } },
     ]);
+  });
+
+  test.each([
+    ["a later", APRIL_18, "Reporté\u00a0: Balade du Beaujolais"],
+    ["an earlier", APRIL_10, "Avancé\u00a0: Balade du Beaujolais"],
+  ])("to %s date says so in the title", async (description, dates, expectedTitle) => {
+    await updateGathering(dates);
+
+    expect(await deliverEvents()).toMatchObject([{ payload: { title: expectedTitle } }]);
   });
 
   test("of the venue sends the new address", async () => {

@@ -50,6 +50,7 @@ test.each([
 
 test.each([
   [{ original_starts_at: new Date("2027-04-04T07:00:00Z") }, "Reporté · Dimanche 11 avril 2027"],
+  [{ original_starts_at: new Date("2027-04-18T07:00:00Z") }, "Avancé · Dimanche 11 avril 2027"],
   [{ is_moved: true }, "Nouveau lieu · "],
   [{ status: "cancelled" }, "Annulé · "],
   [{ ends_at: new Date("2027-04-12T16:00:00Z") }, "Dimanche 11 avril – lundi 12 avril 2027"],

@@ -26,7 +26,8 @@ function findNotice({ texts, language, now }, gathering) {
   }
   if (gathering.original_starts_at) {
     const originalStart = formatDateTime(gathering.original_starts_at, { language, timeZone: gathering.time_zone });
-    return { status: "postponed", message: texts.gathering.formatOriginalStart(originalStart) };
+    const status = gathering.starts_at < gathering.original_starts_at ? "earlier" : "postponed";
+    return { status, message: texts.gathering.formatOriginalStart(originalStart) };
   }
   return gathering.is_moved ? { status: "moved" } : null;
 }

@@ -19,6 +19,7 @@ export const ENGLISH_TEXTS = {
       ended: "Ended",
       cancelled: "Cancelled",
       postponed: "Postponed",
+      earlier: "Brought forward",
       moved: "New venue",
     },
     organiser: "Organises this meet",

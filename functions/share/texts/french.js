@@ -19,6 +19,7 @@ export const FRENCH_TEXTS = {
       ended: "Terminé",
       cancelled: "Annulé",
       postponed: "Reporté",
+      earlier: "Avancé",
       moved: "Nouveau lieu",
     },
     organiser: "Organise ce rasso",
