@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
-import { buildListing, NOW } from "../support/builders";
+import { buildListing, buildUser, NOW } from "../support/builders";
 import { pressButton, typeText } from "../support/interactions";
 import { buildConversation, buildMessage, CONVERSATION_PATH } from "../support/messages";
 import { listCommandInputs, MESSAGES_PATH, renderChat } from "../support/renderChat";
@@ -217,6 +217,14 @@ describe("reading", () => {
     });
 
     expect(await screen.findByText("Deleted account")).toBeOnTheScreen();
+  });
+
+  test("has no menu for an account that is being deleted", async () => {
+    await renderChat({ documents: { "users/lea": buildUser({ deleted_at: NOW.getTime() }) } });
+
+    await screen.findByText("Deleted account");
+
+    expect(screen.queryByRole("button", { name: "More options" })).not.toBeOnTheScreen();
   });
 });
 

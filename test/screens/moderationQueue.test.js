@@ -99,6 +99,16 @@ test("the queue replaces a thumbnail that fails to load", async () => {
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
 
+test("the queue does not request the public URL of a hidden photo", async () => {
+  const documents = { ...DOCUMENTS, "moderation_cases/sale": { ...CASE, status: "hidden" } };
+  await renderScreen("ModerationQueue", { documents });
+
+  await pressControl("radio", /^Hidden/);
+
+  await screen.findByText("Audi R8");
+  expect(screen.UNSAFE_queryAllByType(Image).length).toBe(0);
+});
+
 test("the queue leaves out a case about the moderator", async () => {
   const documents = { ...DOCUMENTS, "moderation_cases/sale": { ...CASE, owner_id: "camille" } };
 

@@ -34,6 +34,14 @@ test("shows the time that is left", async () => {
   expect(await screen.findByText("19 h")).toBeOnTheScreen();
 });
 
+test("signs the media of a public story only once it has expired", async () => {
+  const { runCommand } = await renderStats("expired");
+
+  await screen.findByText("Max");
+
+  expect(runCommand.mock.calls).toEqual([["signStoryMedia", { storyIds: ["expired"] }]]);
+});
+
 test("marks a viewer who liked", async () => {
   await renderStats("recent");
 

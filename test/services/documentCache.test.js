@@ -50,6 +50,13 @@ describe("fetchDocuments", () => {
     expect(session.database.getPage).toHaveBeenCalledTimes(1);
   });
 
+  test("reads a document again after staleTimeMs", async () => {
+    const updatedAt = Date.now() - STALE_TIME_MS;
+    session.queryClient.setQueryData(["users", "document", "lea"], { handle: "outdated" }, { updatedAt });
+
+    expect(await fetchDocuments(session, "users", ["lea"], STALE_TIME_MS)).toMatchObject([{ handle: "lea.desmo" }]);
+  });
+
   test("reads an invalidated document again", async () => {
     await fetchDocuments(session, "users", ["lea"], STALE_TIME_MS);
     await writeDocuments({ "users/lea": buildUser({ handle: "lea.v4" }) });
