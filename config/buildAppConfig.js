@@ -24,7 +24,7 @@ export function buildAppConfig({ settings, assetDirectory, appleTeamId, googleMa
     name: "Pleins Phares",
     slug: "pleins-phares",
     scheme: APP_SCHEME,
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "dark",
