@@ -106,6 +106,17 @@ describe("location", () => {
     },
   );
 
+  test("the geocoder leaves a dropped pin where it is", async () => {
+    await renderFilledForm();
+    const coordinate = { latitude: 45.755, longitude: 4.847 };
+    fireEvent(screen.getByLabelText("Meet pin"), "dragEnd", { nativeEvent: { coordinate } });
+    geocodeAsync.mockResolvedValue([{ latitude: 45.759, longitude: 4.847 }]);
+
+    await act(async () => fireEvent(screen.getByLabelText("Address"), "blur"));
+
+    expect(await publishForm()).toMatchObject({ lat: 45.755 });
+  });
+
   test("geocodes an address typed before the postal code", async () => {
     geocodeAsync.mockResolvedValue([{ latitude: 45.759, longitude: 4.847 }]);
 

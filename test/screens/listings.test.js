@@ -118,6 +118,33 @@ describe("the For sale list", () => {
     expect(await screen.findByText("No listing matches")).toBeOnTheScreen();
   });
 
+  test("shows the new name of the seller's vehicle", async () => {
+    const vehicle = { ...buildListing().vehicle, model: "Monster" };
+    await renderList(buildSaleDocuments("camille"), {
+      updateVehicle: (input, database) => database.setDocument("listings/sale", { vehicle }),
+    });
+    await pressButton("Ducati SuperSport S");
+    await pressButton("More options");
+    await pressButton("Edit vehicle");
+    await typeText("Model", "Monster");
+
+    await pressButton("Save changes");
+    await pressButton("Back");
+
+    expect(await screen.findByRole("button", { name: "Ducati Monster" })).toBeOnTheScreen();
+  });
+
+  test("drops the listing of the seller's deleted vehicle", async () => {
+    await renderList(buildSaleDocuments("camille"));
+    await pressButton("Ducati SuperSport S");
+    await pressButton("More options");
+    await pressButton("Delete vehicle");
+
+    await pressButton("Delete");
+
+    expect(await screen.findByText("Nothing for sale yet")).toBeOnTheScreen();
+  });
+
   test("drops the seller's withdrawn listing without reading a page", async () => {
     const { database } = await renderList(buildSaleDocuments("camille"));
     await pressButton("Ducati SuperSport S");

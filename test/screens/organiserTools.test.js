@@ -148,3 +148,14 @@ test("the organiser sees an attendee who is not a friend", async () => {
 
   expect(await screen.findByText("Max")).toBeOnTheScreen();
 });
+
+test("an attendee's row does not offer to accept their friend request", async () => {
+  await renderScreen("Attendees", {
+    params: { gatheringId: "ride" },
+    documents: { ...DOCUMENTS, "users/camille/indexes/relations": { incoming_request_ids: ["max"] } },
+  });
+
+  await screen.findByText("Max");
+
+  expect(screen.queryByText("Accept")).not.toBeOnTheScreen();
+});

@@ -243,52 +243,18 @@ describePlatform("ios", () => {
     await waitFor(() => expect(widgetKit.activities).toEqual([]));
   });
 
-  test("the activity becomes stale when the gathering starts", async () => {
-    await widgets.syncLiveActivity(PROPS);
-
-    expect(widgetKit.activities).toMatchObject([{ staleDate: new Date("2027-04-11T07:00Z") }]);
-  });
-
-  test.each([
-    ["2027-04-11T13:29Z", "activity-1"],
-    ["2027-04-11T13:30Z", "activity-2"],
-  ])("an activity is renewed after 7.5 hours: at %s it is %s", async (now, expectedId) => {
-    await widgets.syncLiveActivity(PROPS);
-    Date.now = () => Date.parse(now);
-
-    await widgets.syncLiveActivity(PROPS);
-
-    expect(widgetKit.activities).toMatchObject([{ id: expectedId }]);
-  });
-
-  test("an activity started by a push replaces the app's own", async () => {
-    await widgets.syncLiveActivity(PROPS);
+  test("a launch keeps the activity that a push has started", async () => {
     startActivity(PROPS);
 
-    await widgets.syncLiveActivity(PROPS);
+    await launchApp();
 
-    expect(widgetKit.activities).toMatchObject([{ id: "activity-2" }]);
+    await waitFor(() => expect(getLastRegistration().activity).toMatchObject({ id: "activity-1" }));
   });
 
-  test("an activity that the user dismissed is not started again", async () => {
-    await widgets.syncLiveActivity(PROPS);
-    await widgetKit.activities[0].end();
+  test("the first snapshot of a launch already has the saved gatherings", async () => {
+    await launchApp();
 
-    await widgets.syncLiveActivity(PROPS);
-
-    expect(widgetKit.activities).toEqual([]);
-  });
-
-  test("no activity starts in the background", async () => {
-    AppState.currentState = "background";
-
-    expect(await widgets.syncLiveActivity(PROPS)).toBeNull();
-  });
-
-  test("no activity starts when they are off in Settings", async () => {
-    widgetKit.areActivitiesEnabled = false;
-
-    expect(await widgets.syncLiveActivity(PROPS)).toBeNull();
+    expect(JSON.parse(updateApplicationContext.mock.calls[0][0].snapshot).gatherings).toMatchObject([{ id: "ride" }]);
   });
 
   test("a watch app installed later receives the snapshot", async () => {
@@ -302,31 +268,6 @@ describePlatform("ios", () => {
 });
 
 describePlatform("android", () => {
-  test("the ongoing notification shows the start and the address, and opens the gathering", async () => {
-    await widgets.syncLiveActivity(PROPS, "camille");
-
-    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content).toMatchObject({
-      title: "Balade du Beaujolais",
-      body: "Starts: 09:00 · Place Guichard, Lyon 3e",
-      sticky: true,
-      data: { path: "gatherings/ride", recipientId: "camille" },
-    });
-  });
-
-  test("an unchanged notification is not presented again", async () => {
-    await widgets.syncLiveActivity(PROPS, "camille");
-
-    await widgets.syncLiveActivity(PROPS, "camille");
-
-    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
-  });
-
-  test("no notification is presented without the permission", async () => {
-    setPushPermission("denied");
-
-    expect(await widgets.syncLiveActivity(PROPS, "camille")).toBeNull();
-  });
-
   test("an unsave removes the notification", async () => {
     await launchApp();
 

@@ -1,6 +1,8 @@
 import { EmptyState } from "@core/components/ui/EmptyState";
 import { Text } from "@core/components/ui/Text";
+import { FriendRowActions } from "@core/friends/components/FriendRowActions";
 import { UserList } from "@core/friends/components/UserList";
+import { useFriendship } from "@core/friends/useFriendship";
 import { useNow } from "@core/lib/useNow";
 import { isGatheringActive } from "@pleins-phares/functions/domain/gatherings";
 import { colors, spacing } from "@themes";
@@ -27,10 +29,16 @@ function NoAttendees({ gatheringId, title }) {
   );
 }
 
+// Here, the Accept and Decline buttons of a friend request would seem to apply to the attendance.
+function AttendeeRowActions({ user }) {
+  return useFriendship(user).status === "incoming" ? null : <FriendRowActions user={user} />;
+}
+
 /** A UserList of attendees, under the `hint` that says who can see it. */
 export function AttendeeList({ gatheringId, hint, emptyTitle, ...listProps }) {
   return (
     <UserList
+      RowActions={AttendeeRowActions}
       ListHeaderComponent={
         <Text variant="caption" color={colors.textSecondary} align="center" style={styles.hint}>
           {hint}
