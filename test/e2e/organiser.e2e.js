@@ -51,7 +51,7 @@ test("a date of a monthly Cars & Coffee is postponed: its attendee is told, and 
   await expect(organiser.getByText("Ton info est publiée")).toBeVisible();
 
   await attendee.goto("/notifications");
-  await pressButton(attendee, /Nouvelle date\s: dim\. 11 avr\./);
+  await pressButton(attendee, /Reporté.*Nouvelle date\s: dim\. 11 avr\./);
   await expect(attendee.getByText("Initialement prévu dim. 4 avr., 9 h.")).toBeVisible();
 
   await attendee.goto(await readShareUrl(attendee));
