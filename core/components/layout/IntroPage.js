@@ -10,27 +10,38 @@ const RESERVED_HEIGHT = 560;
 const MIN_HALO_SIZE = 100;
 const MAX_HALO_SIZE = 290;
 
+/** Returns null when the window has no room for the illustration. */
+function useHaloSize() {
+  const haloSize = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_HALO_SIZE);
+  return haloSize < MIN_HALO_SIZE ? null : haloSize;
+}
+
+export function IntroTitle({ children }) {
+  const isCompact = useHaloSize() === null;
+  return (
+    <Text variant={isCompact ? "title" : "display"} role="heading">
+      {children}
+    </Text>
+  );
+}
+
 /**
  * Presents a feature: a Halo of `icon` under `overlay`, a title and `children`, above fixed buttons.
  * `action` and `secondaryAction` are Button props.
  */
 export function IntroPage({ icon, overlay, title, action, secondaryAction, children }) {
-  const { height } = useWindowDimensions();
   const paddingBottom = useBottomInset();
-  const haloSize = Math.min(height - RESERVED_HEIGHT, MAX_HALO_SIZE);
-  const isCompact = haloSize < MIN_HALO_SIZE;
+  const haloSize = useHaloSize();
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        {!isCompact && (
+        {haloSize !== null && (
           <View aria-hidden style={styles.illustration}>
             <Halo icon={icon} size={haloSize} />
             {overlay}
           </View>
         )}
-        <Text variant={isCompact ? "title" : "display"} role="heading">
-          {title}
-        </Text>
+        <IntroTitle>{title}</IntroTitle>
         {children}
       </ScrollView>
       <View style={[styles.actions, { paddingBottom }]}>
@@ -42,7 +53,7 @@ export function IntroPage({ icon, overlay, title, action, secondaryAction, child
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   illustration: { alignSelf: "center" },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { BottomBar } from "@core/components/layout/BottomBar";
+import { IntroTitle } from "@core/components/layout/IntroPage";
 import { Button } from "@core/components/ui/Button";
 import { Text } from "@core/components/ui/Text";
 import { FriendSuggestions } from "@core/friends/components/FriendSuggestions";
@@ -11,9 +12,7 @@ export function FriendsStep({ onDone }) {
   return (
     <>
       <View style={styles.intro}>
-        <Text variant="display" role="heading">
-          {t("onboarding.friends.title")}
-        </Text>
+        <IntroTitle>{t("onboarding.friends.title")}</IntroTitle>
         <Text color={colors.textSecondary}>{t("onboarding.friends.message")}</Text>
       </View>
       <FriendSuggestions />
