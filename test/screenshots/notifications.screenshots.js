@@ -42,7 +42,7 @@ test("inbox and settings in English, with large text", async ({ openPhone }) => 
 
 test("inbox without data", async ({ page }) => {
   await openAsCamille(page);
-  await expect(page.getByRole("button", { name: /^Notifications/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Notifications, \d+ non lues/ })).toBeVisible();
   await setReadFault(page, "failing");
   await pressButton(page, /^Notifications/);
   await expect(page.getByRole("button", { name: "Réessayer" })).toBeVisible();
@@ -54,7 +54,7 @@ test("inbox without data", async ({ page }) => {
   await pressButton(page, "Réessayer");
   await captureScreen(page, "notification-settings.loading");
   await pressButton(page, "Retour");
-  await pressButton(page, "Réessayer");
+  await expect(page.getByRole("progressbar", { name: /^Chargement/ })).toBeVisible();
   await captureScreen(page, "notifications.loading");
 });
 
