@@ -24,6 +24,7 @@ export function OfflineBanner({ updatedAt, style }) {
       : t("states.updatedOnDate", { date: formatDateTime(updatedAt) });
   return (
     <Notice
+      isFloating
       icon="cloud-offline-outline"
       color={colors.danger}
       title={t("errors.offline")}
@@ -34,11 +35,5 @@ export function OfflineBanner({ updatedAt, style }) {
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
-    pointerEvents: "none",
-    boxShadow: `0 4px 14px ${colors.shadow}`,
-  },
+  banner: { position: "absolute", left: spacing.lg, right: spacing.lg, pointerEvents: "none" },
 });

@@ -16,8 +16,8 @@ function Toast({ message: { message, type } }) {
   const insets = useSafeAreaInsets();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
-      <Notice title={message} style={styles.toast} {...APPEARANCES[type]} />
+    <View style={[styles.container, { paddingTop: insets.top + spacing.xs }]}>
+      <Notice isFloating title={message} {...APPEARANCES[type]} />
     </View>
   );
 }
@@ -35,5 +35,4 @@ const styles = StyleSheet.create({
   // A toast covers the header, whose buttons must stay usable.
   host: { position: "absolute", inset: 0, pointerEvents: "none" },
   container: { paddingHorizontal: spacing.lg },
-  toast: { boxShadow: `0 6px 18px ${colors.shadow}` },
 });

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
-/** A message with a coloured edge: the offline banner, toasts and inline explanations. */
-export function Notice({ icon, title, message, color = colors.accent, trailing, style }) {
+/** A message with a coloured edge. One that `isFloating` over other cards is also outlined. */
+export function Notice({ icon, title, message, color = colors.accent, trailing, isFloating = false, style }) {
   return (
-    <View role="alert" style={[styles.notice, { borderLeftColor: color }, style]}>
+    <View role="alert" style={[styles.notice, isFloating && styles.floating, { borderColor: color }, style]}>
       <ListRow
         leading={<Icon name={icon} size={24} color={color} />}
         title={title}
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceRaised,
   },
+  floating: { borderWidth: 1, boxShadow: `0 6px 18px ${colors.shadow}` },
 });
