@@ -4,7 +4,7 @@ import { buildViewport, computeBounds, getViewportBounds } from "@core/location/
 import { findDepartment } from "@pleins-phares/functions/domain/areas";
 import { computeDistanceKm, containsPoint } from "@pleins-phares/functions/domain/geometry";
 
-export const MAX_CLUSTERED_PIN_COUNT = 400;
+export const MAX_CLUSTERED_PIN_COUNT = 300;
 const LOADED_AREA_SCALE = 2;
 const MIN_DEPARTMENT_SUMMARY_SPAN_DEGREES = 1.2;
 const MIN_REGION_SUMMARY_SPAN_DEGREES = 12;
