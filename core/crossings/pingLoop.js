@@ -1,4 +1,5 @@
 import { getErrorReason } from "@core/lib/errors";
+import { restartQueries } from "@core/lib/queryClient";
 import { PING_INTERVAL_MS } from "@pleins-phares/functions/domain/crossings";
 import { encodeGeohash, isInsideZone, readExclusionZone } from "./exclusionZone";
 import { CONSENTS_KEY, CROSSINGS_KEY } from "./service";
@@ -20,9 +21,7 @@ export function startPingLoop(services, session, onOutcome) {
       // A request whose response was lost may have been accepted.
       await session.storage.setItem(LAST_PING_KEY, String(Date.now()));
     }
-    // Invalidation alone would keep a first fetch in flight, whose result may predate the ping.
-    await session.queryClient.cancelQueries({ queryKey: CROSSINGS_KEY });
-    session.queryClient.invalidateQueries({ queryKey: CROSSINGS_KEY });
+    await restartQueries(session.queryClient, CROSSINGS_KEY);
   }
 
   async function reportPosition() {

@@ -2,6 +2,7 @@ import { useIsOnline } from "@core/lib/network";
 import { useSession } from "@core/lib/session";
 import { useWrite } from "@core/lib/useWrite";
 import { buildProfileQuery } from "@core/profiles/service";
+import { removeAccents } from "@pleins-phares/functions/domain/search";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { RELATIONS_KEY, subscribeToRelations, useRelations, useUnblockedItems } from "./relations";
@@ -42,10 +43,6 @@ export function useFriendSuggestions(dept) {
   const query = useInfiniteQuery(buildSuggestionsQuery(session, dept));
   const users = useUnblockedItems(query.data, "id");
   return { query, items: users.filter(({ id }) => id !== session.userId && !friendIds.includes(id)) };
-}
-
-function removeAccents(text) {
-  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
 }
 
 /** Returns the paged `query` and the `items` of the users whose handle starts with `typedPrefix`, accents aside. */

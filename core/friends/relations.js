@@ -1,3 +1,4 @@
+import { restartQueries } from "@core/lib/queryClient";
 import { useSession } from "@core/lib/session";
 import { subscribeWithRetry } from "@core/lib/subscribeWithRetry";
 import { EMPTY_RELATIONS } from "@pleins-phares/functions/domain/friends";
@@ -13,12 +14,6 @@ function getRelationsPath(userId) {
 /** Returns the key of the query that lists the users in `indexField` of the relations. */
 export function getRelatedUsersKey(indexField) {
   return ["friendships", indexField];
-}
-
-// An invalidation alone does not restart a query's first fetch, whose result would then count as fresh.
-async function restartQueries(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** Caches the relations `document`, restarts the queries that depend on its changed fields, and returns it. */

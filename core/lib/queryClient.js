@@ -127,3 +127,9 @@ export function reloadFirstPages(queryClient, queryFilters) {
   queryClient.setQueriesData({ ...queryFilters, type: "active" }, (data) => truncatePages(data, 1));
   return queryClient.invalidateQueries(queryFilters);
 }
+
+/** Unlike an invalidation alone, also restarts a query's first fetch, whose result would otherwise count as fresh. */
+export async function restartQueries(queryClient, queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey });
+}

@@ -1,14 +1,16 @@
 // A decision is `{ kind, subjectId, commandName, input, invalidatedKeys }`: the key of its texts and appearance, the
 // user whom it is about, the command that applies it, and the queries that it changes besides that user's profile.
+import { MAP_REGIONS_KEY } from "@core/gatherings/cache";
+
 const CASES_KEY = ["moderation_cases"];
 const USER_DECISION_KINDS = { hide: "suspend", restore: "lift_suspension" };
 const CONTENT_KEYS_BY_TARGET_TYPE = {
-  gathering: [["gatherings"], ["map_regions"]],
+  gathering: [["gatherings"], MAP_REGIONS_KEY],
   story: [["stories"]],
   vehicle: [["vehicles"], ["listings"]],
   listing: [["vehicles"], ["listings"]],
   message: [],
-  user: [["users", "popular"], ["gatherings"], ["map_regions"], ["stories"], ["vehicles"], ["listings"]],
+  user: [["users", "popular"], ["gatherings"], MAP_REGIONS_KEY, ["stories"], ["vehicles"], ["listings"]],
 };
 
 /** Returns the `kind` of a decision: its `action`, except that hiding a user is a suspension. */

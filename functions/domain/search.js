@@ -1,9 +1,10 @@
+export function removeAccents(text) {
+  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
+}
+
 /** Lower-cases `text`, removes its accents and reduces punctuation to single spaces. */
 export function normalizeSearchText(text) {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
+  return removeAccents(text.toLowerCase())
     .replaceAll("œ", "oe")
     .replaceAll("æ", "ae")
     .replace(/[^a-z0-9]+/g, " ")
